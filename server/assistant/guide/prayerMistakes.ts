@@ -1,0 +1,156 @@
+// Guide topics on mistakes, distraction and movement in prayer.
+import type { GuideTopic } from './topic';
+
+export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
+  {
+    id: 'forgetfulness-prostration',
+    title: { en: 'The prostration of forgetfulness', ar: 'سجود السهو' },
+    phrasings: {
+      en: [
+        'How do I do sujood as-sahw',
+        'I forgot how many rakat I prayed',
+        'I missed the first tashahhud',
+        'Sajda sahw for a mistake in namaz',
+      ],
+      ar: ['كيف أسجد للسهو', 'شككت في عدد الركعات', 'مش فاكر صليت تلاتة ولا اربعة', 'نسيت التشهد الأول'],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Muslim', number: 571, keyPhrase: 'فليطرح الشك وليبن على ما استيقن' },
+      { collection: 'Bukhari', number: 1224, keyPhrase: 'كبر قبل التسليم فسجد سجدتين' },
+      { collection: 'Muslim', number: 570, keyPhrase: 'فسجد سجدتين وهو جالس قبل التسليم' },
+    ],
+    summary: {
+      en: 'The Prophet told someone unsure whether he has prayed three or four rakahs to continue from what he is sure of and prostrate twice before the salam. When he himself rose after two rakahs without sitting, he finished the prayer and prostrated twice before the salam.',
+      ar: 'أرشد النبي ﷺ من تردد بين ثلاث ركعات وأربع إلى الأخذ بالمتيقن ثم السجود مرتين قبل السلام. ولما قام هو بعد ركعتين دون جلوس أتم صلاته وسجد مرتين قبل السلام.',
+    },
+    schoolsDiffer: true,
+  },
+  {
+    id: 'focus-in-prayer',
+    title: { en: 'Focus and whispers in prayer', ar: 'الخشوع والوسوسة في الصلاة' },
+    phrasings: {
+      en: [
+        'How can I concentrate in salah',
+        'My mind wanders during namaz',
+        'How to get khushu',
+        "Satan's whispers distract me in prayer",
+        'Looking around while praying',
+      ],
+      ar: ['كيف أخشع في صلاتي', 'علاج الوسوسة في الصلاة', 'بسرح كتير وانا بصلي', 'حكم الالتفات في الصلاة'],
+    },
+    verses: ['23:1-2'],
+    hadith: [
+      { collection: 'Muslim', number: 2203, keyPhrase: 'فإذا أحسسته فتعوذ بالله منه' },
+      { collection: 'Bukhari', number: 751, keyPhrase: 'هو اختلاس يختلسه الشيطان من صلاة العبد' },
+    ],
+    summary: {
+      en: "The verses declare successful the believers who are humble in prayer. The Prophet told a man whose prayer Satan was confusing to seek refuge in Allah and spit lightly to his left three times. He described looking around as Satan's theft from a person's prayer.",
+      ar: 'تصف الآيتان المؤمنين الخاشعين في الصلاة بالفلاح. وأرشد النبي ﷺ من شوّش عليه الشيطان صلاته إلى الاستعاذة بالله والتفل عن يساره ثلاث مرات، وعدّ الالتفات سرقة من الشيطان لصلاة المرء.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'talking-in-prayer',
+    title: { en: 'Speaking during prayer', ar: 'الكلام في الصلاة' },
+    phrasings: {
+      en: [
+        'Can I talk during salah',
+        'Can I answer someone while praying',
+        'Is speaking allowed in namaz',
+        'Someone called me during my prayer',
+      ],
+      ar: [
+        'ما حكم الكلام في الصلاة',
+        'هل أرد على من يكلمني وأنا أصلي',
+        'ينفع اتكلم وانا بصلي',
+        'الحديث مع الناس أثناء الصلاة',
+      ],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 1200, keyPhrase: 'إن كنا لنتكلم في الصلاة' },
+      { collection: 'Muslim', number: 539, keyPhrase: 'فأمرنا بالسكوت ونهينا عن الكلام' },
+    ],
+    summary: {
+      en: 'Zayd ibn Arqam says the Companions used to speak to one another during prayer until a verse was revealed. They were then ordered to be silent and forbidden to talk.',
+      ar: 'أخبر زيد بن أرقم أن الصحابة كان يكلم بعضهم بعضًا وهم يصلون، إلى أن نزل القرآن فأُلزموا الصمت ومُنعوا من الكلام.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'carrying-child-in-prayer',
+    title: { en: 'Holding a child in prayer', ar: 'حمل الطفل في الصلاة' },
+    phrasings: {
+      en: [
+        'Can I hold my baby while praying',
+        'Picking up a child during salah',
+        'Carrying my toddler in namaz',
+        'My baby cries when I pray, can I carry her',
+      ],
+      ar: [
+        'هل يجوز حمل الطفل في الصلاة',
+        'حكم الحركة لحمل الرضيع أثناء الصلاة',
+        'ينفع اشيل ابني وانا بصلي',
+        'طفلي يبكي وأنا أصلي',
+      ],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 516, keyPhrase: 'كان يصلي وهو حامل أمامة' },
+      { collection: 'Muslim', number: 543, keyPhrase: 'فإذا قام حملها وإذا سجد وضعها' },
+    ],
+    summary: {
+      en: 'The Prophet prayed carrying his granddaughter Umamah, putting her down to prostrate and picking her up when he stood.',
+      ar: 'صلى النبي ﷺ وهو يحمل حفيدته أمامة، يضعها عند السجود ويرفعها عند القيام.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'prayer-when-distracted',
+    title: { en: 'Praying when hungry, sleepy or needing the toilet', ar: 'الصلاة مع الطعام والنعاس والحاجة' },
+    phrasings: {
+      en: [
+        'Should I eat first or pray first',
+        'Can I pray while holding in urine',
+        'I am too sleepy to do salah',
+        'Dinner is served at namaz time',
+      ],
+      ar: ['هل أقدم الطعام أم الصلاة', 'حكم الصلاة مع مدافعة البول', 'اصلي وانا محصور', 'الصلاة مع شدة النعاس'],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Muslim', number: 560, keyPhrase: 'لا صلاة بحضرة الطعام' },
+      { collection: 'Bukhari', number: 673, keyPhrase: 'وأقيمت الصلاة فابدءوا بالعشاء' },
+      { collection: 'Bukhari', number: 212, keyPhrase: 'إذا نعس أحدكم وهو يصلي فليرقد' },
+    ],
+    summary: {
+      en: 'The Prophet said to begin with supper when it is served as prayer starts, and not to pray with food waiting or while resisting the need for the toilet. Someone who grows drowsy in prayer is told to sleep it off, since he may not know what he is saying.',
+      ar: 'أرشد النبي ﷺ إلى تقديم العَشاء إذا قُدّم عند الإقامة، وإلى عدم الصلاة مع حضور الأكل أو مدافعة البول والغائط. ومن غلبه النعاس في صلاته أُمر بالنوم إلى أن يزول عنه، لأنه قد لا يعي ما يقول.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'passing-before-worshipper',
+    title: { en: 'Walking in front of someone praying', ar: 'المرور بين يدي المصلي' },
+    phrasings: {
+      en: [
+        'Can I walk in front of someone praying',
+        'Sin of crossing before a person in salah',
+        'Passing in front of a namazi',
+        'Should I wait for a worshipper to finish before crossing',
+      ],
+      ar: ['ما حكم المرور أمام المصلي', 'إثم المار بين يدي المصلي', 'ينفع اعدي قدام واحد بيصلي', 'مريت قدام شخص يصلي'],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 510, keyPhrase: 'لو يعلم المار بين يدى المصلي' },
+      { collection: 'Muslim', number: 507, keyPhrase: 'لو يعلم المار بين يدى المصلي' },
+    ],
+    summary: {
+      en: 'If a person knew the burden of crossing in front of someone praying, waiting for forty would be better for him. The narrator did not know whether days, months or years were meant.',
+      ar: 'لو عرف من يجتاز أمام المصلي إثم فعله لكان انتظاره أربعين أفضل له، ولم يدرِ الراوي أهي أيام أم أشهر أم سنوات.',
+    },
+    schoolsDiffer: false,
+  },
+];
