@@ -1,5 +1,6 @@
 // The Player service on expo-audio. It reuses one AudioPlayer, because AudioPlaylist has no lock-screen controls.
 import {
+  type AudioMode,
   type AudioPlayer,
   type AudioStatus,
   clearPreloadedSource,
@@ -13,7 +14,14 @@ export const LOAD_TIMEOUT_MS = 15_000;
 // iOS can report "not playing" at the end of a file before it reports didJustFinish.
 const END_TOLERANCE_SECONDS = 0.05;
 
-type PlayerState = 'idle' | 'loading' | 'starting' | 'playing' | 'paused';
+// `doNotMix` makes a call pause playback, and the lock-screen controls require it.
+const AUDIO_MODE: Partial<AudioMode> = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'doNotMix',
+};
+
+type PlayerState = 'idle' | 'loading' | 'starting' | 'playing' | 'paused' | 'finished';
 
 function isPausedStatus(status: AudioStatus): boolean {
   const isAtEnd = status.duration > 0 && status.duration - status.currentTime < END_TOLERANCE_SECONDS;
@@ -27,12 +35,15 @@ export function createExpoPlayer(): Player {
   let state: PlayerState = 'idle';
   let speed = 1;
   let hasLockScreenControls = false;
+  let audioModeUpdate: Promise<void> | undefined;
   let loadTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setState(nextState: PlayerState, event?: PlayerEvent) {
     state = nextState;
     clearTimeout(loadTimer);
     if (state === 'loading' || state === 'starting') loadTimer = setTimeout(failPlayback, LOAD_TIMEOUT_MS);
+    // The audio mode is global, and a recording can change it while nothing plays.
+    if (state === 'idle' || state === 'paused') audioModeUpdate = undefined;
     if (event) listeners.forEach((listener) => listener(event));
   }
 
@@ -53,10 +64,10 @@ export function createExpoPlayer(): Player {
   async function startPlayback() {
     setState('starting');
     try {
-      // The audio mode is global and recording changes it, so it is set before every start.
-      await setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' });
-      if (state !== 'starting') return;
-      getAudioPlayer().play();
+      audioModeUpdate ??= setAudioModeAsync(AUDIO_MODE);
+      await audioModeUpdate;
+      // Android starts the next file by itself, but requests audio focus only in `play`.
+      if (state === 'starting' || state === 'playing') getAudioPlayer().play();
     } catch {
       // iOS refuses to activate the audio session during a call.
       failPlayback();
@@ -64,13 +75,13 @@ export function createExpoPlayer(): Player {
   }
 
   function handleStatus(status: AudioStatus) {
-    if (state === 'idle') return;
+    if (state === 'idle' || state === 'finished') return;
     if (status.error) {
       failPlayback();
     } else if (state === 'loading') {
       if (status.isLoaded) void startPlayback();
     } else if (status.didJustFinish) {
-      setState('idle', 'finished');
+      setState('finished', 'finished');
     } else if (status.playing && state !== 'playing') {
       // A new file loses the pitch correction, and iOS resumes at normal speed after a call.
       getAudioPlayer().setPlaybackRate(speed, 'high');
@@ -107,9 +118,8 @@ export function createExpoPlayer(): Player {
       await preload({ uri });
     },
     pausePlayback() {
-      if (state === 'idle') return;
-      setState('paused');
-      getAudioPlayer().pause();
+      setState(state === 'idle' || state === 'finished' ? 'idle' : 'paused');
+      audioPlayer?.pause();
     },
     resumePlayback() {
       if (state === 'paused') void startPlayback();
