@@ -39,9 +39,11 @@ export function readVerseReferences(): VerseReference[] {
   );
 }
 
-/** Returns the 6,236 texts of `edition` in Quran order, unmodified. */
+/** Returns the 6,236 texts of `edition` in Quran order. The Arabic editions are unmodified. */
 export function readEdition(edition: Edition): string[] {
-  return JSON.parse(readFileSync(join(PACKAGE_DIRECTORY, EDITION_PATHS[edition]), 'utf8'));
+  const texts: string[] = JSON.parse(readFileSync(join(PACKAGE_DIRECTORY, EDITION_PATHS[edition]), 'utf8'));
+  // The source of Pickthall's 22:76 ends with a stray markup token.
+  return edition === 'pickthall' ? texts.map((text) => text.replace(' $$A', '')) : texts;
 }
 
 /** Returns the texts of `edition` indexed as `[surah - 1][verse - 1]`. */

@@ -1,4 +1,4 @@
-// The surah names that Zulfa displays in place of quran-meta's.
+// The surah names that replace or supplement quran-meta's.
 
 /** quran-meta misspells surah 42, and gives 34 and 78 in the genitive case. */
 export const ARABIC_NAME_CORRECTIONS: Record<number, string> = {
@@ -124,3 +124,43 @@ export const TRANSLITERATED_NAMES = [
   'Al-Falaq',
   'An-Nas',
 ];
+
+/** Other traditional names and spellings, by surah number. They are searched but never displayed. */
+export const ALTERNATIVE_NAMES: Record<number, string[]> = {
+  1: ['أم الكتاب', 'الحمد'],
+  3: ['Ali Imran'],
+  9: ['براءة', "Bara'ah"],
+  17: ['بني إسرائيل', "Bani Isra'il"],
+  35: ['الملائكة'],
+  36: ['ياسين'],
+  40: ['المؤمن', "Al-Mu'min"],
+  41: ['حم السجدة', 'Ha-Mim Sajdah'],
+  47: ['القتال'],
+  48: ['Al-Fatah', 'Al-Fateh'],
+  55: ['الرحمان'],
+  62: ["Al-Jum'ah"],
+  67: ['تبارك', 'Tabarak'],
+  76: ['الدهر', 'Ad-Dahr'],
+  78: ['عم', 'Amma'],
+  83: ['التطفيف', 'At-Tatfif'],
+  94: ['الانشراح', 'Al-Inshirah', 'Alam Nashrah'],
+  96: ['اقرأ', 'Iqra'],
+  99: ['الزلزال', 'Az-Zilzal'],
+  111: ['لهب', 'تبت', 'Lahab'],
+  112: ['التوحيد', 'At-Tawhid'],
+};
+
+/** Common English titles besides quran-meta's, by surah number. They are searched but never displayed. */
+export const ALTERNATIVE_TITLES: Record<number, string[]> = {
+  1: ['The Opener'],
+  3: ['The Family of Imran'],
+  5: ['The Table Spread'],
+  10: ['Jonah'],
+  39: ['The Troops'],
+  55: ['The Most Merciful', 'The Most Gracious'],
+  62: ['The Congregation'],
+  67: ['The Kingdom', 'The Dominion'],
+  94: ['The Relief'],
+  103: ['Time'],
+  113: ['The Daybreak'],
+};

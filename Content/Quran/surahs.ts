@@ -29,3 +29,15 @@ export function isValidVerseReference({ surah, verse }: VerseReference): boolean
 export function hasBasmalaHeading(surah: number): boolean {
   return surah !== 1 && surah !== 9;
 }
+
+/** Converts an index into the 6,236 verses, counted from 0, to a reference. */
+export function getVerseReference(verseIndex: number): VerseReference {
+  let verse = verseIndex + 1;
+  for (const { number, verseCount } of SURAHS) {
+    if (verse <= verseCount) {
+      return { surah: number, verse };
+    }
+    verse -= verseCount;
+  }
+  throw new RangeError(`verseIndex must be less than 6236, received ${verseIndex}`);
+}

@@ -1,4 +1,6 @@
 // The bundled Quran records.
+import type { Translation } from '../../Rules/quran/readerSettings';
+
 export interface Surah {
   number: number;
   nameAr: string;
@@ -17,4 +19,6 @@ export interface Verse {
 }
 
 /** A text with one entry for each of the 6,236 verses. */
-export type Edition = 'uthmani' | 'plain' | 'itani' | 'pickthall' | 'muyassar';
+export type Edition = 'uthmani' | 'plain' | Translation | 'muyassar';
+
+export type SearchEdition = Exclude<Edition, 'muyassar'>;
