@@ -1,7 +1,6 @@
 // The records that make up an adhkar card.
 import type { Collection } from '../../Rules/adhkar/collections';
 import type { LocalizedText } from '../../Rules/preferences';
-import type { Verse } from '../Quran/types';
 
 export interface PrayerText {
   /** Fully vowelled. */
@@ -68,15 +67,14 @@ export interface DhikrCard<Key extends string = string> {
   repeat: number;
 }
 
-export interface PassageVerse extends Verse {
-  transliteration: string;
-  translation: string;
+export interface PassageVerse extends PrayerText {
+  number: number;
 }
 
 export interface PassageText {
   title: LocalizedText;
   /** Present when the passage starts a surah. */
-  basmala: PrayerText | null;
+  basmala: Omit<PrayerText, 'translation'> | null;
   verses: PassageVerse[];
 }
 

@@ -79,8 +79,8 @@ export const DAILY_EVIDENCE = {
       { book: 'abuDawud', number: '5067', grading: ALBANI.sahih },
     ],
     note: {
-      en: 'The wording joins two narrations: its last clause is from Tirmidhi 3529.',
-      ar: 'لفظه مجموع من روايتين، وجملته الأخيرة من رواية الترمذي ٣٥٢٩.',
+      en: 'The wording joins two narrations: its last clause is from Tirmidhi 3529. “Shirkih” is also read “sharakih”, his snares.',
+      ar: 'لفظه مجموع من روايتين، وجملته الأخيرة من رواية الترمذي ٣٥٢٩. ويُروى «وشَرَكِه» بفتحتين، أي حبائله.',
     },
   },
   nothingHarms: {

@@ -1,0 +1,31 @@
+// Tasbih phrases and the validation of their text and goal.
+import { normalizeSearchText } from '../arabic';
+import { parseInteger } from '../digits';
+
+export const GOAL_RANGE = { min: 1, max: 10_000 } as const;
+export const MAX_PHRASE_LENGTH = 300;
+
+export interface TasbihPhrase {
+  id: string;
+  text: string;
+  isPreset: boolean;
+  goal: number;
+}
+
+export type PhraseTextError = 'empty' | 'tooLong';
+
+/** Returns null unless `input` is an integer within GOAL_RANGE, in Western or Arabic digits. */
+export function parseGoal(input: string): number | null {
+  const goal = parseInteger(input);
+  return goal !== null && goal >= GOAL_RANGE.min && goal <= GOAL_RANGE.max ? goal : null;
+}
+
+export function cleanPhraseText(input: string): string {
+  return input.replace(/\s+/g, ' ').trim();
+}
+
+export function validatePhraseText(input: string): PhraseTextError | null {
+  if (cleanPhraseText(input).length > MAX_PHRASE_LENGTH) return 'tooLong';
+  // Normalization removes punctuation, lone marks and invisible characters.
+  return normalizeSearchText(input) === '' ? 'empty' : null;
+}
