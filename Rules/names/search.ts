@@ -2,7 +2,7 @@
 import type { Name } from '../../Content/Names/names';
 import { normalizeSearchText } from '../arabic';
 import { parseInteger } from '../digits';
-import { createNameKeys, searchSurahNames as searchNameKeys } from '../quran/surahSearch';
+import { createSurahSearchEntry as createSearchEntry, searchSurahNames as searchEntries } from '../quran/surahSearch';
 
 // People often know a Name from supplication: "Ya Rahman".
 const VOCATIVE = /^(ya|يا) /;
@@ -16,8 +16,8 @@ function createMeaningWords(name: Name): string[] {
 /** Indexes `names`, which must be in number order. The search lists matches by Name before matches by meaning. */
 export function createNameSearch(names: readonly Name[]): (query: string) => readonly Name[] {
   // A hamza before waw has two accepted spellings: الرءوف and الرؤوف.
-  const keysByName = names.map((name) =>
-    createNameKeys([name.arabic, name.arabic.replace('ء', 'ؤ'), name.transliteration]),
+  const entries = names.map((name) =>
+    createSearchEntry([name.arabic, name.arabic.replace('ء', 'ؤ'), name.transliteration], []),
   );
   const meaningWordsByName = names.map(createMeaningWords);
 
@@ -27,7 +27,7 @@ export function createNameSearch(names: readonly Name[]): (query: string) => rea
     const text = normalizeSearchText(query).replace(VOCATIVE, '');
     if (text === '') return names;
 
-    const nameMatches = searchNameKeys(text, keysByName).flatMap((nameNumber) => names[nameNumber - 1] ?? []);
+    const nameMatches = searchEntries(text, entries).flatMap((nameNumber) => names[nameNumber - 1] ?? []);
     const meaningMatches = names.filter((_, index) =>
       text.split(' ').every((queryWord) => meaningWordsByName[index]?.some((word) => word.startsWith(queryWord))),
     );
