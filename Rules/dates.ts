@@ -1,5 +1,9 @@
 // Calendar dates as YYYY-MM-DD strings, which sort and compare as text.
-import { fromAbsolute, parseDate, toCalendarDate } from '@internationalized/date';
+import { fromAbsolute, parseDate, setLocalTimeZone, toCalendarDate, type ZonedDateTime } from '@internationalized/date';
+
+// The library caches the device's zone and takes that zone's offset from Date, which is wrong once the device has
+// travelled. An explicit local zone turns that shortcut off.
+setLocalTimeZone('UTC');
 
 export type IsoDate = string;
 
@@ -8,9 +12,13 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Returns the calendar date in the IANA `timeZone` at `timestamp` (epoch milliseconds). */
+/** Returns the date and clock time in the IANA `timeZone` at `timestamp` (epoch milliseconds). */
+export function getZonedTime(timestamp: number, timeZone: string): ZonedDateTime {
+  return fromAbsolute(timestamp, timeZone);
+}
+
 export function getIsoDate(timestamp: number, timeZone: string): IsoDate {
-  return toCalendarDate(fromAbsolute(timestamp, timeZone)).toString();
+  return toCalendarDate(getZonedTime(timestamp, timeZone)).toString();
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {

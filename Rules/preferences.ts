@@ -26,3 +26,12 @@ export interface Preferences {
 export function clampFontScale(fontScale: number): number {
   return Math.min(FONT_SCALE.max, Math.max(FONT_SCALE.min, Math.round(fontScale * 10) / 10));
 }
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  accent: 'teal',
+  fontScale: FONT_SCALE.initial,
+  language: null,
+  isOnboarded: false,
+  hasRemoteConsent: false,
+};

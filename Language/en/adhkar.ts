@@ -1,0 +1,2 @@
+// English text of the adhkar screens.
+export const adhkar = {};

@@ -1,0 +1,2 @@
+// English text of the alerts screens.
+export const alerts = {};

@@ -1,0 +1,2 @@
+// English text of the assistant screens.
+export const assistant = {};

@@ -1,0 +1,2 @@
+// English text of the memorization screens.
+export const memorization = {};

@@ -1,0 +1,2 @@
+// English text of the names screens.
+export const names = {};

@@ -1,0 +1,2 @@
+// English text of the onboarding screens.
+export const onboarding = {};

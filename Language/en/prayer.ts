@@ -1,0 +1,2 @@
+// English text of the prayer screens.
+export const prayer = {};

@@ -1,0 +1,2 @@
+// English text of the qibla screens.
+export const qibla = {};

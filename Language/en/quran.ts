@@ -1,0 +1,2 @@
+// English text of the quran screens.
+export const quran = {};

@@ -1,0 +1,2 @@
+// English text of the recitation screens.
+export const recitation = {};

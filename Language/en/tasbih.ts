@@ -1,0 +1,2 @@
+// English text of the tasbih screens.
+export const tasbih = {};
