@@ -1,0 +1,2 @@
+// The quran tables, as schema version 1 creates them.
+export const QURAN_SCHEMA = '';

@@ -1,0 +1,4 @@
+// Side effects of the adhkar actions.
+import type { StartListening } from '../types';
+
+export function addAdhkarListeners(_startListening: StartListening): void {}

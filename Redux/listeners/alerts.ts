@@ -1,0 +1,4 @@
+// Side effects of the alerts actions.
+import type { StartListening } from '../types';
+
+export function addAlertsListeners(_startListening: StartListening): void {}

@@ -1,0 +1,4 @@
+// Side effects of the assistant actions.
+import type { StartListening } from '../types';
+
+export function addAssistantListeners(_startListening: StartListening): void {}

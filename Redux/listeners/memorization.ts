@@ -1,0 +1,4 @@
+// Side effects of the memorization actions.
+import type { StartListening } from '../types';
+
+export function addMemorizationListeners(_startListening: StartListening): void {}

@@ -1,0 +1,4 @@
+// Side effects of the quran actions.
+import type { StartListening } from '../types';
+
+export function addQuranListeners(_startListening: StartListening): void {}

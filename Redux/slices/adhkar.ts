@@ -1,0 +1,4 @@
+// The adhkar state.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const adhkarSlice = createSlice({ name: 'adhkar', initialState: {}, reducers: {} });

@@ -1,0 +1,4 @@
+// The alerts state.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const alertsSlice = createSlice({ name: 'alerts', initialState: {}, reducers: {} });

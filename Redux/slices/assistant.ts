@@ -1,0 +1,4 @@
+// The assistant state.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const assistantSlice = createSlice({ name: 'assistant', initialState: {}, reducers: {} });

@@ -1,0 +1,4 @@
+// The prayer state.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const prayerSlice = createSlice({ name: 'prayer', initialState: {}, reducers: {} });

@@ -1,0 +1,12 @@
+// Records vibrations in place of playing them.
+import type { VibrationKind } from '../../Services/Haptics';
+
+export function createFakeHaptics() {
+  const vibrations: VibrationKind[] = [];
+  return {
+    vibrations,
+    playVibration(kind: VibrationKind): void {
+      vibrations.push(kind);
+    },
+  };
+}
