@@ -1,0 +1,6 @@
+// The About page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function AboutPage() {
+  return <SheetScreen title="" />;
+}

@@ -1,0 +1,6 @@
+// The Adhkar page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function AdhkarPage() {
+  return <SheetScreen title="" />;
+}

@@ -1,0 +1,6 @@
+// The Assistant page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function AssistantPage() {
+  return <SheetScreen title="" />;
+}

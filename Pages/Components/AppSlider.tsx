@@ -1,0 +1,42 @@
+// The platform's slider in the surface's colours, running from the start side.
+import Slider, { type SliderProps } from '@react-native-community/slider';
+import { Platform, StyleSheet } from 'react-native';
+import { useLocale } from '../../Language/LocaleProvider';
+import { TOUCH_TARGET } from '../../Theme/metrics';
+import { useColors } from '../../Theme/ThemeProvider';
+import { LeftToRightOnWeb } from './LeftToRightOnWeb';
+
+interface Props extends Pick<SliderProps, 'step' | 'onValueChange' | 'onSlidingComplete' | 'style' | 'testID'> {
+  label: string;
+  /** The current value in words, for screen readers. */
+  valueText: string;
+  value: number;
+  minimumValue: number;
+  maximumValue: number;
+}
+
+export function AppSlider({ label, valueText, style, ...sliderProps }: Props) {
+  const colors = useColors();
+  const { isRtl } = useLocale();
+  return (
+    <LeftToRightOnWeb style={style}>
+      <Slider
+        aria-label={label}
+        aria-valuetext={valueText}
+        aria-valuenow={sliderProps.value}
+        aria-valuemin={sliderProps.minimumValue}
+        aria-valuemax={sliderProps.maximumValue}
+        inverted={isRtl && Platform.OS === 'web'}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+        {...sliderProps}
+      />
+    </LeftToRightOnWeb>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: TOUCH_TARGET },
+});

@@ -1,0 +1,4 @@
+// The MiniPlayer.
+export function MiniPlayer() {
+  return null;
+}

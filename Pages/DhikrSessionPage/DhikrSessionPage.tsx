@@ -1,0 +1,6 @@
+// The DhikrSession page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function DhikrSessionPage() {
+  return <SheetScreen title="" />;
+}

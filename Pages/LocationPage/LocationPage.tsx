@@ -1,0 +1,6 @@
+// The Location page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function LocationPage() {
+  return <SheetScreen title="" />;
+}

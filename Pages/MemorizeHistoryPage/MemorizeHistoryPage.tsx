@@ -1,0 +1,6 @@
+// The MemorizeHistory page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function MemorizeHistoryPage() {
+  return <SheetScreen title="" />;
+}

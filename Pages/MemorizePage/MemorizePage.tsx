@@ -1,0 +1,6 @@
+// The Memorize page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function MemorizePage() {
+  return <SheetScreen title="" />;
+}

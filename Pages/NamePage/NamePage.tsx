@@ -1,0 +1,6 @@
+// The Name page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function NamePage() {
+  return <SheetScreen title="" />;
+}

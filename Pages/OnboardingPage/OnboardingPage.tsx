@@ -1,0 +1,6 @@
+// The Onboarding page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function OnboardingPage() {
+  return <SheetScreen title="" />;
+}

@@ -1,0 +1,6 @@
+// The PrayerSettings page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function PrayerSettingsPage() {
+  return <SheetScreen title="" />;
+}

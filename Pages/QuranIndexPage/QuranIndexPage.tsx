@@ -1,0 +1,6 @@
+// The QuranIndex page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function QuranIndexPage() {
+  return <SheetScreen title="" />;
+}

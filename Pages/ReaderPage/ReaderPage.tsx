@@ -1,0 +1,6 @@
+// The Reader page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function ReaderPage() {
+  return <SheetScreen title="" />;
+}

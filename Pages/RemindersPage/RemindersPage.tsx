@@ -1,0 +1,6 @@
+// The Reminders page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function RemindersPage() {
+  return <SheetScreen title="" />;
+}

@@ -1,0 +1,33 @@
+// A verse and a line of body text as the current settings draw them.
+import { StyleSheet, View } from 'react-native';
+import { BASMALA } from '../../Content/Quran/verses';
+import { useLocale } from '../../Language/LocaleProvider';
+import { FRAME_RADIUS } from '../../Theme/metrics';
+import { SurfaceContext, useTheme } from '../../Theme/ThemeProvider';
+import { AppText, VerseText } from '../Components/AppText';
+import { ScrollContent } from '../Components/ScrollContent';
+
+export function VersePreview() {
+  const { palette } = useTheme();
+  const { t } = useLocale();
+  return (
+    <SurfaceContext value="page">
+      <View style={[styles.preview, { backgroundColor: palette.page }]}>
+        <ScrollContent nestedScrollEnabled contentContainerStyle={styles.content}>
+          <VerseText testID="verse-preview" align="center">
+            {BASMALA}
+          </VerseText>
+          <AppText isScaled align="center" tone="mutedText">
+            {t('more.settings.previewTranslation')}
+          </AppText>
+        </ScrollContent>
+      </View>
+    </SurfaceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height is fixed so that the slider below does not move while it is dragged.
+  preview: { height: 180, overflow: 'hidden', borderRadius: FRAME_RADIUS },
+  content: { justifyContent: 'center', gap: 0, paddingVertical: 8 },
+});

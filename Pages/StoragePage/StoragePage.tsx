@@ -1,0 +1,6 @@
+// The Storage page.
+import { SheetScreen } from '../Components/SheetScreen';
+
+export function StoragePage() {
+  return <SheetScreen title="" />;
+}

@@ -1,0 +1,4 @@
+// The AdhkarSummary.
+export function AdhkarSummary() {
+  return null;
+}

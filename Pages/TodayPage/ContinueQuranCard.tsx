@@ -1,0 +1,4 @@
+// The ContinueQuranCard.
+export function ContinueQuranCard() {
+  return null;
+}

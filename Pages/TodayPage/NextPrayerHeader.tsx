@@ -1,0 +1,4 @@
+// The NextPrayerHeader.
+export function NextPrayerHeader() {
+  return null;
+}

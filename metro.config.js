@@ -1,0 +1,4 @@
+// Metro settings for the real entry.
+const { createMetroConfig } = require('./scripts/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

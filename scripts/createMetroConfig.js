@@ -1,0 +1,15 @@
+// The Metro settings that the real entry and the dev entry share.
+const { getDefaultConfig } = require('expo/metro-config');
+
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  // expo-sqlite is WebAssembly in a browser.
+  config.resolver.assetExts.push('wasm');
+  // Inline requires evaluate a module at its first use, which shortens start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+}
+
+module.exports = { createMetroConfig };
