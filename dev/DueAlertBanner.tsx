@@ -1,0 +1,4 @@
+// The DueAlertBanner.
+export function DueAlertBanner() {
+  return null;
+}

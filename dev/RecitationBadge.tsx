@@ -1,0 +1,4 @@
+// The RecitationBadge.
+export function RecitationBadge() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// The RemoteBadge.
+export function RemoteBadge() {
+  return null;
+}

@@ -1,0 +1,25 @@
+// The dev entry point: hands stand-ins to the app and overlays the control panel.
+import { registerRootComponent } from 'expo';
+import { App } from '../App';
+import { startApp } from '../start';
+import { DueAlertBanner } from './DueAlertBanner';
+import { DevPanel } from './panel/DevPanel';
+import { RecitationBadge } from './RecitationBadge';
+import { RemoteBadge } from './RemoteBadge';
+import { devServices } from './services';
+
+Object.assign(globalThis, { zulfaDev: { ...devServices, getApp: () => startApp(devServices) } });
+
+function DevApp() {
+  return (
+    <>
+      <App services={devServices} />
+      <RecitationBadge />
+      <RemoteBadge />
+      <DueAlertBanner />
+      <DevPanel />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

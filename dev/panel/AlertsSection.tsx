@@ -1,0 +1,4 @@
+// The AlertsSection.
+export function AlertsSection() {
+  return null;
+}

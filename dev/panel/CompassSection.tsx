@@ -1,0 +1,4 @@
+// The CompassSection.
+export function CompassSection() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// The LocationSection.
+export function LocationSection() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// The MicrophoneSection.
+export function MicrophoneSection() {
+  return null;
+}

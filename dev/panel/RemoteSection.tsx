@@ -1,0 +1,4 @@
+// The RemoteSection.
+export function RemoteSection() {
+  return null;
+}
