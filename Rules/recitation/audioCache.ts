@@ -16,12 +16,12 @@ export interface SurahUsage {
 }
 
 export interface AudioCache {
-  hasAudio(surah: number, audioKey: string): Promise<boolean>;
   /** Returns a playable URI. Downloads the file if it is not cached; without file storage, returns the host's URL. */
   loadAudio(surah: number, audioKey: string, signal: AbortSignal): Promise<string>;
   /** Downloads the files that are missing, starting at `startVerse`. Rejects on the first failure and on abort. */
   downloadSurah(surah: number, startVerse: number, signal: AbortSignal): Promise<void>;
   getSurahUsage(surah: number): Promise<SurahUsage>;
+  deleteAudio(surah: number, audioKey: string): Promise<void>;
   /** The caller first aborts its own `loadAudio` and `downloadSurah` calls, which would store files again. */
   deleteSurah(surah: number): Promise<void>;
   deleteAllSurahs(): Promise<void>;
@@ -79,8 +79,6 @@ export function createAudioCache({ files, host, isOnline, onFileStored }: AudioC
   }
 
   return {
-    hasAudio: (surah, audioKey) => files.hasFile(getAudioPath(surah, audioKey)),
-
     async loadAudio(surah, audioKey, signal) {
       if (!files.isSupported) {
         assertHostAvailable();
@@ -114,6 +112,7 @@ export function createAudioCache({ files, host, isOnline, onFileStored }: AudioC
       return { surah, fileCount: fileNames.filter((fileName) => fileName.endsWith('.mp3')).length, byteCount };
     },
 
+    deleteAudio: (surah, audioKey) => files.deleteFile(getAudioPath(surah, audioKey)),
     deleteSurah: (surah) => files.deleteDirectory(getSurahDirectory(surah)),
     deleteAllSurahs: () => files.deleteDirectory(ROOT_DIRECTORY),
   };

@@ -19,3 +19,8 @@ export class RecitationError extends Error {
     this.failure = failure;
   }
 }
+
+/** The host rejects only with a RecitationError, so any other error from the audio cache comes from the file system. */
+export function getRecitationFailure(error: unknown): RecitationFailure {
+  return error instanceof RecitationError ? error.failure : 'storage';
+}

@@ -1,10 +1,7 @@
 // The order in which verse files play: the basmala, repeats, and the end of a surah.
 import { findSurah, getSurah, hasBasmalaHeading } from '../../Content/Quran/surahs';
 import { formatAudioKey, type VerseReference } from '../quran/verseReference';
-
-export const SPEEDS = [0.75, 1, 1.25, 1.5, 2] as const;
-/** Total plays, including the first. Null repeats until the user stops. */
-export const REPEAT_COUNTS = [2, 3, 5, 7, 10, null] as const;
+import type { RecitationSettings } from './settings';
 
 const BASMALA_AUDIO_KEY = formatAudioKey({ surah: 1, verse: 1 });
 
@@ -15,12 +12,6 @@ export interface VerseRange {
 }
 
 export type Repeat = { mode: 'off' | 'verse' | 'surah' } | { mode: 'range'; range: VerseRange };
-
-export interface PlaylistOptions {
-  repeat: Repeat;
-  repeatCount: number | null;
-  continuesToNextSurah: boolean;
-}
 
 /** A position in the playlist. */
 export interface PlaylistCursor {
@@ -44,8 +35,12 @@ export function isInRange({ surah, verse }: VerseReference, range: VerseRange): 
 }
 
 /** Returns the position that plays when the file at `cursor` ends, or null if playback ends there. */
-export function getNextCursor(cursor: PlaylistCursor, options: PlaylistOptions): PlaylistCursor | null {
-  const { repeat, repeatCount, continuesToNextSurah } = options;
+export function getNextCursor(
+  cursor: PlaylistCursor,
+  repeat: Repeat,
+  settings: RecitationSettings,
+): PlaylistCursor | null {
+  const { repeatCount, continuesToNextSurah } = settings;
   const { surah, verse } = cursor.reference;
   const hasIterationsLeft = repeat.mode !== 'off' && (repeatCount === null || cursor.iteration < repeatCount);
 

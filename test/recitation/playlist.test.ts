@@ -6,17 +6,19 @@ import {
   getNextCursor,
   listSurahAudioKeys,
   type PlaylistCursor,
-  type PlaylistOptions,
+  type Repeat,
 } from '../../Rules/recitation/playlist';
+import { DEFAULT_RECITATION_SETTINGS, type RecitationSettings } from '../../Rules/recitation/settings';
 
-const DEFAULT_OPTIONS: PlaylistOptions = { repeat: { mode: 'off' }, repeatCount: 2, continuesToNextSurah: false };
+type PlaylistOptions = Partial<RecitationSettings> & { repeat?: Repeat };
 
-function listCursors(surah: number, verse: number, options: Partial<PlaylistOptions> = {}, maxCount = 10_000) {
+function listCursors(surah: number, verse: number, options: PlaylistOptions = {}, maxCount = 10_000) {
+  const { repeat = { mode: 'off' }, ...settings } = options;
   const cursors: PlaylistCursor[] = [];
   let cursor: PlaylistCursor | null = createCursor({ surah, verse });
   while (cursor && cursors.length < maxCount) {
     cursors.push(cursor);
-    cursor = getNextCursor(cursor, { ...DEFAULT_OPTIONS, ...options });
+    cursor = getNextCursor(cursor, repeat, { ...DEFAULT_RECITATION_SETTINGS, repeatCount: 2, ...settings });
   }
   return cursors;
 }
