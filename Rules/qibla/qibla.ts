@@ -1,11 +1,10 @@
 // The great-circle bearing and distance from a location to the Kaaba, on a sphere.
 import { Coordinates as AdhanCoordinates, Qibla as calculateBearing } from 'adhan';
+import { calculateDistanceKm } from '../geo';
 import type { Coordinates, Location } from '../prayer/types';
-import { toRadians } from './angles';
 
 export const KAABA: Coordinates = { lat: 21.4225, lng: 39.8262 };
 
-const EARTH_MEAN_RADIUS_KM = 6371.0088;
 /** A position is accurate to about 100 m, so a bearing from closer than this can point anywhere. */
 const KAABA_RADIUS_KM = 0.15;
 const MECCA_RADIUS_KM = 20;
@@ -23,18 +22,10 @@ export interface Qibla {
  */
 export type KaabaProximity = 'atKaaba' | 'meccaCity' | 'nearKaaba' | 'distant';
 
-/** Uses the haversine formula. */
-function calculateDistanceKm({ lat, lng }: Coordinates): number {
-  const haversine =
-    Math.sin(toRadians(KAABA.lat - lat) / 2) ** 2 +
-    Math.cos(toRadians(lat)) * Math.cos(toRadians(KAABA.lat)) * Math.sin(toRadians(KAABA.lng - lng) / 2) ** 2;
-  return 2 * EARTH_MEAN_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
-}
-
 export function calculateQibla(coordinates: Coordinates): Qibla {
   return {
     bearing: calculateBearing(new AdhanCoordinates(coordinates.lat, coordinates.lng)),
-    distanceKm: calculateDistanceKm(coordinates),
+    distanceKm: calculateDistanceKm(coordinates, KAABA),
   };
 }
 
