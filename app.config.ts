@@ -1,7 +1,31 @@
 // The app's identity and native configuration.
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 
-const config: ExpoConfig = {
+const USAGE_DESCRIPTIONS = {
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Zulfa uses your location to work out prayer times and the Qibla. It stays on your phone.',
+    NSMicrophoneUsageDescription:
+      'Zulfa records your recitation to check your memorization. The recording is deleted after the check.',
+    NSMotionUsageDescription: 'Zulfa uses the motion sensors to point the compass toward the Qibla.',
+  },
+  ar: {
+    NSLocationWhenInUseUsageDescription: 'يستخدم زلفى موقعك لحساب مواقيت الصلاة واتجاه القبلة، ويبقى موقعك على هاتفك.',
+    NSMicrophoneUsageDescription: 'يسجّل زلفى تلاوتك لاختبار حفظك، ثم يُحذف التسجيل بعد الاختبار.',
+    NSMotionUsageDescription: 'يستخدم زلفى مستشعرات الحركة لتوجيه البوصلة نحو القبلة.',
+  },
+};
+
+// The adhan files exist only after `npm run adhan`. withReleaseCheck stops a release build that lacks them.
+const SOUND_PATHS = [
+  './assets/sounds/tone.wav',
+  './assets/sounds/generated/adhan.mp3',
+  './assets/sounds/generated/adhan_opening.wav',
+];
+
+const createConfig = ({ projectRoot }: ConfigContext): ExpoConfig => ({
   name: 'Zulfa',
   slug: 'zulfa',
   version: '1.0.0',
@@ -9,9 +33,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.zulfa' },
+  locales: {
+    en: { ios: { CFBundleDisplayName: 'Zulfa', ...USAGE_DESCRIPTIONS.en }, android: { app_name: 'Zulfa' } },
+    ar: { ios: { CFBundleDisplayName: 'زلفى', ...USAGE_DESCRIPTIONS.ar }, android: { app_name: 'زلفى' } },
+  },
+  ios: {
+    bundleIdentifier: 'app.zulfa',
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: { ...USAGE_DESCRIPTIONS.en, CFBundleAllowMixedLocalizations: true },
+  },
   android: {
     package: 'app.zulfa',
+    allowBackup: false,
+    // Without it, expo-sensors samples at about 5 Hz on Android 12+, too slowly for the compass.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -20,6 +55,24 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/favicon.png' },
   plugins: [
+    // The first plugin's changes are applied last, so it can remove what the others add.
+    './plugins/withoutPush',
+    './plugins/withoutUnusedPermissions',
+    './plugins/withoutDatabaseBackup',
+    './plugins/withExactAlarms',
+    './plugins/withReleaseCheck',
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: '#00797B',
+        sounds: SOUND_PATHS.filter((path) => existsSync(join(projectRoot, path))),
+      },
+    ],
+    ['expo-audio', { enableBackgroundPlayback: true, enableBackgroundRecording: false }],
+    ['expo-location', { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ar'] }],
+    'expo-background-task',
     [
       'expo-splash-screen',
       {
@@ -30,6 +83,6 @@ const config: ExpoConfig = {
       },
     ],
   ],
-};
+});
 
-export default config;
+export default createConfig;

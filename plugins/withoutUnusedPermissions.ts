@@ -1,0 +1,36 @@
+// Blocks the Android permissions that the template and libraries declare for features that the app does not use.
+import { AndroidConfig, type ConfigPlugin } from 'expo/config-plugins';
+
+const UNUSED_PERMISSIONS = [
+  // Expo's template, expo-file-system, expo-sensors (pedometer) and expo-network (IP address)
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.ACTIVITY_RECOGNITION',
+  'android.permission.ACCESS_WIFI_STATE',
+  // Firebase Messaging and the Play install referrer, both through expo-notifications
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // ShortcutBadger (launcher badge counts), through expo-notifications
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+const withoutUnusedPermissions: ConfigPlugin = (config) =>
+  AndroidConfig.Permissions.withBlockedPermissions(config, UNUSED_PERMISSIONS);
+
+export default withoutUnusedPermissions;
