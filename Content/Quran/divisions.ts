@@ -1,5 +1,5 @@
 // The 30 juz, the 604 pages of the Medina mushaf and the 15 verses of prostration.
-import { compareVerseReferences, isSameVerse, type VerseReference } from '../../Rules/quran/verseReference';
+import { compareVerseReferences, type VerseReference } from '../../Rules/quran/verseReference';
 import divisions from './generated/divisions.json';
 import { getSurah } from './surahs';
 
@@ -11,6 +11,7 @@ export interface PageRange {
 }
 
 export const JUZ_STARTS: readonly VerseReference[] = divisions.juzStarts;
+export const SAJDA_VERSES: readonly VerseReference[] = divisions.sajdas;
 
 function getDivisionNumber(starts: readonly VerseReference[], reference: VerseReference): number {
   const nextIndex = starts.findIndex((start) => compareVerseReferences(start, reference) > 0);
@@ -33,8 +34,4 @@ export function getPageRanges(surah: number): PageRange[] {
     const nextFirstVerse = firstVerses[index + 1] ?? getSurah(surah).verseCount + 1;
     return { page: firstPage + index, firstVerse, lastVerse: nextFirstVerse - 1 };
   });
-}
-
-export function isSajdaVerse(reference: VerseReference): boolean {
-  return divisions.sajdas.some((sajda) => isSameVerse(sajda, reference));
 }

@@ -4,7 +4,13 @@ import { createExcerpt, type ExcerptSegment } from '../../Rules/quran/excerpt';
 import type { TranslationChoice } from '../../Rules/quran/readerSettings';
 import { parseSearchQuery } from '../../Rules/quran/searchQuery';
 import type { VerseReference } from '../../Rules/quran/verseReference';
-import { isUthmaniSpelling, searchVerses, type SearchIndex, type VerseMatches } from '../../Rules/quran/verseSearch';
+import {
+  isUthmaniSpelling,
+  searchVerses,
+  type Matcher,
+  type SearchIndex,
+  type VerseMatches,
+} from '../../Rules/quran/verseSearch';
 import { loadVerseText } from './editions';
 import surahEntries from './generated/search/surahNames.json';
 import { findSurah, isValidVerseReference } from './surahs';
@@ -30,9 +36,12 @@ async function loadSearchIndex(edition: SearchEdition): Promise<SearchIndex<Sear
   return { edition, texts: (await INDEX_IMPORTERS[edition]()).default };
 }
 
-/** Never rejects: `searchQuran` loads the same indexes and reports the failure. */
+/** Loads one index per idle period. A failure is ignored here: `searchQuran` loads the index again and reports it. */
 export async function preloadSearchIndexes(): Promise<void> {
-  await Promise.allSettled(Object.values(INDEX_IMPORTERS).map((importIndex) => importIndex()));
+  for (const importIndex of Object.values(INDEX_IMPORTERS)) {
+    await new Promise((resolve) => requestIdleCallback(resolve));
+    await Promise.allSettled([importIndex()]);
+  }
 }
 
 /** Returns the editions in the script of `query`, the most likely one first. */
@@ -71,7 +80,8 @@ export function isArabicEdition(edition: SearchEdition): boolean {
 /** A match in the plain spelling is displayed in the Uthmani text, whose words correspond one to one. */
 export async function loadExcerpt(
   reference: VerseReference,
-  { edition, matchers }: Pick<VerseMatches<SearchEdition>, 'edition' | 'matchers'>,
+  edition: SearchEdition,
+  matchers: Matcher[],
 ): Promise<ExcerptSegment[]> {
   const [displayText, searchedText] = await Promise.all([
     loadVerseText(isArabicEdition(edition) ? 'uthmani' : edition, reference),

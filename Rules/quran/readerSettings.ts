@@ -2,11 +2,11 @@
 import type { Language } from '../preferences';
 
 export const READER_VIEWS = ['verses', 'flowing'] as const;
-export const TRANSLATIONS = ['itani', 'pickthall'] as const;
+export const TRANSLATION_CHOICES = ['itani', 'pickthall', 'none'] as const;
 
 export type ReaderView = (typeof READER_VIEWS)[number];
-export type Translation = (typeof TRANSLATIONS)[number];
-export type TranslationChoice = Translation | 'none';
+export type TranslationChoice = (typeof TRANSLATION_CHOICES)[number];
+export type Translation = Exclude<TranslationChoice, 'none'>;
 
 export interface ReaderSettings {
   view: ReaderView;

@@ -1,11 +1,6 @@
 // Decides when a look-up becomes reading, and which former positions stay available as recent ones.
 import { isSameVerse, type VerseReference } from './verseReference';
 
-export interface ReadingPosition extends VerseReference {
-  /** ISO 8601. */
-  updatedAt: string;
-}
-
 export const MAX_RECENT_POSITIONS = 8;
 // Seeking around one surah must not evict the positions in other surahs.
 const MAX_RECENT_POSITIONS_PER_SURAH = 3;

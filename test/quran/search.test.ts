@@ -22,7 +22,7 @@ async function findReferences(query: string): Promise<string[]> {
 
 async function getExcerpt(query: string, reference: VerseReference) {
   const { verseMatches } = await getMatches(query);
-  return verseMatches ? loadExcerpt(reference, verseMatches) : [];
+  return verseMatches ? loadExcerpt(reference, verseMatches.edition, verseMatches.matchers) : [];
 }
 
 describe('surah search', () => {

@@ -1,6 +1,6 @@
 // The bundled Quran text and metadata, read through the loaders that the app uses.
 import { createHash } from 'node:crypto';
-import { getJuzNumber, getPageRanges, isSajdaVerse, JUZ_STARTS } from '../../Content/Quran/divisions';
+import { getJuzNumber, getPageRanges, JUZ_STARTS, SAJDA_VERSES } from '../../Content/Quran/divisions';
 import { loadSurahTexts, loadVerseText } from '../../Content/Quran/editions';
 import {
   getSurah,
@@ -11,6 +11,7 @@ import {
 } from '../../Content/Quran/surahs';
 import type { Edition } from '../../Content/Quran/types';
 import { formatVerseMarker, loadVerses } from '../../Content/Quran/verses';
+import { toStandardEncoding } from '../../Rules/quran/standardEncoding';
 import { getTafsirPassage } from '../../Rules/quran/tafsir';
 
 async function loadEdition(edition: Edition): Promise<string[][]> {
@@ -117,14 +118,22 @@ describe('divisions', () => {
 
   test('the sajda verses are those whose text has the sajda sign', async () => {
     const texts = (await loadEdition('uthmani')).flat();
-    expect(texts.map((_, index) => isSajdaVerse(getVerseReference(index)))).toEqual(
-      texts.map((text) => text.includes('۩')),
-    );
+    expect(SAJDA_VERSES).toEqual(texts.flatMap((text, index) => (text.includes('۩') ? getVerseReference(index) : [])));
   });
 });
 
 describe('tafsir passages', () => {
   test('a passage spans the consecutive verses that share its text', () => {
     expect(getTafsirPassage(['a', 'b', 'b', 'b', 'c', 'b'], 3)).toEqual({ firstVerse: 2, lastVerse: 4, text: 'b' });
+  });
+});
+
+describe('toStandardEncoding', () => {
+  test('staggered tanween becomes ordinary tanween', () => {
+    expect(toStandardEncoding('د\u0657 د\u065E د\u0656')).toBe('د\u064B د\u064C د\u064D');
+  });
+
+  test('sukun and the silent-letter sign stay distinct', () => {
+    expect(toStandardEncoding('ل\u06E1 ا\u0652')).toBe('ل\u0652 ا\u06DF');
   });
 });

@@ -6,6 +6,7 @@ import { searchQuran } from '../../Content/Quran/search';
 import { readEdition, readVerseReferences } from '../../Content/Quran/sources';
 import { hasBasmalaHeading, SURAHS } from '../../Content/Quran/surahs';
 import { loadVerses } from '../../Content/Quran/verses';
+import { toStandardEncoding } from '../../Rules/quran/standardEncoding';
 import { formatVerseReference } from '../../Rules/quran/verseReference';
 import { createIndexText, searchVerses } from '../../Rules/quran/verseSearch';
 
@@ -53,6 +54,11 @@ function extractLetters(text: string): string {
     .replaceAll('ى', 'ي');
 }
 
+/** Tanween, sukun and the silent-letter sign. Before a small meem, only Tanzil writes the vowel as a tanween. */
+function extractConvertedMarks(text: string): string {
+  return (text.match(/[\u064B-\u064D](?![\u06E2\u06ED])|\u0652|\u06DF/g) ?? []).join('');
+}
+
 function checkEquality(label: string, actual: string[], expected: string[], normalize: (text: string) => string): void {
   assert.deepEqual([actual.length, expected.length], [references.length, references.length]);
   const mismatches = references.filter(
@@ -92,6 +98,12 @@ async function runChecks(): Promise<void> {
 
   checkEquality('King Fahd Complex, letters and marks', texts, kingFahdTexts, normalizeSpacing);
   checkEquality('Tanzil, letters', texts, tanzilTexts, extractLetters);
+  checkEquality(
+    'Tanzil, marks converted for the clipboard',
+    texts.map(toStandardEncoding),
+    tanzilTexts,
+    extractConvertedMarks,
+  );
   checkSearchRecall('King Fahd Complex', kingFahdTexts, 1);
   checkSearchRecall('Tanzil', tanzilTexts, 1);
   checkSearchRecall('modern spelling', modernTexts, MIN_MODERN_SPELLING_RECALL);
