@@ -1,5 +1,5 @@
 // The preset tasbih phrases and the after-prayer round. Stored rows refer to these ids, so they never change.
-import type { TasbihPhrase } from '../../Rules/tasbih/phrases';
+import { DEFAULT_PHRASE_ID, type TasbihPhrase } from '../../Rules/tasbih/phrases';
 import { PHRASES, type PhraseKey } from '../Adhkar/texts/phrases';
 
 export interface PresetPhrase extends TasbihPhrase {
@@ -10,12 +10,10 @@ function createPreset(id: string, key: PhraseKey, goal: number): PresetPhrase {
   return { id, text: PHRASES[key].arabic, meaning: PHRASES[key].translation, isPreset: true, goal };
 }
 
-const TASBIH = createPreset('b2ff1d15-cb70-4d7b-aff4-289710b7cb05', 'tasbih', 33);
+const TASBIH = createPreset(DEFAULT_PHRASE_ID, 'tasbih', 33);
 const TAHMID = createPreset('c55fbe3a-b161-4e55-8b13-d963dd72f635', 'tahmid', 33);
 const TAKBIR = createPreset('32f94393-865a-4ea6-8d1f-0e76c17114dc', 'takbir', 33);
 const TAHLIL = createPreset('b2bdf37f-64b1-4b21-b5b7-cc2dd61f428f', 'tahlil', 100);
-
-export const DEFAULT_PRESET = TASBIH;
 
 export const PRESETS = [
   TASBIH,
@@ -51,8 +49,8 @@ export function listPhrases(storedPhrases: TasbihPhrase[]): TasbihPhrase[] {
   return [...presets, ...storedPhrases.filter((phrase) => !phrase.isPreset)];
 }
 
-/** Returns the steps of one round. `selectedId` is a phrase's id, the after-prayer round's id, or null for the default. */
-export function getRoundSteps(selectedId: string | null, phrases: TasbihPhrase[]): TasbihPhrase[] {
+/** Returns the steps of one round. `selectedId` is the id of a phrase or of the after-prayer round. */
+export function getRoundSteps(selectedId: string, phrases: TasbihPhrase[]): TasbihPhrase[] {
   if (selectedId === AFTER_PRAYER_ROUND.id) return AFTER_PRAYER_ROUND.steps;
-  return [phrases.find(({ id }) => id === (selectedId ?? DEFAULT_PRESET.id)) ?? DEFAULT_PRESET];
+  return [phrases.find(({ id }) => id === selectedId) ?? TASBIH];
 }

@@ -1,4 +1,72 @@
-// Side effects of the adhkar actions.
+// Stores each change of a card's count, vibrates, and follows changes of date.
+import { isAnyOf } from '@reduxjs/toolkit';
+import { deleteOldProgress, loadStreakRuns, saveCompletion, saveProgress } from '../../Database/queries/adhkar';
+import { persistChange } from '../persistence';
+import {
+  cardCounted,
+  cardReset,
+  changeUndone,
+  getCurrentCard,
+  sessionResumed,
+  streakRunsLoaded,
+} from '../slices/adhkar';
+import { appForegrounded, dayChanged } from '../slices/device';
+import { loadCurrentDays, openSession } from '../thunks/adhkar';
 import type { StartListening } from '../types';
 
-export function addAdhkarListeners(_startListening: StartListening): void {}
+export function addAdhkarListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: cardCounted,
+    effect: (_action, { getOriginalState, extra }) => {
+      const previousRemaining = getCurrentCard(getOriginalState().adhkar)?.remaining ?? 0;
+      if (previousRemaining > 0) extra.services.haptics.playVibration(previousRemaining === 1 ? 'success' : 'tick');
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(cardCounted, cardReset, changeUndone),
+    effect: async (_action, { dispatch, getState, getOriginalState, extra }) => {
+      const current = getCurrentCard(getState().adhkar);
+      if (!current) return;
+      const { session, progress, card, remaining } = current;
+      const previousProgress = getOriginalState().adhkar.progressByDate[session.date];
+      if (progress === previousProgress) return;
+
+      const isNewlyCompleted = progress.completedCollections !== previousProgress?.completedCollections;
+      const timestamp = extra.services.clock.getTime();
+      await dispatch(
+        persistChange(async (sql) => {
+          await saveProgress(sql, { date: session.date, itemId: card.id, remaining });
+          if (isNewlyCompleted) {
+            await saveCompletion(sql, session, timestamp);
+            await deleteOldProgress(sql, session.date);
+          }
+        }),
+      );
+      if (isNewlyCompleted) {
+        dispatch(
+          streakRunsLoaded(await extra.database.runQuery((sql) => loadStreakRuns(sql, getState().device.today))),
+        );
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: dayChanged,
+    effect: (_action, { dispatch }) => dispatch(loadCurrentDays()),
+  });
+
+  // A session that was in the background does not keep its date past midnight.
+  startListening({
+    actionCreator: appForegrounded,
+    effect: async (_action, { dispatch, getState, extra }) => {
+      const { adhkar, device } = getState();
+      if (!adhkar.session) return;
+      if (adhkar.session.date === device.today) {
+        dispatch(sessionResumed({ timestamp: extra.services.clock.getTime() }));
+      } else {
+        await dispatch(openSession(adhkar.session.collection));
+      }
+    },
+  });
+}

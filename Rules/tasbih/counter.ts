@@ -10,7 +10,8 @@ export interface TasbihSession {
   count: number;
   goal: number;
   startedAt: number;
-  lastTapAt: number;
+  /** Null while the session is being counted. */
+  endedAt: number | null;
   /** `count` split by the date of each tap. */
   countsByDate: Record<IsoDate, number>;
 }
@@ -37,6 +38,8 @@ export interface Tap {
   /** Used only if the tap starts a session. */
   newSessionId: string;
 }
+
+const MAX_UNDOABLE_SESSIONS = 10;
 
 export const EMPTY_COUNTER: Counter = { tapCount: 0, sessions: [] };
 
@@ -71,7 +74,7 @@ function createSession({ id, text, goal }: TasbihPhrase, { newSessionId, timesta
     count: 0,
     goal,
     startedAt: timestamp,
-    lastTapAt: timestamp,
+    endedAt: null,
     countsByDate: {},
   };
 }
@@ -79,17 +82,19 @@ function createSession({ id, text, goal }: TasbihPhrase, { newSessionId, timesta
 function addToSession(session: TasbihSession, date: IsoDate, increment: number): TasbihSession {
   const countsByDate = { ...session.countsByDate, [date]: (session.countsByDate[date] ?? 0) + increment };
   if (countsByDate[date] === 0) delete countsByDate[date];
-  return { ...session, count: session.count + increment, countsByDate };
+  return { ...session, count: session.count + increment, countsByDate, endedAt: null };
 }
 
 export function addTap(counter: Counter, steps: TasbihPhrase[], tap: Tap): Counter {
   const { phrase, isRoundComplete } = getPosition(steps, counter.tapCount);
+  const nextPhrase = isRoundComplete ? getPosition(steps, 0).phrase : phrase;
   const openSession = findOpenSession(counter);
-  const session = openSession ?? createSession(isRoundComplete ? getPosition(steps, 0).phrase : phrase, tap);
+  const session = addToSession(openSession ?? createSession(nextPhrase, tap), tap.date, 1);
+  const endedAt = hasReachedGoal(session) ? tap.timestamp : null;
   const earlierSessions = openSession ? counter.sessions.slice(0, -1) : counter.sessions;
   return {
     tapCount: counter.tapCount + 1,
-    sessions: [...earlierSessions, { ...addToSession(session, tap.date, 1), lastTapAt: tap.timestamp }],
+    sessions: [...earlierSessions, { ...session, endedAt }].slice(-MAX_UNDOABLE_SESSIONS),
   };
 }
 

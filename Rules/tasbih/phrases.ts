@@ -4,6 +4,8 @@ import { parseInteger } from '../digits';
 
 export const GOAL_RANGE = { min: 1, max: 10_000 } as const;
 export const MAX_PHRASE_LENGTH = 300;
+/** The id of the preset "Subhana-llah". */
+export const DEFAULT_PHRASE_ID = 'b2ff1d15-cb70-4d7b-aff4-289710b7cb05';
 
 export interface TasbihPhrase {
   id: string;
