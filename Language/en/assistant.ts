@@ -1,2 +1,63 @@
-// English text of the assistant screens.
-export const assistant = {};
+// English text of the assistant, and of the consent and notices that it shares with memorization.
+export const assistant = {
+  title: 'Assistant',
+  disclaimer: 'Not a fatwa. For your own case, consult a scholar.',
+  welcome: {
+    title: 'Ask about Islam',
+    message: 'Answers cite the Quran, Bukhari and Muslim, so you can check them.',
+  },
+  starters: {
+    wudu: 'How do I make wudu?',
+    fasting: 'What if I eat by mistake while fasting?',
+    travel: 'How do I shorten prayers on a journey?',
+    verse: 'What does Ayat al-Kursi say?',
+  },
+  questionLabel: 'Your question',
+  placeholder: 'Ask a question',
+  counter: '{{length}} / {{max}}',
+  tooLong: 'Shorten your question to {{max}} characters.',
+  send: 'Send',
+  stop: 'Stop waiting',
+  waiting: 'Looking for sources…',
+  noSource: 'No source found — consult a scholar.',
+  unanswered: {
+    timeout: 'No answer came within 30 seconds. Your question is kept.',
+    invalidInput: 'The server could not read this question. Try wording it differently.',
+    interrupted: 'This question has not been answered.',
+  },
+  sources: 'Sources',
+  quranSource: '{{name}} {{surah}}:{{verses}}',
+  openInReader: 'Opens the verse in the reader',
+  hadithSource: { Bukhari: 'Bukhari {{number}}', Muslim: 'Muslim {{number}}' },
+  excerpt: 'Excerpt from {{source}}',
+  copy: 'Copy answer',
+  copied: 'Answer copied',
+  showEarlier: 'Show earlier questions',
+  clear: {
+    title: 'Clear history',
+    message: 'Delete all your questions and their answers from this phone?',
+    confirm: 'Clear',
+  },
+  consent: {
+    title: 'Before anything is sent',
+    sent: 'Your questions to the assistant and your memorization recordings are sent to the Zulfa server.',
+    notKept: 'The server replies, then keeps nothing. It logs nothing and shares nothing.',
+    revocable: 'You are asked once, and can withdraw your consent in Settings.',
+    agree: 'I agree',
+    decline: 'Not now',
+  },
+  unavailable: {
+    assistant: {
+      offline: 'You are offline. The assistant needs a connection.',
+      noServer: 'The assistant is unavailable: this version of Zulfa has no server.',
+      unreachable: 'The assistant is unavailable: the server cannot be reached.',
+      refused: 'The assistant cannot take questions right now. Try again in a minute.',
+    },
+    transcribe: {
+      offline: 'You are offline. Checking a recitation needs a connection.',
+      noServer: 'Recitations cannot be checked: this version of Zulfa has no server.',
+      unreachable: 'Recitations cannot be checked: the server cannot be reached.',
+      refused: 'The server cannot check recitations right now. Try again later.',
+    },
+  },
+};
