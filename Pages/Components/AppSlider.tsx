@@ -1,10 +1,9 @@
 // The platform's slider in the surface's colours, running from the start side.
 import Slider, { type SliderProps } from '@react-native-community/slider';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { TOUCH_TARGET } from '../../Theme/metrics';
 import { useColors } from '../../Theme/ThemeProvider';
-import { LeftToRightOnWeb } from './LeftToRightOnWeb';
 
 interface Props extends Pick<SliderProps, 'step' | 'onValueChange' | 'onSlidingComplete' | 'style' | 'testID'> {
   label: string;
@@ -19,13 +18,14 @@ export function AppSlider({ label, valueText, style, ...sliderProps }: Props) {
   const colors = useColors();
   const { isRtl } = useLocale();
   return (
-    <LeftToRightOnWeb style={style}>
+    <View style={style}>
       <Slider
         aria-label={label}
         aria-valuetext={valueText}
         aria-valuenow={sliderProps.value}
         aria-valuemin={sliderProps.minimumValue}
         aria-valuemax={sliderProps.maximumValue}
+        // The browser version lays out right-to-left by itself, but reads the pointer from the left unless inverted.
         inverted={isRtl && Platform.OS === 'web'}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.outline}
@@ -33,7 +33,7 @@ export function AppSlider({ label, valueText, style, ...sliderProps }: Props) {
         style={styles.slider}
         {...sliderProps}
       />
-    </LeftToRightOnWeb>
+    </View>
   );
 }
 
