@@ -8,7 +8,7 @@ export type TabParams = {
   Today: undefined;
   Adhkar: undefined;
   Quran: undefined;
-  Prayer: { tab?: string } | undefined;
+  Prayer: { tab?: string; adhan?: string } | undefined;
   More: undefined;
 };
 

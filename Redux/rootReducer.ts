@@ -6,6 +6,7 @@ import { adhkarSlice } from './slices/adhkar';
 import { alertsSlice } from './slices/alerts';
 import { assistantSlice } from './slices/assistant';
 import { deviceSlice } from './slices/device';
+import { downloadsSlice } from './slices/downloads';
 import { memorizationSlice } from './slices/memorization';
 import { prayerSlice } from './slices/prayer';
 import { preferencesSlice } from './slices/preferences';
@@ -19,6 +20,7 @@ export const sliceReducer = combineSlices(
   alertsSlice,
   assistantSlice,
   deviceSlice,
+  downloadsSlice,
   memorizationSlice,
   prayerSlice,
   preferencesSlice,

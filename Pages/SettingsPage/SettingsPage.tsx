@@ -17,7 +17,7 @@ import { SegmentedControl } from '../Components/SegmentedControl';
 import { SheetScreen } from '../Components/SheetScreen';
 import { SwitchRow } from '../Components/SwitchRow';
 import { AccentPicker } from './AccentPicker';
-import { FontScaleCard } from './FontScaleCard';
+import { FontScaleCard } from '../Components/FontScaleCard';
 import { VersePreview } from './VersePreview';
 
 export function SettingsPage({ navigation }: StackPageProps<'Settings'>) {

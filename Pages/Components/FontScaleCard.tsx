@@ -2,10 +2,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { FONT_SCALE } from '../../Rules/preferences';
-import { AppSlider } from '../Components/AppSlider';
-import { AppText } from '../Components/AppText';
-import { Card } from '../Components/Card';
-import { IconButton } from '../Components/IconButton';
+import { AppSlider } from './AppSlider';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { IconButton } from './IconButton';
 
 interface Props {
   value: number;
