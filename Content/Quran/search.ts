@@ -73,7 +73,15 @@ export async function searchQuran(query: string, translation: TranslationChoice)
   }
 }
 
-export function isArabicEdition(edition: SearchEdition): boolean {
+/** Returns the surahs that `query` names or numbers, best match first. */
+export function searchSurahs(query: string): number[] {
+  const parsedQuery = parseSearchQuery(query, surahEntries);
+  if (parsedQuery.kind === 'text') return parsedQuery.surahs;
+  const surah = parsedQuery.kind === 'reference' ? parsedQuery.reference.surah : parsedQuery.surah;
+  return findSurah(surah) ? [surah] : [];
+}
+
+export function isArabicEdition(edition: SearchEdition): edition is 'plain' | 'uthmani' {
   return edition === 'plain' || edition === 'uthmani';
 }
 
