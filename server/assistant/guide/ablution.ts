@@ -142,7 +142,7 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 206, keyPhrase: 'دعهما فإني أدخلتهما طاهرتين' },
+      { collection: 'Bukhari', number: 206, keyPhrase: 'دعهما، فإني أدخلتهما طاهرتين' },
       { collection: 'Muslim', number: 274, keyPhrase: 'دعهما فإني أدخلتهما طاهرتين' },
       { collection: 'Muslim', number: 276, keyPhrase: 'ثلاثة أيام ولياليهن للمسافر ويوما وليلة للمقيم' },
     ],

@@ -103,7 +103,7 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 227, keyPhrase: 'تحته ثم تقرصه بالماء' },
+      { collection: 'Bukhari', number: 227, keyPhrase: 'تحته، ثم تقرصه بالماء' },
       { collection: 'Muslim', number: 291, keyPhrase: 'تحته ثم تقرصه بالماء' },
       { collection: 'Bukhari', number: 229, keyPhrase: 'كنت أغسل الجنابة من ثوب النبي' },
       { collection: 'Muslim', number: 288, keyPhrase: 'فركا فيصلي فيه' },
@@ -174,8 +174,8 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5889, keyPhrase: 'خمس من الفطرة الختان والاستحداد' },
-      { collection: 'Muslim', number: 257, keyPhrase: 'خمس من الفطرة الختان والاستحداد' },
+      { collection: 'Bukhari', number: 5889, keyPhrase: 'خمس من الفطرة الختان، والاستحداد' },
+      { collection: 'Muslim', number: 257, keyPhrase: 'الختان والاستحداد وتقليم الأظفار ونتف الإبط وقص الشارب' },
       { collection: 'Muslim', number: 258, keyPhrase: 'أن لا نترك أكثر من أربعين ليلة' },
     ],
     summary: {

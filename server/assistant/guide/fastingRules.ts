@@ -59,7 +59,7 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: ['2:184-185'],
     hadith: [
-      { collection: 'Bukhari', number: 1943, keyPhrase: 'إن شئت فصم وإن شئت فأفطر' },
+      { collection: 'Bukhari', number: 1943, keyPhrase: 'إن شئت فصم، وإن شئت فأفطر' },
       { collection: 'Muslim', number: 1121, keyPhrase: 'إن شئت فصم وإن شئت فأفطر' },
     ],
     summary: {
@@ -181,7 +181,7 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1927, keyPhrase: 'يقبل ويباشر وهو صائم' },
+      { collection: 'Bukhari', number: 1927, keyPhrase: 'يقبل ويباشر، وهو صائم' },
       { collection: 'Muslim', number: 1106, keyPhrase: 'يقبل إحدى نسائه وهو صائم' },
     ],
     summary: {

@@ -39,7 +39,7 @@ export const GHUSL_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 291, keyPhrase: 'ثم جهدها فقد وجب الغسل' },
+      { collection: 'Bukhari', number: 291, keyPhrase: 'ثم جهدها، فقد وجب الغسل' },
       { collection: 'Muslim', number: 348, keyPhrase: 'فقد وجب عليه الغسل' },
       { collection: 'Bukhari', number: 282, keyPhrase: 'نعم إذا رأت الماء' },
       { collection: 'Muslim', number: 313, keyPhrase: 'نعم إذا رأت الماء' },
@@ -194,7 +194,7 @@ export const GHUSL_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 228, keyPhrase: 'إنما ذلك عرق وليس بحيض' },
+      { collection: 'Bukhari', number: 228, keyPhrase: 'إنما ذلك عرق، وليس بحيض' },
       { collection: 'Muslim', number: 333, keyPhrase: 'إنما ذلك عرق وليس بالحيضة' },
       { collection: 'Bukhari', number: 326, keyPhrase: 'كنا لا نعد الكدرة والصفرة شيئا' },
     ],
@@ -224,7 +224,7 @@ export const GHUSL_TOPICS: GuideTopic[] = [
     verses: ['56:77-79'],
     hadith: [
       { collection: 'Muslim', number: 373, keyPhrase: 'يذكر الله على كل أحيانه' },
-      { collection: 'Bukhari', number: 297, keyPhrase: 'وأنا حائض ثم يقرأ القرآن' },
+      { collection: 'Bukhari', number: 297, keyPhrase: 'وأنا حائض، ثم يقرأ القرآن' },
       { collection: 'Muslim', number: 301, keyPhrase: 'وأنا حائض فيقرأ القرآن' },
     ],
     summary: {

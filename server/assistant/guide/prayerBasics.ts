@@ -252,7 +252,7 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
       ar: ['كيف يصلي المريض', 'حكم الصلاة جالسا على الكرسي', 'ما اقدر اوقف في الصلاة', 'هل أصلي وأنا مستلق على السرير'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 1117, keyPhrase: 'صل قائما فإن لم تستطع فقاعدا' }],
+    hadith: [{ collection: 'Bukhari', number: 1117, keyPhrase: 'صل قائما، فإن لم تستطع فقاعدا' }],
     summary: {
       en: 'The Prophet told a Companion who was ill to pray standing, or sitting if he could not stand, or on his side if he could not sit.',
       ar: 'أرشد النبي ﷺ صحابيًا مريضًا إلى الصلاة واقفًا، وعند العجز جالسًا، وعند العجز عن الجلوس مضطجعًا على جنبه.',

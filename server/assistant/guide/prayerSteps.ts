@@ -123,7 +123,7 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 772, keyPhrase: 'ثم سجد فقال سبحان ربي الأعلى' },
-      { collection: 'Bukhari', number: 794, keyPhrase: 'سبحانك اللهم ربنا وبحمدك اللهم اغفر لي' },
+      { collection: 'Bukhari', number: 794, keyPhrase: 'سبحانك اللهم ربنا وبحمدك، اللهم اغفر لي' },
       { collection: 'Muslim', number: 482, keyPhrase: 'وهو ساجد فأكثروا الدعاء' },
     ],
     summary: {
@@ -169,7 +169,7 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 831, keyPhrase: 'فليقل التحيات لله والصلوات والطيبات' },
+      { collection: 'Bukhari', number: 831, keyPhrase: 'فليقل التحيات لله، والصلوات والطيبات' },
       { collection: 'Muslim', number: 402, keyPhrase: 'ثم يتخير من المسألة ما شاء' },
       { collection: 'Muslim', number: 588, keyPhrase: 'إذا تشهد أحدكم فليستعذ بالله من أربع' },
     ],

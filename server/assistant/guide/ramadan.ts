@@ -40,7 +40,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1909, keyPhrase: 'صوموا لرؤيته وأفطروا لرؤيته' },
+      { collection: 'Bukhari', number: 1909, keyPhrase: 'صوموا لرؤيته، وأفطروا لرؤيته' },
       { collection: 'Muslim', number: 1081, keyPhrase: 'إذا رأيتم الهلال فصوموا' },
       { collection: 'Bukhari', number: 1914, keyPhrase: 'لا يتقدمن أحدكم رمضان بصوم يوم' },
       { collection: 'Muslim', number: 1082, keyPhrase: 'لا تقدموا رمضان بصوم يوم' },
@@ -89,7 +89,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: ['2:187'],
     hadith: [
-      { collection: 'Bukhari', number: 1954, keyPhrase: 'وغربت الشمس فقد أفطر الصائم' },
+      { collection: 'Bukhari', number: 1954, keyPhrase: 'وغربت الشمس، فقد أفطر الصائم' },
       { collection: 'Muslim', number: 1100, keyPhrase: 'وغابت الشمس فقد أفطر الصائم' },
       { collection: 'Bukhari', number: 1957, keyPhrase: 'لا يزال الناس بخير ما عجلوا الفطر' },
       { collection: 'Muslim', number: 1098, keyPhrase: 'لا يزال الناس بخير ما عجلوا الفطر' },

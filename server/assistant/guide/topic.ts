@@ -5,7 +5,7 @@ export interface HadithCitation {
   collection: 'Bukhari' | 'Muslim';
   /** The standard number. In Muslim, one number covers every narration listed under it. */
   number: number;
-  /** 3 to 8 consecutive Arabic words of the hadith, which the reference check looks for under `number`. */
+  /** A verbatim excerpt of 3 to 8 Arabic words, which the reference check looks for under `number`. */
   keyPhrase: string;
 }
 

@@ -45,7 +45,7 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 990, keyPhrase: 'صلى ركعة واحدة توتر له' },
+      { collection: 'Bukhari', number: 990, keyPhrase: 'صلى ركعة واحدة، توتر له' },
       { collection: 'Bukhari', number: 998, keyPhrase: 'اجعلوا آخر صلاتكم بالليل وترا' },
       { collection: 'Muslim', number: 755, keyPhrase: 'فليوتر أوله ومن طمع أن يقوم آخره' },
     ],
@@ -119,7 +119,7 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1981, keyPhrase: 'وركعتى الضحى وأن أوتر' },
+      { collection: 'Bukhari', number: 1981, keyPhrase: 'وركعتى الضحى، وأن أوتر' },
       { collection: 'Muslim', number: 720, keyPhrase: 'ويجزئ من ذلك ركعتان يركعهما من الضحى' },
     ],
     summary: {
@@ -162,7 +162,7 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1075, keyPhrase: 'السورة فيها السجدة فيسجد ونسجد' },
+      { collection: 'Bukhari', number: 1075, keyPhrase: 'السورة فيها السجدة، فيسجد ونسجد' },
       { collection: 'Muslim', number: 575, keyPhrase: 'فيها سجدة فيسجد ونسجد معه' },
       { collection: 'Bukhari', number: 1073, keyPhrase: 'فلم يسجد فيها' },
     ],

@@ -1,0 +1,182 @@
+// Guide topics on illness, distress and protection.
+import type { GuideTopic } from './topic';
+
+export const HARDSHIP_TOPICS: GuideTopic[] = [
+  {
+    id: 'patience',
+    title: { en: 'Patience in hardship', ar: 'الصبر على البلاء' },
+    phrasings: {
+      en: ['Why does Allah test us', 'What is the reward of sabr', 'Does illness erase sins', 'Why am I suffering'],
+      ar: ['لماذا يبتلينا الله', 'ما أجر الصبر على البلاء', 'تعبت من كثر المصايب', 'هل المرض يكفر الذنوب'],
+    },
+    verses: ['2:155-157'],
+    hadith: [{ collection: 'Bukhari', number: 5641, keyPhrase: 'الشوكة يشاكها، إلا كفر الله بها من خطاياه' }],
+    summary: {
+      en: "Allah tests people with fear, hunger and loss, and promises the patient His blessings and mercy. Every fatigue, illness, worry or sorrow a Muslim meets, even a thorn's prick, atones for some of his sins.",
+      ar: 'يختبر الله الناس بالخوف والجوع والفقد، ويبشر الصابرين بصلواته ورحمته. وكل ما يلقاه المسلم من تعب أو مرض أو هم، ولو وخزة شوكة، يكفّر من ذنوبه.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'anxiety',
+    title: { en: 'Supplication in worry and distress', ar: 'دعاء الهم والكرب' },
+    phrasings: {
+      en: [
+        'Dua for anxiety and stress',
+        'I feel sad and depressed',
+        'What do I say in distress',
+        'Supplication for worry and debt',
+      ],
+      ar: ['ما دعاء الهم والحزن', 'دعاء الكرب والفرج', 'حاسس بضيق وقلق', 'دعاء لثقل الدين'],
+    },
+    verses: ['13:28', '21:87-88'],
+    hadith: [
+      { collection: 'Bukhari', number: 6369, keyPhrase: 'اللهم إني أعوذ بك من الهم والحزن' },
+      { collection: 'Bukhari', number: 6346, keyPhrase: 'لا إله إلا الله العظيم الحليم' },
+    ],
+    summary: {
+      en: "Hearts find rest in remembering Allah, and Yunus was delivered when he glorified Him and admitted his fault. The Prophet sought refuge from worry, grief and the weight of debt, and in distress he declared Allah's oneness and greatness.",
+      ar: 'طمأنينة القلب في ذكر الله، وقد نجا يونس حين وحّد ربه وسبحه واعترف بخطئه. وكان النبي ﷺ يستعيذ من الهم والحزن وثقل الدين، ويهلل الله ويعظمه عند الكرب.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'despair-of-life',
+    title: { en: 'Wishing for death', ar: 'تمني الموت' },
+    phrasings: {
+      en: [
+        'Can I wish for death',
+        'I do not want to live any more',
+        'What does Islam say about suicide',
+        'I feel hopeless and want to die',
+      ],
+      ar: ['ما حكم تمني الموت', 'ماذا يقول الإسلام عن الانتحار', 'تعبت من الحياة وابغى اموت', 'أفكر في إنهاء حياتي'],
+    },
+    verses: ['4:29', '39:53'],
+    hadith: [{ collection: 'Bukhari', number: 5671, keyPhrase: 'اللهم أحيني ما كانت الحياة خيرا لي' }],
+    summary: {
+      en: 'The verses forbid killing oneself, recall that Allah is merciful to you, and say never to despair of His mercy. The Prophet told those in pain not to wish for death, and to leave to Allah in prayer what is best for them.',
+      ar: 'تنهى الآيتان عن قتل النفس، وتذكّران برحمة الله بعباده، وتنهيان عن اليأس منها. ونهى النبي ﷺ المتألم عن تمني الموت، وعلّمه أن يفوض إلى الله في دعائه ما هو خير له.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'healing',
+    title: { en: 'Supplication for the sick', ar: 'الدعاء للمريض والرقية' },
+    phrasings: {
+      en: [
+        'Dua for a sick person',
+        'What do I say when I am in pain',
+        'Ruqyah for shifa',
+        'Is there a cure for every disease',
+      ],
+      ar: ['ما الدعاء للمريض', 'ماذا أقول عند الألم', 'امي مريضة ادعيلها بايه', 'الرقية الشرعية للشفاء'],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 5743, keyPhrase: 'اللهم رب الناس أذهب الباس، اشفه وأنت الشافي' },
+      { collection: 'Muslim', number: 2202, keyPhrase: 'أعوذ بالله وقدرته من شر ما أجد وأحاذر' },
+      { collection: 'Bukhari', number: 5678, keyPhrase: 'ما أنزل الله داء إلا أنزل له شفاء' },
+    ],
+    summary: {
+      en: "The Prophet would pass his right hand over a sick relative and ask Allah, the only Healer, for a complete cure. For pain he taught placing a hand on the spot, saying Allah's name three times and seeking His refuge seven times. He said that Allah has sent a cure for every disease.",
+      ar: 'كان النبي ﷺ يمسح على المريض من أهله بيمينه ويسأل الله الشافي شفاء تامًا. وعلّم المتألم وضع يده على موضع الألم والتسمية ثلاثًا والاستعاذة سبعًا. وأخبر أن لكل مرض دواء أنزله الله.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'evil-eye',
+    title: { en: 'The evil eye and envy', ar: 'العين والحسد' },
+    phrasings: {
+      en: [
+        'Is the evil eye real',
+        'How do I protect my children from nazar',
+        'Dua against hasad',
+        'Protection from envious people',
+      ],
+      ar: ['هل العين حق', 'كيف أحصن أولادي من العين', 'حاسس اني محسود', 'ما يقي من الحسد'],
+    },
+    verses: ['113:1-5'],
+    hadith: [
+      { collection: 'Muslim', number: 2188, keyPhrase: 'العين حق ولو كان شىء سابق القدر سبقته' },
+      { collection: 'Bukhari', number: 3371, keyPhrase: 'أعوذ بكلمات الله التامة من كل شيطان وهامة' },
+    ],
+    summary: {
+      en: "The Prophet affirmed that the evil eye is real. He sought protection for al-Hasan and al-Husayn in Allah's perfect words from devils, harmful creatures and the evil eye. Surat al-Falaq seeks refuge from the envier.",
+      ar: 'أثبت النبي ﷺ الإصابة بالعين. وكان يحصّن الحسن والحسين بكلمات الله من الشياطين والهوام والعين. وفي سورة الفلق استعاذة من الحاسد.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'magic',
+    title: { en: 'Magic', ar: 'السحر' },
+    phrasings: {
+      en: [
+        'Is black magic real',
+        'How do I protect myself from sihr',
+        'Is practising witchcraft a sin',
+        'I fear someone did jadu on me',
+      ],
+      ar: ['ما حكم السحر', 'كيف أتحصن من السحر', 'خايف يكون معمول لي عمل', 'هل يضر الساحر أحدا'],
+    },
+    verses: ['2:102', '113:1-5'],
+    hadith: [{ collection: 'Bukhari', number: 2766, keyPhrase: 'الشرك بالله، والسحر' }],
+    summary: {
+      en: "The verse says that devils taught magic, that it harms nobody without Allah's leave, and that whoever takes it up has no share in the Hereafter. The Prophet counted it among the seven ruinous sins. Surat al-Falaq seeks refuge from those who blow on knots.",
+      ar: 'تذكر الآية أن الشياطين علّمت السحر، وأنه لا يضر دون إذن الله، وأن من اختاره لا نصيب له في الآخرة. وعدّه النبي ﷺ من المهلكات السبع. وفي سورة الفلق استعاذة ممن ينفثن في العقد.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'dreams',
+    title: { en: 'Dreams and nightmares', ar: 'الرؤيا والحلم' },
+    phrasings: {
+      en: [
+        'What do I do after a bad dream',
+        'I keep having nightmares',
+        'Are good dreams from Allah',
+        'Should I tell people my dream',
+      ],
+      ar: ['ماذا أفعل إذا رأيت حلما مزعجا', 'ما آداب الرؤيا', 'تجيني كوابيس', 'هل أحكي منامي للناس'],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 6985, keyPhrase: 'فليستعذ من شرها، ولا يذكرها لأحد' },
+      { collection: 'Muslim', number: 2261, keyPhrase: 'الرؤيا من الله والحلم من الشيطان' },
+    ],
+    summary: {
+      en: "A pleasing dream is from Allah: one thanks Him and may tell it. A bad one is from Satan: one blows lightly to the left three times, seeks Allah's refuge and tells nobody, and it will do no harm.",
+      ar: 'الرؤيا السارة من الله، فيحمده صاحبها ويخبر بها. والمكروهة من الشيطان، فينفث جهة اليسار ثلاث مرات ويستعيذ ويكتمها، فلا تضره.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'intrusive-thoughts',
+    title: { en: 'Intrusive thoughts', ar: 'وساوس النفس والعقيدة' },
+    phrasings: {
+      en: [
+        'I get bad thoughts about Allah',
+        'Am I sinful for intrusive thoughts',
+        'How to deal with waswas in faith',
+        'Doubts from shaytan about belief',
+      ],
+      ar: [
+        'تأتيني وساوس في العقيدة',
+        'هل أحاسب على حديث النفس',
+        'تجيني افكار وحشة عن الدين',
+        'علاج وسوسة الشيطان في الإيمان',
+      ],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 5269, keyPhrase: 'تجاوز عن أمتي ما حدثت به أنفسها' },
+      { collection: 'Bukhari', number: 3276, keyPhrase: 'فإذا بلغه فليستعذ بالله، ولينته' },
+      { collection: 'Muslim', number: 132, keyPhrase: 'ذاك صريح الإيمان' },
+    ],
+    summary: {
+      en: 'Allah overlooks thoughts that are neither acted on nor spoken. When Satan whispers about who created the Creator, one seeks refuge in Allah and stops. To Companions appalled by thoughts they could not utter, the Prophet said that this was pure faith.',
+      ar: 'يعفو الله عن الخواطر التي لا يتبعها فعل أو قول. ومن وسوس له الشيطان بالسؤال عمن خلق الخالق استعاذ بالله وتوقف. ولما شكا الصحابة خواطر يستعظمون النطق بها عدّ النبي ﷺ ذلك إيمانًا خالصًا.',
+    },
+    schoolsDiffer: false,
+  },
+];
