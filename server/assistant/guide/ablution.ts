@@ -16,9 +16,9 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: ['5:6'],
     hadith: [
-      { collection: 'Bukhari', number: 159, keyPhrase: 'من توضأ نحو وضوئي هذا' },
+      { collection: 'Bukhari', number: 159, keyPhrase: 'ثم غسل وجهه ثلاثا، ويديه إلى المرفقين' },
       { collection: 'Muslim', number: 226, keyPhrase: 'ثم غسل وجهه ثلاث مرات' },
-      { collection: 'Bukhari', number: 157, keyPhrase: 'صلى الله عليه وسلم مرة مرة' },
+      { collection: 'Bukhari', number: 157, keyPhrase: 'توضأ النبي صلى الله عليه وسلم مرة مرة' },
     ],
     summary: {
       en: "The verse names the parts: the face, the arms to the elbows, the head and the feet to the ankles. Uthman demonstrated the Prophet's wudu: he washed his hands, rinsed his mouth and nose, washed his face and arms three times, wiped his head and washed his feet three times. The Prophet also made wudu washing each part once.",
@@ -47,7 +47,7 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     verses: ['5:6'],
     hadith: [
       { collection: 'Bukhari', number: 135, keyPhrase: 'لا تقبل صلاة من أحدث حتى يتوضأ' },
-      { collection: 'Muslim', number: 225, keyPhrase: 'لا تقبل صلاة أحدكم إذا أحدث' },
+      { collection: 'Muslim', number: 225, keyPhrase: 'لا تقبل صلاة أحدكم إذا أحدث حتى يتوضأ' },
     ],
     summary: {
       en: 'Prayer is not accepted from someone who has lost wudu until it is renewed, and Abu Hurayrah explained losing it as passing wind. The verse mentions relieving oneself and contact with women among the occasions for purification.',
@@ -69,8 +69,8 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 137, keyPhrase: 'حتى يسمع صوتا أو يجد ريحا' },
-      { collection: 'Muslim', number: 361, keyPhrase: 'لا ينصرف حتى يسمع صوتا' },
+      { collection: 'Bukhari', number: 137, keyPhrase: 'لا ينصرف حتى يسمع صوتا أو يجد ريحا' },
+      { collection: 'Muslim', number: 361, keyPhrase: 'لا ينصرف حتى يسمع صوتا أو يجد ريحا' },
     ],
     summary: {
       en: 'Asked about someone who imagines during prayer that he has lost his wudu, the Prophet said he should not leave unless he hears or smells something.',

@@ -52,11 +52,14 @@ export const BELIEF_TOPICS: GuideTopic[] = [
       en: ['What is tawheed', 'Who is Allah', 'What is shirk', 'Which sin does Allah not forgive'],
       ar: ['ما معنى التوحيد', 'ما حق الله على العباد', 'يعني ايه شرك', 'ما الذنب الذي لا يغفره الله'],
     },
-    verses: ['112:1-4', '4:48'],
-    hadith: [{ collection: 'Bukhari', number: 2856, keyPhrase: 'أن يعبدوه ولا يشركوا به شيئا' }],
+    verses: ['112:1-4', '4:48', '8:38'],
+    hadith: [
+      { collection: 'Bukhari', number: 2856, keyPhrase: 'أن يعبدوه ولا يشركوا به شيئا' },
+      { collection: 'Muslim', number: 30, keyPhrase: 'أن يعبدوا الله ولا يشركوا به شيئا' },
+    ],
     summary: {
-      en: 'Allah is One, has no child, parent or equal, and His right over people is that they worship Him alone. He does not forgive associating partners with Him, and forgives anything less for whom He wills.',
-      ar: 'الله واحد لا ولد له ولا والد ولا نظير، وحقه على الناس إفراده بالعبادة. والشرك لا يغفره، وما سواه يغفره لمن شاء.',
+      en: 'Allah is One, has no child, parent or equal, and His right over people is that they worship Him alone. He does not forgive associating partners with Him, and forgives anything less for whom He wills. Those who give up disbelief are forgiven what is past.',
+      ar: 'الله واحد لا ولد له ولا والد ولا نظير، وحقه على الناس إفراده بالعبادة. والشرك لا يغفره، وما سواه يغفره لمن شاء. ومن ترك الكفر غُفر له ما مضى.',
     },
     schoolsDiffer: false,
   },
@@ -78,7 +81,10 @@ export const BELIEF_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['7:180'],
-    hadith: [{ collection: 'Bukhari', number: 2736, keyPhrase: 'إن لله تسعة وتسعين اسما' }],
+    hadith: [
+      { collection: 'Bukhari', number: 2736, keyPhrase: 'إن لله تسعة وتسعين اسما' },
+      { collection: 'Muslim', number: 2677, keyPhrase: 'إن لله تسعة وتسعين اسما' },
+    ],
     summary: {
       en: 'The most beautiful names belong to Allah, and He is to be called on by them. Whoever enumerates ninety-nine names of His enters Paradise; this hadith does not list them.',
       ar: 'لله أحسن الأسماء، وقد أمر بدعائه بها. وله تسعة وتسعون اسمًا وُعد محصيها بالجنة، ولا يسردها هذا الحديث.',
@@ -101,6 +107,7 @@ export const BELIEF_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 121, keyPhrase: 'أما علمت أن الإسلام يهدم ما كان قبله' },
       { collection: 'Bukhari', number: 1395, keyPhrase: 'ادعهم إلى شهادة أن لا إله إلا الله' },
+      { collection: 'Muslim', number: 19, keyPhrase: 'فادعهم إلى شهادة أن لا إله إلا الله' },
     ],
     summary: {
       en: 'The Prophet had people invited first to testify that there is no god but Allah and that he is His messenger, and then taught prayer and zakat. Accepting Islam wipes away what came before it.',
@@ -121,7 +128,10 @@ export const BELIEF_TOPICS: GuideTopic[] = [
       ar: ['هل محمد آخر الأنبياء', 'ما معنى خاتم النبيين', 'في نبي بعد سيدنا محمد', 'ما دليل ختم النبوة'],
     },
     verses: ['33:40'],
-    hadith: [{ collection: 'Bukhari', number: 3535, keyPhrase: 'فأنا اللبنة، وأنا خاتم النبيين' }],
+    hadith: [
+      { collection: 'Bukhari', number: 3535, keyPhrase: 'فأنا اللبنة، وأنا خاتم النبيين' },
+      { collection: 'Muslim', number: 2286, keyPhrase: 'فأنا اللبنة وأنا خاتم النبيين' },
+    ],
     summary: {
       en: "Muhammad is Allah's messenger and the last of the prophets. He likened himself to the one brick that completes a beautiful house.",
       ar: 'محمد ﷺ رسول الله وآخر أنبيائه، وقد شبّه نفسه باللبنة التي يكتمل بها بناء جميل.',

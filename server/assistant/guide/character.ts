@@ -13,6 +13,7 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 2589, keyPhrase: 'ذكرك أخاك بما يكره' },
       { collection: 'Muslim', number: 105, keyPhrase: 'لا يدخل الجنة نمام' },
+      { collection: 'Bukhari', number: 6056, keyPhrase: 'لا يدخل الجنة قتات' },
     ],
     summary: {
       en: 'The verse forbids much suspicion, spying and backbiting. The Prophet defined backbiting as saying of another what he dislikes even when true; if false, it is slander. He warned that a tale-bearer will not enter Paradise.',
@@ -32,6 +33,7 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 6094, keyPhrase: 'إن الصدق يهدي إلى البر' },
       { collection: 'Muslim', number: 2607, keyPhrase: 'وإن الكذب يهدي إلى الفجور' },
       { collection: 'Bukhari', number: 2692, keyPhrase: 'ليس الكذاب الذي يصلح بين الناس' },
+      { collection: 'Muslim', number: 2605, keyPhrase: 'ليس الكذاب الذي يصلح بين الناس' },
     ],
     summary: {
       en: 'Truthfulness leads to righteousness and so to Paradise, and lying leads to wickedness and so to the Fire. Someone who says good things to reconcile people is not counted a liar.',
@@ -78,7 +80,9 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 6116, keyPhrase: 'أوصني. قال لا تغضب' },
       { collection: 'Bukhari', number: 6114, keyPhrase: 'إنما الشديد الذي يملك نفسه عند الغضب' },
+      { collection: 'Muslim', number: 2609, keyPhrase: 'إنما الشديد الذي يملك نفسه عند الغضب' },
       { collection: 'Bukhari', number: 6115, keyPhrase: 'لو قال أعوذ بالله من الشيطان الرجيم' },
+      { collection: 'Muslim', number: 2610, keyPhrase: 'أعوذ بالله من الشيطان الرجيم' },
     ],
     summary: {
       en: 'The verse praises those who restrain rage and pardon others. The Prophet repeatedly advised a man not to become angry, and defined strength as self-control in anger. He said that seeking refuge in Allah from Satan would dispel it.',
@@ -144,6 +148,7 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 3559, keyPhrase: 'إن من خياركم أحسنكم أخلاقا' },
+      { collection: 'Muslim', number: 2321, keyPhrase: 'إن من خياركم أحاسنكم أخلاقا' },
       { collection: 'Muslim', number: 2553, keyPhrase: 'البر حسن الخلق' },
     ],
     summary: {
@@ -167,8 +172,10 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 2578, keyPhrase: 'اتقوا الظلم فإن الظلم ظلمات يوم القيامة' },
+      { collection: 'Bukhari', number: 2447, keyPhrase: 'الظلم ظلمات يوم القيامة' },
       { collection: 'Bukhari', number: 2449, keyPhrase: 'فليتحلله منه اليوم' },
       { collection: 'Muslim', number: 19, keyPhrase: 'واتق دعوة المظلوم' },
+      { collection: 'Bukhari', number: 1496, keyPhrase: 'واتق دعوة المظلوم' },
     ],
     summary: {
       en: "Injustice will be darkness on the Day of Resurrection, and nothing screens the victim's prayer from Allah. Whoever has wronged another should seek release now, before it is settled from his good deeds or by bearing the other's sins.",

@@ -18,6 +18,7 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 2588, keyPhrase: 'ما نقصت صدقة من مال' },
       { collection: 'Bukhari', number: 1410, keyPhrase: 'ثم يربيها لصاحبه كما يربي أحدكم فلوه' },
+      { collection: 'Muslim', number: 1014, keyPhrase: 'فيربيها كما يربي أحدكم فلوه' },
     ],
     summary: {
       en: "Spending in Allah's cause is likened to a grain that yields seven hundred. Charity does not diminish wealth, and Allah grows even a date's worth from lawful earnings until it is like a mountain.",
@@ -38,7 +39,10 @@ export const CHARITY_TOPICS: GuideTopic[] = [
       ar: ['ما فضل الصدقة على الأقارب', 'هل تعطي الزوجة زكاتها لزوجها', 'ينفع ادي الزكاة لاخويا', 'من الأولى بصدقتي'],
     },
     verses: ['2:215'],
-    hadith: [{ collection: 'Bukhari', number: 1466, keyPhrase: 'لها أجران أجر القرابة وأجر الصدقة' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1466, keyPhrase: 'لها أجران أجر القرابة وأجر الصدقة' },
+      { collection: 'Muslim', number: 1000, keyPhrase: 'لهما أجران أجر القرابة وأجر الصدقة' },
+    ],
     summary: {
       en: 'The verse directs spending to parents, relatives, orphans, the needy and travellers. A woman who asked about giving her charity to her husband and orphans in her care was promised two rewards, for kinship and for charity. The hadith does not say whether this was obligatory zakat.',
       ar: 'توجّه الآية النفقة إلى الوالدين والقرابة والأيتام والمحتاجين والمسافرين. وسألت امرأة عن جعل صدقتها لزوجها وأيتام ترعاهم فوُعدت بأجرين، للصلة وللصدقة. ولا يصرح الحديث بأنها الزكاة المفروضة.',
@@ -58,7 +62,10 @@ export const CHARITY_TOPICS: GuideTopic[] = [
       ar: ['هل صدقة السر أفضل', 'حكم إظهار الصدقة', 'اعلن تبرعي ولا اخفيه', 'ما حكم المن بالصدقة'],
     },
     verses: ['2:271', '2:264'],
-    hadith: [{ collection: 'Bukhari', number: 1423, keyPhrase: 'ورجل تصدق بصدقة فأخفاها' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1423, keyPhrase: 'ورجل تصدق بصدقة فأخفاها' },
+      { collection: 'Muslim', number: 1031, keyPhrase: 'ورجل تصدق بصدقة فأخفاها' },
+    ],
     summary: {
       en: 'Open charity is good, and giving it to the poor in secret is better; reminders of the favour and hurtful treatment cancel it. One who conceals his charity is among the seven whom Allah will shade.',
       ar: 'إظهار الصدقة حسن، وإعطاؤها للفقير سرًا أفضل، والمن والإيذاء يبطلانها. ومن يخفي صدقته أحد السبعة الموعودين بظل الله.',
@@ -129,6 +136,7 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 1041, keyPhrase: 'من سأل الناس أموالهم تكثرا فإنما يسأل جمرا' },
       { collection: 'Bukhari', number: 1471, keyPhrase: 'خير له من أن يسأل الناس' },
+      { collection: 'Muslim', number: 1042, keyPhrase: 'فيبيعها خير له من أن يسأل رجلا' },
     ],
     summary: {
       en: 'Asking people for money in order to accumulate more is likened to asking for burning coals. Gathering and selling firewood is better than begging.',
@@ -149,7 +157,10 @@ export const CHARITY_TOPICS: GuideTopic[] = [
       ar: ['ما فضل كفالة اليتيم', 'عقوبة أكل مال اليتيم', 'ابغى اكفل يتيم وش الاجر', 'رعاية الأيتام في الإسلام'],
     },
     verses: ['4:10'],
-    hadith: [{ collection: 'Bukhari', number: 6005, keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا' }],
+    hadith: [
+      { collection: 'Bukhari', number: 6005, keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا' },
+      { collection: 'Muslim', number: 2983, keyPhrase: 'كافل اليتيم له أو لغيره أنا وهو كهاتين' },
+    ],
     summary: {
       en: "The Prophet showed with two adjacent fingers how he and an orphan's carer will be in Paradise. The verse warns of the Fire for those who consume orphans' property unjustly.",
       ar: 'مثّل النبي ﷺ بإصبعين متجاورتين لحاله مع من يكفل يتيمًا في الجنة. وتتوعد الآية بالنار من يستولي على مال الأيتام بغير حق.',

@@ -50,8 +50,8 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 218, keyPhrase: 'فكان لا يستتر من البول' },
-      { collection: 'Muslim', number: 292, keyPhrase: 'فكان لا يستتر من بوله' },
+      { collection: 'Bukhari', number: 218, keyPhrase: 'أما أحدهما فكان لا يستتر من البول' },
+      { collection: 'Muslim', number: 292, keyPhrase: 'وأما الآخر فكان لا يستتر من بوله' },
       { collection: 'Bukhari', number: 220, keyPhrase: 'وهريقوا على بوله سجلا من ماء' },
       { collection: 'Muslim', number: 284, keyPhrase: 'دعا بدلو من ماء فصبه عليه' },
     ],
@@ -106,7 +106,7 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 227, keyPhrase: 'تحته، ثم تقرصه بالماء' },
       { collection: 'Muslim', number: 291, keyPhrase: 'تحته ثم تقرصه بالماء' },
       { collection: 'Bukhari', number: 229, keyPhrase: 'كنت أغسل الجنابة من ثوب النبي' },
-      { collection: 'Muslim', number: 288, keyPhrase: 'فركا فيصلي فيه' },
+      { collection: 'Muslim', number: 288, keyPhrase: 'إنما كان يجزئك إن رأيته أن تغسل مكانه' },
     ],
     summary: {
       en: 'The Prophet told a woman to scrape menstrual blood off a garment, rub it with water, rinse it and then pray in it. Aishah reports both washing and rubbing semen off his garment, in which he then prayed.',
@@ -129,7 +129,7 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 172, keyPhrase: 'إذا شرب الكلب في إناء أحدكم فليغسله سبعا' },
-      { collection: 'Muslim', number: 279, keyPhrase: 'سبع مرات أولاهن بالتراب' },
+      { collection: 'Muslim', number: 279, keyPhrase: 'أن يغسله سبع مرات أولاهن بالتراب' },
     ],
     summary: {
       en: 'The Prophet said to wash a vessel seven times when a dog has drunk from it; a narration in Muslim has the first washing with earth. These texts speak of vessels.',

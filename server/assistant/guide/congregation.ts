@@ -21,7 +21,7 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 645, keyPhrase: 'تفضل صلاة الفذ بسبع وعشرين درجة' },
+      { collection: 'Bukhari', number: 645, keyPhrase: 'صلاة الجماعة تفضل صلاة الفذ بسبع وعشرين درجة' },
       { collection: 'Muslim', number: 650, keyPhrase: 'صلاة الجماعة أفضل من صلاة الفذ' },
     ],
     summary: {
@@ -51,7 +51,8 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 636, keyPhrase: 'فما أدركتم فصلوا وما فاتكم فأتموا' },
       { collection: 'Muslim', number: 602, keyPhrase: 'فما أدركتم فصلوا وما فاتكم فأتموا' },
-      { collection: 'Bukhari', number: 580, keyPhrase: 'من أدرك ركعة من الصلاة' },
+      { collection: 'Bukhari', number: 580, keyPhrase: 'من أدرك ركعة من الصلاة فقد أدرك الصلاة' },
+      { collection: 'Muslim', number: 607, keyPhrase: 'من أدرك ركعة من الصلاة فقد أدرك الصلاة' },
       { collection: 'Muslim', number: 710, keyPhrase: 'إذا أقيمت الصلاة فلا صلاة إلا المكتوبة' },
     ],
     summary: {
@@ -76,7 +77,7 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 722, keyPhrase: 'إنما جعل الإمام ليؤتم به' },
       { collection: 'Muslim', number: 414, keyPhrase: 'فإذا كبر فكبروا وإذا ركع فاركعوا' },
-      { collection: 'Bukhari', number: 723, keyPhrase: 'سووا صفوفكم فإن تسوية الصفوف' },
+      { collection: 'Bukhari', number: 723, keyPhrase: 'سووا صفوفكم فإن تسوية الصفوف من إقامة الصلاة' },
       { collection: 'Muslim', number: 433, keyPhrase: 'تسوية الصف من تمام الصلاة' },
     ],
     summary: {
@@ -123,13 +124,15 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 611, keyPhrase: 'فقولوا مثل ما يقول المؤذن' },
+      { collection: 'Bukhari', number: 611, keyPhrase: 'إذا سمعتم النداء فقولوا مثل ما يقول المؤذن' },
+      { collection: 'Muslim', number: 383, keyPhrase: 'إذا سمعتم النداء فقولوا مثل ما يقول المؤذن' },
       { collection: 'Muslim', number: 384, keyPhrase: 'ثم سلوا الله لي الوسيلة' },
       { collection: 'Bukhari', number: 614, keyPhrase: 'اللهم رب هذه الدعوة التامة' },
+      { collection: 'Muslim', number: 385, keyPhrase: 'قال لا حول ولا قوة إلا بالله' },
     ],
     summary: {
-      en: "The listener repeats the muezzin's words, sends blessings on the Prophet, and asks Allah to grant him al-Wasilah, a rank in Paradise. Whoever asks this is promised his intercession.",
-      ar: 'يردد السامع كلمات المؤذن، ثم يصلي على النبي ﷺ، ثم يسأل الله له الوسيلة وهي درجة في الجنة، ومن فعل ذلك وُعد بشفاعته.',
+      en: "The listener repeats the muezzin's words (answering the two calls to come by affirming that all strength is from Allah), sends blessings on the Prophet, and asks Allah to grant him al-Wasilah, a rank in Paradise. Whoever asks this is promised his intercession.",
+      ar: 'يردد السامع كلمات المؤذن ويحوقل عند الحيعلتين، ثم يصلي على النبي ﷺ، ثم يسأل الله له الوسيلة وهي درجة في الجنة، ومن فعل ذلك وُعد بشفاعته.',
     },
     schoolsDiffer: false,
   },
@@ -172,6 +175,7 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 686, keyPhrase: 'صدقة تصدق الله بها عليكم فاقبلوا صدقته' },
       { collection: 'Bukhari', number: 1081, keyPhrase: 'فكان يصلي ركعتين ركعتين حتى رجعنا' },
+      { collection: 'Muslim', number: 693, keyPhrase: 'فصلى ركعتين ركعتين حتى رجع' },
     ],
     summary: {
       en: 'The verse permits shortening prayer on a journey when in fear, and the Prophet called it a gift from Allah to be accepted even in safety. He prayed in twos throughout a trip to Makkah that included a ten-day stay. These texts set no distance or maximum stay.',
@@ -200,6 +204,7 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1107, keyPhrase: 'يجمع بين صلاة الظهر والعصر' },
       { collection: 'Bukhari', number: 1111, keyPhrase: 'أخر الظهر إلى وقت العصر' },
+      { collection: 'Muslim', number: 704, keyPhrase: 'أخر الظهر إلى وقت العصر' },
       { collection: 'Muslim', number: 705, keyPhrase: 'جميعا بالمدينة في غير خوف ولا سفر' },
     ],
     summary: {

@@ -35,6 +35,7 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1907, keyPhrase: 'إنما الأعمال بالنية وإنما لامرئ ما نوى' },
       { collection: 'Muslim', number: 2985, keyPhrase: 'أنا أغنى الشركاء عن الشرك' },
       { collection: 'Bukhari', number: 6491, keyPhrase: 'فمن هم بحسنة فلم يعملها كتبها الله له' },
+      { collection: 'Muslim', number: 131, keyPhrase: 'فمن هم بحسنة فلم يعملها كتبها الله عنده' },
     ],
     summary: {
       en: 'Deeds are judged by intention, and Allah rejects a deed done partly for someone else. A good deed intended but not done is recorded as a full one, and when done it counts ten to seven hundred times or more.',
@@ -62,11 +63,12 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 6464, keyPhrase: 'أحب الأعمال أدومها إلى الله، وإن قل' },
+      { collection: 'Muslim', number: 782, keyPhrase: 'عليكم من الأعمال ما تطيقون' },
       { collection: 'Bukhari', number: 39, keyPhrase: 'إن الدين يسر' },
     ],
     summary: {
       en: 'Allah loves most the deeds that are constant, even if small. The religion is ease, and whoever makes it severe is overcome by it, so the Prophet urged a balanced course.',
-      ar: 'أحب العمل إلى الله ما استمر ولو كان قليلًا. والدين مبني على اليسر، ومن تشدد فيه غُلب، ولذلك أمر النبي ﷺ بالسداد والمقاربة.',
+      ar: 'العمل المستمر هو الأحب إلى الله ولو كان قليلًا. والدين مبني على اليسر، ومن تشدد فيه غُلب، ولذلك أمر النبي ﷺ بالسداد والمقاربة.',
     },
     schoolsDiffer: false,
   },
@@ -83,7 +85,10 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
       ar: ['ما هي الكبائر', 'ما السبع الموبقات', 'ايش اكبر الذنوب', 'الذنوب المهلكة'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 2766, keyPhrase: 'اجتنبوا السبع الموبقات' }],
+    hadith: [
+      { collection: 'Bukhari', number: 2766, keyPhrase: 'اجتنبوا السبع الموبقات' },
+      { collection: 'Muslim', number: 89, keyPhrase: 'اجتنبوا السبع الموبقات' },
+    ],
     summary: {
       en: "The Prophet named seven ruinous sins: shirk, magic, unlawful killing, consuming riba, consuming an orphan's property, fleeing from battle, and slandering chaste believing women.",
       ar: 'عدّ النبي ﷺ سبع مهلكات: الشرك، والسحر، والقتل بغير حق، والربا، وأخذ مال اليتيم، والفرار من المعركة، واتهام المؤمنات العفيفات.',
@@ -106,6 +111,7 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 2230, keyPhrase: 'لم تقبل له صلاة أربعين ليلة' },
       { collection: 'Bukhari', number: 5776, keyPhrase: 'ولا طيرة، ويعجبني الفأل' },
+      { collection: 'Muslim', number: 2224, keyPhrase: 'ولا طيرة ويعجبني الفأل' },
     ],
     summary: {
       en: 'Only Allah knows the unseen. Whoever goes to a diviner and asks him about something has no prayer accepted for forty nights. The Prophet rejected bad omens and liked the optimism of a good word.',

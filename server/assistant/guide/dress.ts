@@ -62,6 +62,7 @@ export const DRESS_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 2090, keyPhrase: 'رأى خاتما من ذهب في يد رجل فنزعه' },
       { collection: 'Bukhari', number: 5863, keyPhrase: 'نهى عن خاتم الذهب' },
       { collection: 'Bukhari', number: 5426, keyPhrase: 'لا تلبسوا الحرير ولا الديباج' },
+      { collection: 'Muslim', number: 2067, keyPhrase: 'لا تلبسوا الحرير ولا الديباج' },
     ],
     summary: {
       en: "The Prophet forbade gold rings and wearing silk and brocade. Seeing a gold ring on a man's hand, he pulled it off and likened it to a burning coal.",
@@ -104,6 +105,7 @@ export const DRESS_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 5931, keyPhrase: 'والمتنمصات والمتفلجات للحسن، المغيرات خلق الله' },
       { collection: 'Muslim', number: 2125, keyPhrase: 'لعن الله الواشمات والمستوشمات والنامصات والمتنمصات' },
       { collection: 'Bukhari', number: 5937, keyPhrase: 'لعن الله الواصلة والمستوصلة' },
+      { collection: 'Muslim', number: 2122, keyPhrase: 'لعن الله الواصلة والمستوصلة' },
     ],
     summary: {
       en: "The hadith pronounce a curse on women who attach hair or have it attached, who pluck facial hair (nams), and who gap their teeth for beauty, altering Allah's creation.",
@@ -127,6 +129,7 @@ export const DRESS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 2102, keyPhrase: 'غيروا هذا بشىء واجتنبوا السواد' },
       { collection: 'Bukhari', number: 5899, keyPhrase: 'إن اليهود والنصارى لا يصبغون فخالفوهم' },
+      { collection: 'Muslim', number: 2103, keyPhrase: 'إن اليهود والنصارى لا يصبغون فخالفوهم' },
     ],
     summary: {
       en: 'The Prophet encouraged dyeing. Seeing the white hair and beard of Abu Quhafah, he said to change the colour and avoid black.',
@@ -173,6 +176,7 @@ export const DRESS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5787, keyPhrase: 'ما أسفل من الكعبين من الإزار ففي النار' },
       { collection: 'Bukhari', number: 5784, keyPhrase: 'من جر ثوبه خيلاء لم ينظر الله إليه' },
+      { collection: 'Muslim', number: 2085, keyPhrase: 'جر ثوبه من الخيلاء لم ينظر الله إليه' },
     ],
     summary: {
       en: 'One hadith warns of the Fire for a lower garment hanging below the ankles. Another warns against trailing it out of pride, and in it the Prophet tells Abu Bakr, whose garment slipped, that he is not one who does so from pride.',

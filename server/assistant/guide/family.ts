@@ -43,7 +43,10 @@ export const FAMILY_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['31:15'],
-    hadith: [{ collection: 'Bukhari', number: 2620, keyPhrase: 'أفأصل أمي قال نعم صلي أمك' }],
+    hadith: [
+      { collection: 'Bukhari', number: 2620, keyPhrase: 'أفأصل أمي قال نعم صلي أمك' },
+      { collection: 'Muslim', number: 1003, keyPhrase: 'أفأصل أمي قال نعم صلي أمك' },
+    ],
     summary: {
       en: 'The verse says not to obey parents who press one to associate partners with Allah, yet to keep them good company in this life. The Prophet told Asma to maintain ties with her polytheist mother.',
       ar: 'تنهى الآية عن طاعة الوالدين في الشرك، وتأمر مع ذلك بحسن صحبتهما. وأمر النبي ﷺ أسماء بصلة أمها المشركة.',
@@ -65,8 +68,10 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 5984, keyPhrase: 'لا يدخل الجنة قاطع' },
+      { collection: 'Muslim', number: 2556, keyPhrase: 'لا يدخل الجنة قاطع رحم' },
       { collection: 'Bukhari', number: 5991, keyPhrase: 'ولكن الواصل الذي إذا قطعت رحمه وصلها' },
       { collection: 'Muslim', number: 2557, keyPhrase: 'أو ينسأ في أثره فليصل رحمه' },
+      { collection: 'Bukhari', number: 5986, keyPhrase: 'وينسأ له في أثره، فليصل رحمه' },
     ],
     summary: {
       en: 'The Prophet warned that one who severs kinship will not enter Paradise, and linked keeping it to wider provision and longer life. The true keeper of ties is one who maintains them when relatives cut him off.',
@@ -89,7 +94,9 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     verses: ['66:6'],
     hadith: [
       { collection: 'Bukhari', number: 5997, keyPhrase: 'من لا يرحم لا يرحم' },
+      { collection: 'Muslim', number: 2318, keyPhrase: 'من لا يرحم لا يرحم' },
       { collection: 'Bukhari', number: 5995, keyPhrase: 'فأحسن إليهن كن له سترا من النار' },
+      { collection: 'Muslim', number: 2629, keyPhrase: 'فأحسن إليهن كن له سترا من النار' },
       { collection: 'Muslim', number: 2631, keyPhrase: 'من عال جاريتين حتى تبلغا' },
     ],
     summary: {
@@ -133,6 +140,7 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     verses: ['4:23'],
     hadith: [
       { collection: 'Bukhari', number: 2645, keyPhrase: 'يحرم من الرضاع ما يحرم من النسب' },
+      { collection: 'Muslim', number: 1447, keyPhrase: 'يحرم من الرضاعة ما يحرم من النسب' },
       { collection: 'Muslim', number: 1452, keyPhrase: 'عشر رضعات معلومات يحرمن . ثم نسخن بخمس معلومات' },
     ],
     summary: {
@@ -154,7 +162,10 @@ export const FAMILY_TOPICS: GuideTopic[] = [
       ar: ['ما حكم التبني', 'نسبة الطفل المكفول إلى كافله', 'ينفع اتبنى طفل واكتبه باسمي', 'الفرق بين التبني والكفالة'],
     },
     verses: ['33:4-5'],
-    hadith: [{ collection: 'Bukhari', number: 6005, keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا' }],
+    hadith: [
+      { collection: 'Bukhari', number: 6005, keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا' },
+      { collection: 'Muslim', number: 2983, keyPhrase: 'كافل اليتيم له أو لغيره أنا وهو كهاتين' },
+    ],
     summary: {
       en: "The verses say adopted children do not become one's own sons and are to be named after their fathers, or treated as brothers in faith when the father is unknown. Caring for an orphan is promised closeness to the Prophet in Paradise.",
       ar: 'تقرر الآيتان أن المتبنى لا يصير ابنًا، وأنه يُنسب إلى أبيه، فإن جُهل فهو أخ في الدين. وكفالة اليتيم موعود عليها بالقرب من النبي ﷺ في الجنة.',

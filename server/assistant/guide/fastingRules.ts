@@ -154,7 +154,7 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1936, keyPhrase: 'فهل تستطيع أن تصوم شهرين متتابعين' },
-      { collection: 'Muslim', number: 1111, keyPhrase: 'وقعت على امرأتي في رمضان' },
+      { collection: 'Muslim', number: 1111, keyPhrase: 'فهل تجد ما تطعم ستين مسكينا' },
     ],
     summary: {
       en: 'A man confessed to intercourse while fasting Ramadan. The Prophet asked in turn whether he could free a slave, fast two consecutive months, or feed sixty poor people. As he could not, he gave him dates to donate, then let him feed them to his own needy family.',
@@ -209,7 +209,7 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1926, keyPhrase: 'يدركه الفجر وهو جنب من أهله' },
+      { collection: 'Bukhari', number: 1926, keyPhrase: 'وهو جنب من أهله، ثم يغتسل ويصوم' },
       { collection: 'Muslim', number: 1109, keyPhrase: 'يصبح جنبا من غير حلم ثم يصوم' },
     ],
     summary: {
@@ -238,7 +238,7 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1938, keyPhrase: 'واحتجم وهو صائم' },
-      { collection: 'Bukhari', number: 1940, keyPhrase: 'أكنتم تكرهون الحجامة للصائم' },
+      { collection: 'Bukhari', number: 1940, keyPhrase: 'أكنتم تكرهون الحجامة للصائم قال لا' },
     ],
     summary: {
       en: 'Ibn Abbas reports that the Prophet was cupped while fasting. Anas says they disliked it for a fasting person only because it weakens him.',

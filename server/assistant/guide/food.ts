@@ -88,7 +88,10 @@ export const FOOD_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['5:96'],
-    hadith: [{ collection: 'Bukhari', number: 4362, keyPhrase: 'كلوا رزقا أخرجه الله' }],
+    hadith: [
+      { collection: 'Bukhari', number: 4362, keyPhrase: 'كلوا رزقا أخرجه الله' },
+      { collection: 'Muslim', number: 1935, keyPhrase: 'هو رزق أخرجه الله لكم' },
+    ],
     summary: {
       en: 'The verse makes the catch and food of the sea lawful. Companions ate from a huge sea creature washed up dead, and the Prophet approved and ate some. These texts do not list species.',
       ar: 'تبيح الآية ما يُصاد من البحر وطعامه. وأكل الصحابة من حوت قذفه البحر ميتًا، فأقرهم النبي ﷺ وأكل منه. ولا تفصّل هذه النصوص الأنواع.',
@@ -112,10 +115,11 @@ export const FOOD_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1934, keyPhrase: 'وعن كل ذي مخلب من الطير' },
       { collection: 'Bukhari', number: 5530, keyPhrase: 'نهى عن أكل كل ذي ناب من السباع' },
       { collection: 'Bukhari', number: 5520, keyPhrase: 'ورخص في لحوم الخيل' },
+      { collection: 'Muslim', number: 1941, keyPhrase: 'عن لحوم الحمر الأهلية وأذن في لحوم الخيل' },
     ],
     summary: {
-      en: 'The Prophet forbade eating fanged predators and birds with talons. At Khaybar he forbade donkey meat and allowed horse meat.',
-      ar: 'نهى النبي ﷺ عن أكل السباع ذوات الأنياب والطيور ذوات المخالب. وفي خيبر منع لحم الحمير وأذن في لحم الخيل.',
+      en: 'The Prophet forbade eating fanged predators and birds with talons. At Khaybar he forbade the meat of domestic donkeys and allowed horse meat.',
+      ar: 'نهى النبي ﷺ عن أكل السباع ذوات الأنياب والطيور ذوات المخالب. وفي خيبر منع لحم الحمير الأهلية وأذن في لحم الخيل.',
     },
     schoolsDiffer: true,
   },
@@ -137,6 +141,7 @@ export const FOOD_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 2022, keyPhrase: 'سم الله وكل بيمينك وكل مما يليك' },
       { collection: 'Muslim', number: 2734, keyPhrase: 'ليرضى عن العبد أن يأكل الأكلة فيحمده عليها' },
       { collection: 'Bukhari', number: 5409, keyPhrase: 'إن اشتهاه أكله، وإن كرهه تركه' },
+      { collection: 'Muslim', number: 2064, keyPhrase: 'كان إذا اشتهى شيئا أكله وإن كرهه تركه' },
     ],
     summary: {
       en: "The Prophet taught saying Allah's name, eating with the right hand and taking what is nearest. Allah is pleased when a person praises Him after food or drink. The Prophet never criticised food: he ate it or left it.",
@@ -159,9 +164,11 @@ export const FOOD_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 2024, keyPhrase: 'زجر عن الشرب قائما' },
-      { collection: 'Bukhari', number: 5617, keyPhrase: 'النبي صلى الله عليه وسلم قائما من زمزم' },
+      { collection: 'Bukhari', number: 5617, keyPhrase: 'قائما من زمزم' },
+      { collection: 'Muslim', number: 2027, keyPhrase: 'من زمزم فشرب وهو قائم' },
       { collection: 'Bukhari', number: 5631, keyPhrase: 'كان يتنفس ثلاثا' },
       { collection: 'Bukhari', number: 153, keyPhrase: 'إذا شرب أحدكم فلا يتنفس في الإناء' },
+      { collection: 'Muslim', number: 267, keyPhrase: 'ولا يتنفس في الإناء' },
     ],
     summary: {
       en: 'One report has the Prophet disapproving of drinking while standing, and another has him drinking Zamzam standing. He paused for breath three times when drinking, and forbade breathing into the vessel.',

@@ -38,6 +38,7 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 918, keyPhrase: 'اللهم أجرني في مصيبتي وأخلف لي خيرا منها' },
       { collection: 'Bukhari', number: 1284, keyPhrase: 'إن لله ما أخذ وله ما أعطى' },
+      { collection: 'Muslim', number: 923, keyPhrase: 'إن لله ما أخذ وله ما أعطى' },
     ],
     summary: {
       en: 'Mercy is promised to those who meet loss by affirming that they belong to Allah and return to Him; one who also asks for reward and something better is given better. The Prophet consoled his daughter that what Allah takes and gives is His, each for a set term, and urged patience.',
@@ -60,7 +61,9 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1303, keyPhrase: 'إن العين تدمع، والقلب يحزن' },
+      { collection: 'Muslim', number: 2315, keyPhrase: 'تدمع العين ويحزن القلب' },
       { collection: 'Bukhari', number: 1294, keyPhrase: 'ليس منا من لطم الخدود، وشق الجيوب' },
+      { collection: 'Muslim', number: 103, keyPhrase: 'ليس منا من ضرب الخدود أو شق الجيوب' },
     ],
     summary: {
       en: 'The Prophet wept as his son Ibrahim was dying and called it mercy, while saying only what pleases Allah. He disowned striking the cheeks, tearing clothes and the cries of pre-Islamic times.',
@@ -83,7 +86,9 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1253, keyPhrase: 'اغسلنها ثلاثا أو خمسا أو أكثر من ذلك' },
+      { collection: 'Muslim', number: 939, keyPhrase: 'اغسلنها ثلاثا أو خمسا أو أكثر من ذلك' },
       { collection: 'Bukhari', number: 1264, keyPhrase: 'كفن في ثلاثة أثواب يمانية بيض' },
+      { collection: 'Muslim', number: 941, keyPhrase: 'وكفن في ثلاثة أثواب بيض سحولية' },
     ],
     summary: {
       en: 'The Prophet told the women washing his daughter to do so three times, five or more, with water and lote leaves, and camphor in the last. He himself was shrouded in three white cotton cloths, with no shirt or turban.',
@@ -106,6 +111,7 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1245, keyPhrase: 'خرج إلى المصلى، فصف بهم وكبر أربعا' },
+      { collection: 'Muslim', number: 951, keyPhrase: 'فخرج بهم إلى المصلى وكبر أربع تكبيرات' },
       { collection: 'Muslim', number: 963, keyPhrase: 'اللهم اغفر له وارحمه وعافه واعف عنه' },
       { collection: 'Bukhari', number: 1335, keyPhrase: 'فقرأ بفاتحة الكتاب قال ليعلموا أنها سنة' },
     ],
@@ -130,8 +136,11 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1325, keyPhrase: 'ومن شهد حتى تدفن كان له قيراطان' },
+      { collection: 'Muslim', number: 945, keyPhrase: 'ومن شهدها حتى تدفن فله قيراطان' },
       { collection: 'Bukhari', number: 1315, keyPhrase: 'أسرعوا بالجنازة، فإن تك صالحة فخير تقدمونها' },
+      { collection: 'Muslim', number: 944, keyPhrase: 'أسرعوا بالجنازة فإن تك صالحة فخير' },
       { collection: 'Bukhari', number: 1278, keyPhrase: 'نهينا عن اتباع الجنائز، ولم يعزم علينا' },
+      { collection: 'Muslim', number: 938, keyPhrase: 'نهينا عن اتباع الجنائز، ولم يعزم علينا' },
     ],
     summary: {
       en: 'Attending until the prayer earns one measure of reward and staying until burial two, each like a great mountain. The Prophet said to be quick with the funeral. Umm Atiyyah says women were told not to follow funerals, but not strictly.',
@@ -200,6 +209,7 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1372, keyPhrase: 'عذاب القبر حق' },
+      { collection: 'Muslim', number: 586, keyPhrase: 'إنهم يعذبون عذابا تسمعه البهائم' },
       { collection: 'Bukhari', number: 218, keyPhrase: 'إنهما ليعذبان، وما يعذبان في كبير' },
       { collection: 'Muslim', number: 292, keyPhrase: 'أما أحدهما فكان يمشي بالنميمة' },
     ],

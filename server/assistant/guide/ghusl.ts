@@ -141,6 +141,7 @@ export const GHUSL_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 228, keyPhrase: 'فإذا أقبلت حيضتك فدعي الصلاة' },
+      { collection: 'Muslim', number: 333, keyPhrase: 'فإذا أقبلت الحيضة فدعي الصلاة' },
       { collection: 'Bukhari', number: 304, keyPhrase: 'إذا حاضت لم تصل ولم تصم' },
       { collection: 'Muslim', number: 335, keyPhrase: 'فنؤمر بقضاء الصوم ولا نؤمر بقضاء الصلاة' },
     ],
@@ -224,8 +225,8 @@ export const GHUSL_TOPICS: GuideTopic[] = [
     verses: ['56:77-79'],
     hadith: [
       { collection: 'Muslim', number: 373, keyPhrase: 'يذكر الله على كل أحيانه' },
-      { collection: 'Bukhari', number: 297, keyPhrase: 'وأنا حائض، ثم يقرأ القرآن' },
-      { collection: 'Muslim', number: 301, keyPhrase: 'وأنا حائض فيقرأ القرآن' },
+      { collection: 'Bukhari', number: 297, keyPhrase: 'يتكئ في حجري وأنا حائض، ثم يقرأ القرآن' },
+      { collection: 'Muslim', number: 301, keyPhrase: 'يتكئ في حجري وأنا حائض فيقرأ القرآن' },
     ],
     summary: {
       en: 'The verses describe the Quran as being in a guarded book that only the purified touch. Aishah says the Prophet remembered Allah at all times, and that he recited while leaning on her lap during her period.',

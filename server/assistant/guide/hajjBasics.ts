@@ -155,7 +155,10 @@ export const HAJJ_BASICS_TOPICS: GuideTopic[] = [
       ar: ['ما أنواع النسك في الحج', 'ما هو حج التمتع', 'وش الفرق بين القران والافراد والتمتع', 'من لم يجد الهدي'],
     },
     verses: ['2:196'],
-    hadith: [{ collection: 'Bukhari', number: 1562, keyPhrase: 'ومنا من أهل بحجة وعمرة' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1562, keyPhrase: 'ومنا من أهل بحجة وعمرة' },
+      { collection: 'Muslim', number: 1211, keyPhrase: 'ومنا من أهل بحج وعمرة' },
+    ],
     summary: {
       en: 'At the Farewell Hajj some entered ihram for umrah, some for hajj, and some for both. The verse requires an offering from a non-resident who joins umrah to hajj in tamattu; one who cannot fasts three days during hajj and seven on returning.',
       ar: 'أحرم بعض الصحابة في حجة الوداع بالعمرة، وبعضهم بالحج، وبعضهم بهما معًا. وتوجب الآية الهدي على المتمتع من غير أهل الحرم، فإن عجز صام ثلاثة أثناء الحج وسبعة بعد عودته.',

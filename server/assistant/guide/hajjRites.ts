@@ -23,11 +23,12 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     verses: ['2:158'],
     hadith: [
       { collection: 'Bukhari', number: 1623, keyPhrase: 'فطاف بالبيت سبعا، ثم صلى خلف المقام ركعتين' },
+      { collection: 'Muslim', number: 1234, keyPhrase: 'وصلى خلف المقام ركعتين وبين الصفا والمروة سبعا' },
       { collection: 'Bukhari', number: 1651, keyPhrase: 'أن يجعلوها عمرة، ويطوفوا، ثم يقصروا ويحلوا' },
     ],
     summary: {
-      en: "The Prophet circled the Kaaba seven times, prayed two rakahs behind the Maqam, and went between Safa and Marwah, which the verse counts among Allah's symbols. He told Companions making umrah to trim their hair after their circuits and leave ihram.",
-      ar: 'طاف النبي ﷺ حول الكعبة سبعة أشواط، وصلى ركعتين وراء المقام، وسعى بين الصفا والمروة، وهما في الآية من الشعائر. وأمر المعتمرين من أصحابه بالتقصير بعد طوافهم والتحلل.',
+      en: "The Prophet circled the Kaaba seven times, prayed two rakahs behind the Maqam, and went seven times between Safa and Marwah, which the verse counts among Allah's symbols. He told Companions making umrah to trim their hair after their circuits and leave ihram.",
+      ar: 'طاف النبي ﷺ حول الكعبة سبعة أشواط، وصلى ركعتين وراء المقام، وسعى سبعًا بين الصفا والمروة، وهما في الآية من الشعائر. وأمر المعتمرين من أصحابه بالتقصير بعد طوافهم والتحلل.',
     },
     schoolsDiffer: false,
   },
@@ -76,6 +77,7 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1218, keyPhrase: 'ووقفت ها هنا وعرفة كلها موقف' },
       { collection: 'Muslim', number: 1348, keyPhrase: 'وإنه ليدنو ثم يباهي بهم الملائكة' },
       { collection: 'Bukhari', number: 1674, keyPhrase: 'جمع في حجة الوداع المغرب والعشاء بالمزدلفة' },
+      { collection: 'Muslim', number: 1287, keyPhrase: 'في حجة الوداع المغرب والعشاء بالمزدلفة' },
     ],
     summary: {
       en: 'On no day does Allah free more people from the Fire than the day of Arafah, and pilgrims may stand anywhere in Arafah and Muzdalifah. On leaving Arafat they are told to remember Allah at al-Mashar al-Haram and seek forgiveness. The Prophet combined Maghrib and Isha at Muzdalifah.',
@@ -98,6 +100,7 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1748, keyPhrase: 'ومنى عن يمينه، ورمى بسبع' },
+      { collection: 'Muslim', number: 1296, keyPhrase: 'بسبع حصيات يكبر مع كل حصاة' },
       { collection: 'Muslim', number: 1299, keyPhrase: 'يوم النحر ضحى وأما بعد فإذا زالت الشمس' },
     ],
     summary: {
@@ -124,7 +127,10 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
       ],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 1736, keyPhrase: 'فحلقت قبل أن أذبح. قال اذبح ولا حرج' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1736, keyPhrase: 'فحلقت قبل أن أذبح. قال اذبح ولا حرج' },
+      { collection: 'Muslim', number: 1306, keyPhrase: 'فحلقت قبل أن أنحر . فقال اذبح ولا حرج' },
+    ],
     summary: {
       en: 'Pilgrims told the Prophet they had unknowingly shaved before sacrificing, or sacrificed before stoning. To every such question of order that day he replied that there was no harm.',
       ar: 'ذكر حجاج للنبي ﷺ أنهم قدّموا الحلق على الذبح أو الذبح على الرمي دون انتباه، فرفع الحرج في كل ما سُئل عنه ذلك اليوم من تقديم وتأخير.',

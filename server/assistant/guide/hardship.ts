@@ -10,7 +10,10 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
       ar: ['لماذا يبتلينا الله', 'ما أجر الصبر على البلاء', 'تعبت من كثر المصايب', 'هل المرض يكفر الذنوب'],
     },
     verses: ['2:155-157'],
-    hadith: [{ collection: 'Bukhari', number: 5641, keyPhrase: 'الشوكة يشاكها، إلا كفر الله بها من خطاياه' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5641, keyPhrase: 'الشوكة يشاكها، إلا كفر الله بها من خطاياه' },
+      { collection: 'Muslim', number: 2573, keyPhrase: 'حتى الهم يهمه إلا كفر به من سيئاته' },
+    ],
     summary: {
       en: "Allah tests people with fear, hunger and loss, and promises the patient His blessings and mercy. Every fatigue, illness, worry or sorrow a Muslim meets, even a thorn's prick, atones for some of his sins.",
       ar: 'يختبر الله الناس بالخوف والجوع والفقد، ويبشر الصابرين بصلواته ورحمته. وكل ما يلقاه المسلم من تعب أو مرض أو هم، ولو وخزة شوكة، يكفّر من ذنوبه.',
@@ -33,6 +36,7 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 6369, keyPhrase: 'اللهم إني أعوذ بك من الهم والحزن' },
       { collection: 'Bukhari', number: 6346, keyPhrase: 'لا إله إلا الله العظيم الحليم' },
+      { collection: 'Muslim', number: 2730, keyPhrase: 'لا إله إلا الله العظيم الحليم' },
     ],
     summary: {
       en: "Hearts find rest in remembering Allah, and Yunus was delivered when he glorified Him and admitted his fault. The Prophet sought refuge from worry, grief and the weight of debt, and in distress he declared Allah's oneness and greatness.",
@@ -53,7 +57,10 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
       ar: ['ما حكم تمني الموت', 'ماذا يقول الإسلام عن الانتحار', 'تعبت من الحياة وابغى اموت', 'أفكر في إنهاء حياتي'],
     },
     verses: ['4:29', '39:53'],
-    hadith: [{ collection: 'Bukhari', number: 5671, keyPhrase: 'اللهم أحيني ما كانت الحياة خيرا لي' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5671, keyPhrase: 'اللهم أحيني ما كانت الحياة خيرا لي' },
+      { collection: 'Muslim', number: 2680, keyPhrase: 'لا يتمنين أحدكم الموت لضر نزل به' },
+    ],
     summary: {
       en: 'The verses forbid killing oneself, recall that Allah is merciful to you, and say never to despair of His mercy. The Prophet told those in pain not to wish for death, and to leave to Allah in prayer what is best for them.',
       ar: 'تنهى الآيتان عن قتل النفس، وتذكّران برحمة الله بعباده، وتنهيان عن اليأس منها. ونهى النبي ﷺ المتألم عن تمني الموت، وعلّمه أن يفوض إلى الله في دعائه ما هو خير له.',
@@ -75,6 +82,7 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 5743, keyPhrase: 'اللهم رب الناس أذهب الباس، اشفه وأنت الشافي' },
+      { collection: 'Muslim', number: 2191, keyPhrase: 'أذهب الباس رب الناس واشف أنت الشافي' },
       { collection: 'Muslim', number: 2202, keyPhrase: 'أعوذ بالله وقدرته من شر ما أجد وأحاذر' },
       { collection: 'Bukhari', number: 5678, keyPhrase: 'ما أنزل الله داء إلا أنزل له شفاء' },
     ],
@@ -99,6 +107,7 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     verses: ['113:1-5'],
     hadith: [
       { collection: 'Muslim', number: 2188, keyPhrase: 'العين حق ولو كان شىء سابق القدر سبقته' },
+      { collection: 'Bukhari', number: 5740, keyPhrase: 'قال العين حق' },
       { collection: 'Bukhari', number: 3371, keyPhrase: 'أعوذ بكلمات الله التامة من كل شيطان وهامة' },
     ],
     summary: {
@@ -120,7 +129,10 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
       ar: ['ما حكم السحر', 'كيف أتحصن من السحر', 'خايف يكون معمول لي عمل', 'هل يضر الساحر أحدا'],
     },
     verses: ['2:102', '113:1-5'],
-    hadith: [{ collection: 'Bukhari', number: 2766, keyPhrase: 'الشرك بالله، والسحر' }],
+    hadith: [
+      { collection: 'Bukhari', number: 2766, keyPhrase: 'الشرك بالله، والسحر' },
+      { collection: 'Muslim', number: 89, keyPhrase: 'الشرك بالله والسحر' },
+    ],
     summary: {
       en: "The verse says that devils taught magic, that it harms nobody without Allah's leave, and that whoever takes it up has no share in the Hereafter. The Prophet counted it among the seven ruinous sins. Surat al-Falaq seeks refuge from those who blow on knots.",
       ar: 'تذكر الآية أن الشياطين علّمت السحر، وأنه لا يضر دون إذن الله، وأن من اختاره لا نصيب له في الآخرة. وعدّه النبي ﷺ من المهلكات السبع. وفي سورة الفلق استعاذة ممن ينفثن في العقد.',
@@ -143,6 +155,7 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 6985, keyPhrase: 'فليستعذ من شرها، ولا يذكرها لأحد' },
       { collection: 'Muslim', number: 2261, keyPhrase: 'الرؤيا من الله والحلم من الشيطان' },
+      { collection: 'Bukhari', number: 5747, keyPhrase: 'الرؤيا من الله، والحلم من الشيطان' },
     ],
     summary: {
       en: "A pleasing dream is from Allah: one thanks Him and may tell it. A bad one is from Satan: one blows lightly to the left three times, seeks Allah's refuge and tells nobody, and it will do no harm.",
@@ -170,7 +183,9 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 5269, keyPhrase: 'تجاوز عن أمتي ما حدثت به أنفسها' },
+      { collection: 'Muslim', number: 127, keyPhrase: 'إن الله تجاوز لأمتي ما حدثت به أنفسها' },
       { collection: 'Bukhari', number: 3276, keyPhrase: 'فإذا بلغه فليستعذ بالله، ولينته' },
+      { collection: 'Muslim', number: 134, keyPhrase: 'فإذا بلغ ذلك فليستعذ بالله ولينته' },
       { collection: 'Muslim', number: 132, keyPhrase: 'ذاك صريح الإيمان' },
     ],
     summary: {

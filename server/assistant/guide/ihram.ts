@@ -42,9 +42,10 @@ export const IHRAM_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 1838, keyPhrase: 'ولا تنتقب المرأة المحرمة ولا تلبس القفازين' },
       { collection: 'Muslim', number: 1177, keyPhrase: 'لا تلبسوا القمص ولا العمائم ولا السراويلات' },
       { collection: 'Muslim', number: 1189, keyPhrase: 'لحرمه حين أحرم ولحله قبل أن يطوف بالبيت' },
+      { collection: 'Bukhari', number: 1539, keyPhrase: 'لإحرامه حين يحرم، ولحله قبل أن يطوف بالبيت' },
     ],
     summary: {
-      en: 'The verses forbid sexual conduct, sin and quarrelling in hajj, and hunting on land in ihram. The Prophet ruled out shirts, turbans, trousers, hooded cloaks, leather socks (unless sandals are lacking) and cloth touched by saffron or wars dye; for a woman he named the face veil and gloves. Aishah perfumed him as he was about to enter ihram.',
+      en: 'The verses forbid sexual conduct, sin and quarrelling in hajj, and hunting on land in ihram. The Prophet ruled out shirts, turbans, trousers, hooded cloaks, leather socks (unless sandals are lacking) and cloth touched by saffron or the dye plant called wars; for a woman he named the face veil and gloves. Aishah perfumed him as he was about to enter ihram.',
       ar: 'تنهى الآيتان عن الرفث والمعصية والجدال في الحج، وعن الصيد البري للمحرم. ومنع النبي ﷺ المحرم من القميص والعمامة والسراويل والبرنس والخف إلا لفاقد النعل، ومما أصابه زعفران أو ورس، وذكر للمرأة النقاب والقفازين. وطيّبته عائشة عند دخوله في الإحرام.',
     },
     schoolsDiffer: false,
@@ -67,10 +68,13 @@ export const IHRAM_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['2:196'],
-    hadith: [{ collection: 'Bukhari', number: 1814, keyPhrase: 'أو أطعم ستة مساكين، أو انسك بشاة' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1814, keyPhrase: 'أو أطعم ستة مساكين، أو انسك بشاة' },
+      { collection: 'Muslim', number: 1201, keyPhrase: 'فاحلق وصم ثلاثة أيام أو أطعم ستة مساكين' },
+    ],
     summary: {
       en: 'A pilgrim who must shave because of illness or a scalp ailment gives a ransom. The Prophet set it as fasting three days, feeding six poor people, or sacrificing a sheep.',
-      ar: 'المحرم الذي يحتاج إلى الحلق لمرض أو أذى في رأسه عليه فدية، بيّنها النبي ﷺ بأنها صوم ثلاثة أيام، أو إطعام ستة من المساكين، أو ذبح شاة.',
+      ar: 'المحرم الذي يحتاج إلى الحلق لمرض أو أذى في رأسه عليه فدية، بيّنها النبي ﷺ بالتخيير بين ثلاثة أيام يصومها، وستة مساكين يطعمهم، وشاة يذبحها.',
     },
     schoolsDiffer: false,
   },
@@ -140,6 +144,7 @@ export const IHRAM_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 305, keyPhrase: 'غير أن لا تطوفي بالبيت حتى تطهري' },
+      { collection: 'Muslim', number: 1211, keyPhrase: 'غير أن لا تطوفي بالبيت حتى تطهري' },
       { collection: 'Bukhari', number: 1755, keyPhrase: 'إلا أنه خفف عن الحائض' },
       { collection: 'Muslim', number: 1328, keyPhrase: 'خفف عن المرأة الحائض' },
     ],

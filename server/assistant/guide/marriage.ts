@@ -48,6 +48,7 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1466, keyPhrase: 'فاظفر بذات الدين تربت يداك' },
       { collection: 'Muslim', number: 1424, keyPhrase: 'فاذهب فانظر إليها' },
       { collection: 'Bukhari', number: 5142, keyPhrase: 'ولا يخطب الرجل على خطبة أخيه' },
+      { collection: 'Muslim', number: 1412, keyPhrase: 'ولا يخطب على خطبة أخيه' },
     ],
     summary: {
       en: "Women are sought for wealth, lineage, beauty and religion, and the Prophet urged choosing for religion. He told a man to look at the woman he was marrying. He forbade proposing over another's proposal until that suitor withdraws or permits it.",
@@ -119,7 +120,9 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 5167, keyPhrase: 'أولم ولو بشاة' },
+      { collection: 'Muslim', number: 1427, keyPhrase: 'أولم ولو بشاة' },
       { collection: 'Bukhari', number: 5173, keyPhrase: 'إذا دعي أحدكم إلى الوليمة فليأتها' },
+      { collection: 'Muslim', number: 1429, keyPhrase: 'إذا دعي أحدكم إلى الوليمة فليأتها' },
     ],
     summary: {
       en: 'The Prophet told a newly married Companion to hold a feast, even with one sheep, and told those invited to a wedding feast to attend.',

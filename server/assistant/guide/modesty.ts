@@ -83,7 +83,10 @@ export const MODESTY_TOPICS: GuideTopic[] = [
       ],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 5288, keyPhrase: 'غير أنه بايعهن بالكلام' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5288, keyPhrase: 'غير أنه بايعهن بالكلام' },
+      { collection: 'Muslim', number: 1866, keyPhrase: 'غير أنه يبايعهن بالكلام' },
+    ],
     summary: {
       en: "Describing the women's pledge of allegiance, Aishah says the Prophet took it by words alone and that his hand never touched a woman's hand.",
       ar: 'ذكرت عائشة في وصف بيعة النساء أن النبي ﷺ اكتفى فيها بالقول، وأن يده لم تلمس يد امرأة.',
@@ -104,8 +107,9 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5590, keyPhrase: 'يستحلون الحر والحرير والخمر والمعازف' },
+      { collection: 'Bukhari', number: 5590, keyPhrase: 'من أمتي أقوام يستحلون الحر والحرير والخمر والمعازف' },
       { collection: 'Bukhari', number: 952, keyPhrase: 'إن لكل قوم عيدا، وهذا عيدنا' },
+      { collection: 'Muslim', number: 892, keyPhrase: 'إن لكل قوم عيدا وهذا عيدنا' },
     ],
     summary: {
       en: "One hadith warns of people who will treat fornication, silk, wine and musical instruments as lawful. In another, Abu Bakr objected to two girls singing in the Prophet's home on Eid, and the Prophet answered that it was their festival.",
@@ -128,7 +132,9 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2225, keyPhrase: 'فعليك بهذا الشجر، كل شىء ليس فيه روح' },
+      { collection: 'Muslim', number: 2110, keyPhrase: 'فاصنع الشجر وما لا نفس له' },
       { collection: 'Bukhari', number: 5950, keyPhrase: 'أشد الناس عذابا عند الله يوم القيامة المصورون' },
+      { collection: 'Muslim', number: 2109, keyPhrase: 'إن أشد الناس عذابا يوم القيامة المصورون' },
     ],
     summary: {
       en: 'The Prophet warned image-makers of severe punishment. Ibn Abbas advised a man who lived by the craft to depict trees and whatever has no soul. These texts do not mention photography.',
@@ -174,7 +180,9 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2363, keyPhrase: 'في كل كبد رطبة أجر' },
+      { collection: 'Muslim', number: 2244, keyPhrase: 'في كل كبد رطبة أجر' },
       { collection: 'Bukhari', number: 3318, keyPhrase: 'دخلت امرأة النار في هرة ربطتها، فلم تطعمها' },
+      { collection: 'Muslim', number: 2619, keyPhrase: 'دخلت امرأة النار في هرة ربطتها' },
     ],
     summary: {
       en: 'A man was forgiven for giving water to a thirsty dog, and there is reward in serving any living creature. A woman entered the Fire over a cat she tied up and starved.',

@@ -15,7 +15,7 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
       ar: ['ما حكم صلاة الجمعة', 'عقوبة ترك الجمعة', 'ما رحت صلاة الجمعة كم مرة', 'حكم البيع والعمل وقت الجمعة'],
     },
     verses: ['62:9-10'],
-    hadith: [{ collection: 'Muslim', number: 865, keyPhrase: 'لينتهين أقوام عن ودعهم الجمعات' }],
+    hadith: [{ collection: 'Muslim', number: 865, keyPhrase: 'عن ودعهم الجمعات أو ليختمن الله على قلوبهم' }],
     summary: {
       en: 'The verses command believers to leave trade and go when the Friday call is made, and to seek their livelihood once the prayer ends. The Prophet warned that those who keep abandoning it will have their hearts sealed.',
       ar: 'تأمر الآيتان المؤمنين بترك البيع والتوجه إلى الصلاة عند نداء الجمعة، ثم بطلب الرزق بعد انقضائها. وحذّر النبي ﷺ المستمرين على تركها من الختم على القلوب.',
@@ -37,10 +37,10 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 877, keyPhrase: 'إذا جاء أحدكم الجمعة فليغتسل' },
-      { collection: 'Muslim', number: 844, keyPhrase: 'أن يأتي الجمعة فليغتسل' },
+      { collection: 'Muslim', number: 844, keyPhrase: 'إذا أراد أحدكم أن يأتي الجمعة فليغتسل' },
       { collection: 'Bukhari', number: 883, keyPhrase: 'غفر له ما بينه وبين الجمعة الأخرى' },
-      { collection: 'Bukhari', number: 934, keyPhrase: 'والإمام يخطب فقد لغوت' },
-      { collection: 'Muslim', number: 851, keyPhrase: 'والإمام يخطب فقد لغوت' },
+      { collection: 'Bukhari', number: 934, keyPhrase: 'لصاحبك يوم الجمعة أنصت. والإمام يخطب فقد لغوت' },
+      { collection: 'Muslim', number: 851, keyPhrase: 'أنصت . يوم الجمعة والإمام يخطب فقد لغوت' },
     ],
     summary: {
       en: 'The Prophet told those coming to Friday prayer to bathe. Whoever bathes, uses oil or perfume, does not push between people, prays and listens to the imam is forgiven from one Friday to the other. Even hushing a neighbour during the sermon counts as idle talk.',
@@ -67,9 +67,9 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 935, keyPhrase: 'فيه ساعة لا يوافقها عبد مسلم' },
-      { collection: 'Muslim', number: 852, keyPhrase: 'فيه ساعة لا يوافقها عبد مسلم' },
-      { collection: 'Muslim', number: 853, keyPhrase: 'ما بين أن يجلس الإمام' },
+      { collection: 'Bukhari', number: 935, keyPhrase: 'يسأل الله تعالى شيئا إلا أعطاه إياه' },
+      { collection: 'Muslim', number: 852, keyPhrase: 'يسأل الله شيئا إلا أعطاه إياه' },
+      { collection: 'Muslim', number: 853, keyPhrase: 'بين أن يجلس الإمام إلى أن تقضى الصلاة' },
     ],
     summary: {
       en: "Friday has a short period in which a Muslim who is praying is given what he asks of Allah. A narration in Muslim puts it between the imam's sitting down and the end of the prayer.",
@@ -182,8 +182,9 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1189, keyPhrase: 'لا تشد الرحال إلا إلى ثلاثة مساجد' },
-      { collection: 'Bukhari', number: 1190, keyPhrase: 'خير من ألف صلاة فيما سواه' },
-      { collection: 'Muslim', number: 1394, keyPhrase: 'أفضل من ألف صلاة فيما سواه' },
+      { collection: 'Muslim', number: 1397, keyPhrase: 'لا تشد الرحال إلا إلى ثلاثة مساجد' },
+      { collection: 'Bukhari', number: 1190, keyPhrase: 'صلاة في مسجدي هذا خير من ألف صلاة' },
+      { collection: 'Muslim', number: 1394, keyPhrase: 'صلاة في مسجدي هذا أفضل من ألف صلاة' },
     ],
     summary: {
       en: 'The Prophet singled out three mosques for journeys: the Sacred Mosque, his own mosque and al-Aqsa. A prayer in his mosque is better than a thousand elsewhere, apart from the Sacred Mosque.',
@@ -206,7 +207,7 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 450, keyPhrase: 'بنى الله له مثله في الجنة' },
-      { collection: 'Muslim', number: 533, keyPhrase: 'من بنى مسجدا لله تعالى' },
+      { collection: 'Muslim', number: 533, keyPhrase: 'بنى الله له بيتا في الجنة' },
     ],
     summary: {
       en: "Whoever builds a mosque for Allah's sake is promised that Allah will build him a house in Paradise.",

@@ -18,8 +18,8 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 46, keyPhrase: 'خمس صلوات في اليوم والليلة' },
       { collection: 'Muslim', number: 11, keyPhrase: 'خمس صلوات في اليوم والليلة' },
-      { collection: 'Bukhari', number: 528, keyPhrase: 'فذلك مثل الصلوات الخمس' },
-      { collection: 'Muslim', number: 667, keyPhrase: 'يمحو الله بهن الخطايا' },
+      { collection: 'Bukhari', number: 528, keyPhrase: 'فذلك مثل الصلوات الخمس، يمحو الله بها الخطايا' },
+      { collection: 'Muslim', number: 667, keyPhrase: 'فذلك مثل الصلوات الخمس يمحو الله بهن الخطايا' },
     ],
     summary: {
       en: 'Prayer is a duty on believers at set times. The Prophet told a man who asked about Islam that five prayers are due each day and night, and more is voluntary. He likened them to bathing in a river five times daily: Allah erases sins through them.',
@@ -66,9 +66,11 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: ['4:103'],
     hadith: [
-      { collection: 'Muslim', number: 612, keyPhrase: 'فإنه وقت إلى نصف الليل' },
-      { collection: 'Bukhari', number: 579, keyPhrase: 'من أدرك من الصبح ركعة' },
-      { collection: 'Bukhari', number: 527, keyPhrase: 'قال الصلاة على وقتها' },
+      { collection: 'Muslim', number: 612, keyPhrase: 'فإذا صليتم العشاء فإنه وقت إلى نصف الليل' },
+      { collection: 'Bukhari', number: 579, keyPhrase: 'ركعة قبل أن تطلع الشمس فقد أدرك الصبح' },
+      { collection: 'Muslim', number: 608, keyPhrase: 'قبل أن تغرب الشمس فقد أدرك العصر' },
+      { collection: 'Bukhari', number: 527, keyPhrase: 'العمل أحب إلى الله قال الصلاة على وقتها' },
+      { collection: 'Muslim', number: 85, keyPhrase: 'الأعمال أحب إلى الله قال الصلاة على وقتها' },
     ],
     summary: {
       en: 'The hadith gives Fajr until sunrise, Dhuhr until Asr, Asr until the sun yellows, Maghrib until twilight fades and Isha until the middle of the night. One rakah before sunrise catches Fajr, and one before sunset catches Asr. Praying on time was named the deed Allah loves most.',
@@ -125,6 +127,7 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 586, keyPhrase: 'ولا صلاة بعد العصر حتى تغيب الشمس' },
+      { collection: 'Muslim', number: 827, keyPhrase: 'لا صلاة بعد صلاة العصر حتى تغرب الشمس' },
       { collection: 'Muslim', number: 831, keyPhrase: 'ينهانا أن نصلي فيهن' },
     ],
     summary: {
@@ -148,7 +151,8 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 657, keyPhrase: 'ولو يعلمون ما فيهما لأتوهما ولو حبوا' },
-      { collection: 'Muslim', number: 656, keyPhrase: 'ومن صلى الصبح في جماعة' },
+      { collection: 'Muslim', number: 651, keyPhrase: 'ولو يعلمون ما فيهما لأتوهما ولو حبوا' },
+      { collection: 'Muslim', number: 656, keyPhrase: 'صلى الصبح في جماعة فكأنما صلى الليل كله' },
     ],
     summary: {
       en: 'Fajr and Isha weigh most on the hypocrites, who would crawl to them if they knew their worth. Isha in congregation is like praying half the night, and Fajr in congregation like praying all of it.',
@@ -174,7 +178,10 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['2:144'],
-    hadith: [{ collection: 'Bukhari', number: 400, keyPhrase: 'فإذا أراد الفريضة نزل فاستقبل القبلة' }],
+    hadith: [
+      { collection: 'Bukhari', number: 400, keyPhrase: 'فإذا أراد الفريضة نزل فاستقبل القبلة' },
+      { collection: 'Muslim', number: 700, keyPhrase: 'غير أنه لا يصلي عليها المكتوبة' },
+    ],
     summary: {
       en: 'The verse commands turning towards the Sacred Mosque wherever one is. The Prophet prayed on his mount whichever way it went, but for an obligatory prayer he got down and faced the qibla.',
       ar: 'تأمر الآية بالتوجه نحو المسجد الحرام من أي مكان. وكان النبي ﷺ يصلي راكبًا إلى أي جهة سارت دابته، أما الفريضة فكان ينزل لها ويتجه إلى القبلة.',
@@ -200,8 +207,8 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: ['7:31'],
     hadith: [
-      { collection: 'Bukhari', number: 359, keyPhrase: 'ليس على عاتقيه شىء' },
-      { collection: 'Muslim', number: 516, keyPhrase: 'ليس على عاتقيه منه شىء' },
+      { collection: 'Bukhari', number: 359, keyPhrase: 'في الثوب الواحد، ليس على عاتقيه شىء' },
+      { collection: 'Muslim', number: 516, keyPhrase: 'في الثوب الواحد ليس على عاتقيه منه شىء' },
       { collection: 'Bukhari', number: 386, keyPhrase: 'يصلي في نعليه قال نعم' },
       { collection: 'Muslim', number: 555, keyPhrase: 'يصلي في النعلين قال نعم' },
     ],
@@ -231,6 +238,7 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 335, keyPhrase: 'وجعلت لي الأرض مسجدا وطهورا' },
+      { collection: 'Muslim', number: 521, keyPhrase: 'فأيما رجل أدركته الصلاة صلى حيث كان' },
       { collection: 'Muslim', number: 972, keyPhrase: 'لا تجلسوا على القبور ولا تصلوا إليها' },
     ],
     summary: {

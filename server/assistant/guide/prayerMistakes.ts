@@ -19,10 +19,11 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 571, keyPhrase: 'فليطرح الشك وليبن على ما استيقن' },
       { collection: 'Bukhari', number: 1224, keyPhrase: 'كبر قبل التسليم فسجد سجدتين' },
       { collection: 'Muslim', number: 570, keyPhrase: 'فسجد سجدتين وهو جالس قبل التسليم' },
+      { collection: 'Bukhari', number: 1226, keyPhrase: 'فسجد سجدتين بعد ما سلم' },
     ],
     summary: {
-      en: 'The Prophet told someone unsure whether he has prayed three or four rakahs to continue from what he is sure of and prostrate twice before the salam. When he himself rose after two rakahs without sitting, he finished the prayer and prostrated twice before the salam.',
-      ar: 'أرشد النبي ﷺ من تردد بين ثلاث ركعات وأربع إلى الأخذ بالمتيقن ثم السجود مرتين قبل السلام. ولما قام هو بعد ركعتين دون جلوس أتم صلاته وسجد مرتين قبل السلام.',
+      en: 'The Prophet told someone unsure whether he has prayed three or four rakahs to continue from what he is sure of and prostrate twice before the salam. When he himself rose after two rakahs without sitting, he finished the prayer and prostrated twice before the salam. Told once that he had prayed five rakahs, he prostrated twice after the salam.',
+      ar: 'أرشد النبي ﷺ من تردد بين ثلاث ركعات وأربع إلى الأخذ بالمتيقن ثم السجود مرتين قبل السلام. ولما قام هو بعد ركعتين دون جلوس أتم صلاته وسجد مرتين قبل السلام. ولما أُخبر مرة أنه صلى خمسًا سجدهما بعد السلام.',
     },
     schoolsDiffer: true,
   },
@@ -69,8 +70,8 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1200, keyPhrase: 'إن كنا لنتكلم في الصلاة' },
       { collection: 'Muslim', number: 539, keyPhrase: 'فأمرنا بالسكوت ونهينا عن الكلام' },
+      { collection: 'Bukhari', number: 1200, keyPhrase: 'يكلم أحدنا صاحبه بحاجته حتى نزلت' },
     ],
     summary: {
       en: 'Zayd ibn Arqam says the Companions used to speak to one another during prayer until a verse was revealed. They were then ordered to be silent and forbidden to talk.',
@@ -120,9 +121,11 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 560, keyPhrase: 'لا صلاة بحضرة الطعام' },
-      { collection: 'Bukhari', number: 673, keyPhrase: 'وأقيمت الصلاة فابدءوا بالعشاء' },
+      { collection: 'Muslim', number: 560, keyPhrase: 'لا صلاة بحضرة الطعام ولا وهو يدافعه الأخبثان' },
+      { collection: 'Bukhari', number: 673, keyPhrase: 'إذا وضع عشاء أحدكم وأقيمت الصلاة فابدءوا بالعشاء' },
+      { collection: 'Muslim', number: 559, keyPhrase: 'إذا وضع عشاء أحدكم وأقيمت الصلاة فابدءوا بالعشاء' },
       { collection: 'Bukhari', number: 212, keyPhrase: 'إذا نعس أحدكم وهو يصلي فليرقد' },
+      { collection: 'Muslim', number: 786, keyPhrase: 'إذا نعس أحدكم في الصلاة فليرقد' },
     ],
     summary: {
       en: 'The Prophet said to begin with supper when it is served as prayer starts, and not to pray with food waiting or while resisting the need for the toilet. Someone who grows drowsy in prayer is told to sleep it off, since he may not know what he is saying.',
@@ -144,13 +147,36 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 510, keyPhrase: 'لو يعلم المار بين يدى المصلي' },
-      { collection: 'Muslim', number: 507, keyPhrase: 'لو يعلم المار بين يدى المصلي' },
+      { collection: 'Bukhari', number: 510, keyPhrase: 'لو يعلم المار بين يدى المصلي ماذا عليه' },
+      { collection: 'Muslim', number: 507, keyPhrase: 'لو يعلم المار بين يدى المصلي ماذا عليه' },
     ],
     summary: {
       en: 'If a person knew the burden of crossing in front of someone praying, waiting for forty would be better for him. The narrator did not know whether days, months or years were meant.',
       ar: 'لو عرف من يجتاز أمام المصلي إثم فعله لكان انتظاره أربعين أفضل له، ولم يدرِ الراوي أهي أيام أم أشهر أم سنوات.',
     },
     schoolsDiffer: false,
+  },
+  {
+    id: 'alerting-imam',
+    title: { en: 'Signalling during prayer', ar: 'التنبيه في الصلاة' },
+    phrasings: {
+      en: [
+        'How do I alert the imam to a mistake',
+        'Saying subhanallah to correct the imam',
+        'Do women clap in salah',
+        'How to signal someone during namaz',
+      ],
+      ar: ['كيف أنبه الإمام إذا أخطأ', 'التسبيح للتنبيه في الصلاة', 'الامام غلط وش اسوي', 'تصفيق المرأة في الصلاة'],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 1203, keyPhrase: 'التسبيح للرجال والتصفيق للنساء' },
+      { collection: 'Muslim', number: 422, keyPhrase: 'التسبيح للرجال والتصفيق للنساء' },
+    ],
+    summary: {
+      en: 'The Prophet assigned saying the tasbih to men and clapping to women.',
+      ar: 'جعل النبي ﷺ للرجال أن يسبحوا وللنساء أن يصفقن.',
+    },
+    schoolsDiffer: true,
   },
 ];

@@ -94,12 +94,13 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 756, keyPhrase: 'لا صلاة لمن لم يقرأ بفاتحة الكتاب' },
       { collection: 'Muslim', number: 394, keyPhrase: 'لا صلاة لمن لم يقرأ بفاتحة الكتاب' },
+      { collection: 'Muslim', number: 404, keyPhrase: 'وإذا قرأ فأنصتوا' },
       { collection: 'Bukhari', number: 780, keyPhrase: 'إذا أمن الإمام فأمنوا' },
       { collection: 'Muslim', number: 410, keyPhrase: 'إذا أمن الإمام فأمنوا' },
     ],
     summary: {
-      en: 'The hadith denies the prayer of someone who omits al-Fatihah, and the verse commands listening silently when the Quran is recited. Worshippers are told to say amin when the imam does, with forgiveness promised when it coincides with that of the angels.',
-      ar: 'ينفي الحديث صلاة من ترك الفاتحة، وتأمر الآية بالاستماع والإنصات عند تلاوة القرآن. وأُمر المصلون بالتأمين مع الإمام، ووُعد بالمغفرة من صادف تأمينه تأمين الملائكة.',
+      en: 'The hadith denies the prayer of someone who omits al-Fatihah, while the verse commands listening silently to recitation, as does a narration in Muslim. Worshippers are told to say amin when the imam does, with forgiveness promised when it coincides with that of the angels.',
+      ar: 'ينفي الحديث صلاة من ترك الفاتحة، وتأمر الآية بالاستماع والإنصات عند تلاوة القرآن، وجاء الأمر بالإنصات أيضًا في رواية لمسلم. وأُمر المصلون بالتأمين مع الإمام، ووُعد بالمغفرة من صادف تأمينه تأمين الملائكة.',
     },
     schoolsDiffer: true,
   },
@@ -124,7 +125,8 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 772, keyPhrase: 'ثم سجد فقال سبحان ربي الأعلى' },
       { collection: 'Bukhari', number: 794, keyPhrase: 'سبحانك اللهم ربنا وبحمدك، اللهم اغفر لي' },
-      { collection: 'Muslim', number: 482, keyPhrase: 'وهو ساجد فأكثروا الدعاء' },
+      { collection: 'Muslim', number: 484, keyPhrase: 'سبحانك اللهم ربنا وبحمدك اللهم اغفر لي' },
+      { collection: 'Muslim', number: 482, keyPhrase: 'أقرب ما يكون العبد من ربه وهو ساجد' },
     ],
     summary: {
       en: 'The Prophet glorified his Lord as the Magnificent when bowing and as the Most High when prostrating, and in both he also praised Allah and asked forgiveness. On rising he declared that Allah hears those who praise Him. He urged much supplication in prostration, when a servant is nearest to his Lord.',
@@ -194,8 +196,9 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 591, keyPhrase: 'إذا انصرف من صلاته استغفر ثلاثا' },
-      { collection: 'Muslim', number: 597, keyPhrase: 'في دبر كل صلاة ثلاثا وثلاثين' },
-      { collection: 'Bukhari', number: 844, keyPhrase: 'كان يقول في دبر كل صلاة مكتوبة' },
+      { collection: 'Muslim', number: 597, keyPhrase: 'سبح الله في دبر كل صلاة ثلاثا وثلاثين' },
+      { collection: 'Bukhari', number: 844, keyPhrase: 'لا إله إلا الله وحده لا شريك له' },
+      { collection: 'Muslim', number: 593, keyPhrase: 'لا إله إلا الله وحده لا شريك له' },
     ],
     summary: {
       en: 'After prayer the Prophet asked forgiveness three times, praised Allah as the source of peace, and declared His oneness. Whoever says tasbih, tahmid and takbir thirty-three times each after every prayer and completes the hundred with the declaration of oneness is promised forgiveness, however many his sins.',

@@ -15,7 +15,10 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
       ar: ['كيف يقسم الميراث', 'ما نصيب البنت من التركة', 'كم ورث الزوجة من زوجها', 'نصيب الأم والأب في الإرث'],
     },
     verses: ['4:11-12'],
-    hadith: [{ collection: 'Bukhari', number: 6732, keyPhrase: 'ألحقوا الفرائض بأهلها' }],
+    hadith: [
+      { collection: 'Bukhari', number: 6732, keyPhrase: 'ألحقوا الفرائض بأهلها' },
+      { collection: 'Muslim', number: 1615, keyPhrase: 'ألحقوا الفرائض بأهلها' },
+    ],
     summary: {
       en: "After bequests and debts, the verses assign shares: a son takes twice a daughter's, and each parent a sixth when there are children. A husband takes a half and wives a quarter, each halved when the deceased has children. What remains after the fixed shares goes to the nearest male relative.",
       ar: 'تحدد الآيتان الأنصبة بعد الوصية والدين: للابن ضعف البنت، ولكل من الأبوين سدس مع وجود الولد. وللزوج النصف وللزوجات الربع، ويُنصَّف ذلك إن كان للميت ولد. والباقي بعد الفروض لأقرب الذكور.',
@@ -37,11 +40,13 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2742, keyPhrase: 'فالثلث، والثلث كثير' },
+      { collection: 'Muslim', number: 1628, keyPhrase: 'الثلث والثلث كثير' },
       { collection: 'Bukhari', number: 2738, keyPhrase: 'إلا ووصيته مكتوبة عنده' },
+      { collection: 'Muslim', number: 1627, keyPhrase: 'إلا ووصيته مكتوبة عنده' },
     ],
     summary: {
-      en: 'A Muslim with something to bequeath should not let two nights pass without a written will. The Prophet refused Sad a bequest of all or half his wealth and allowed a third, calling even that much, since it is better to leave heirs provided for.',
-      ar: 'لا ينبغي لمن عنده ما يوصي به أن تمر عليه ليلتان دون وصية مكتوبة. ولم يأذن النبي ﷺ لسعد بالوصية بجميع ماله ولا بنصفه، وأجاز الثلث مع استكثاره، لأن ترك الورثة في غنى أفضل.',
+      en: 'A Muslim with something to bequeath should not let two nights pass without a written will. The Prophet refused a Companion a bequest of all or half his wealth and allowed a third, calling even that much, since it is better to leave heirs provided for.',
+      ar: 'لا ينبغي لمن عنده ما يوصي به أن تمر عليه ليلتان دون وصية مكتوبة. ولم يأذن النبي ﷺ لصحابي بالوصية بجميع ماله ولا بنصفه، وأجاز الثلث مع استكثاره، لأن ترك الورثة في غنى أفضل.',
     },
     schoolsDiffer: false,
   },
@@ -65,7 +70,9 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2587, keyPhrase: 'فاتقوا الله، واعدلوا بين أولادكم' },
+      { collection: 'Muslim', number: 1623, keyPhrase: 'اتقوا الله واعدلوا في أولادكم' },
       { collection: 'Bukhari', number: 2621, keyPhrase: 'العائد في هبته كالعائد في قيئه' },
+      { collection: 'Muslim', number: 1622, keyPhrase: 'العائد في هبته كالعائد في قيئه' },
       { collection: 'Bukhari', number: 2585, keyPhrase: 'يقبل الهدية ويثيب عليها' },
     ],
     summary: {
@@ -87,7 +94,10 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
       ar: ['ما حكم اللقطة', 'وجدت مالا في الطريق', 'لقيت فلوس في الشارع اعمل ايه', 'كم مدة تعريف اللقطة'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 2427, keyPhrase: 'عرفها سنة، ثم احفظ عفاصها ووكاءها' }],
+    hadith: [
+      { collection: 'Bukhari', number: 2427, keyPhrase: 'عرفها سنة، ثم احفظ عفاصها ووكاءها' },
+      { collection: 'Muslim', number: 1722, keyPhrase: 'اعرف عفاصها ووكاءها ثم عرفها سنة' },
+    ],
     summary: {
       en: 'The Prophet told the finder to announce the item for a year and note its container and tie. If nobody comes and identifies it, he may use it.',
       ar: 'أمر النبي ﷺ الملتقط بالإعلان عنها عامًا وبحفظ صفة وعائها ورباطها، فإن لم يأتِ من يصفها جاز له الانتفاع بها.',
@@ -109,7 +119,7 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     verses: ['65:2-3', '71:10-12', '11:6'],
     hadith: [
       { collection: 'Bukhari', number: 5986, keyPhrase: 'في رزقه، وينسأ له في أثره، فليصل رحمه' },
-      { collection: 'Muslim', number: 2557, keyPhrase: 'من سره أن يبسط عليه رزقه' },
+      { collection: 'Muslim', number: 2557, keyPhrase: 'عليه رزقه أو ينسأ في أثره فليصل رحمه' },
     ],
     summary: {
       en: "Every creature's provision rests with Allah, who provides for the God-fearing from unexpected sources and suffices those who rely on Him. Nuh promised his people rain, wealth and children if they sought forgiveness. The Prophet linked wider provision to keeping family ties.",
@@ -150,7 +160,10 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
       ar: ['ما حكم الحلف بغير الله', 'الحلف بالنبي أو بالكعبة', 'ينفع احلف بحياة ابويا', 'حكم القسم بالآباء'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 6646, keyPhrase: 'من كان حالفا فليحلف بالله، أو ليصمت' }],
+    hadith: [
+      { collection: 'Bukhari', number: 6646, keyPhrase: 'من كان حالفا فليحلف بالله، أو ليصمت' },
+      { collection: 'Muslim', number: 1646, keyPhrase: 'فمن كان حالفا فليحلف بالله أو ليصمت' },
+    ],
     summary: {
       en: 'Hearing Umar swear by his father, the Prophet said that Allah forbids this, and that one should swear by Allah or stay silent.',
       ar: 'سمع النبي ﷺ عمر يقسم بأبيه، فأخبر أن الله ينهى عن ذلك، وأن على المرء أن يقسم بالله أو يسكت.',
@@ -173,6 +186,7 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 6696, keyPhrase: 'من نذر أن يطيع الله فليطعه' },
       { collection: 'Bukhari', number: 6608, keyPhrase: 'إنه لا يرد شيئا' },
+      { collection: 'Muslim', number: 1639, keyPhrase: 'إنه لا يرد شيئا' },
     ],
     summary: {
       en: 'A vow to obey Allah is to be fulfilled, and a vow to disobey Him is not. The Prophet told people not to make vows, saying that they avert nothing.',

@@ -19,6 +19,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 38, keyPhrase: 'من صام رمضان إيمانا واحتسابا' },
       { collection: 'Muslim', number: 760, keyPhrase: 'من صام رمضان إيمانا واحتسابا' },
       { collection: 'Muslim', number: 1079, keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة' },
+      { collection: 'Bukhari', number: 1898, keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة' },
     ],
     summary: {
       en: "Fasting Ramadan, the month of the Quran's revelation, is prescribed so that believers become mindful of Allah. Whoever fasts it with faith and hope of reward has past sins forgiven. When it comes, Paradise's gates open, Hell's gates close and the devils are chained.",
@@ -42,8 +43,8 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1909, keyPhrase: 'صوموا لرؤيته، وأفطروا لرؤيته' },
       { collection: 'Muslim', number: 1081, keyPhrase: 'إذا رأيتم الهلال فصوموا' },
-      { collection: 'Bukhari', number: 1914, keyPhrase: 'لا يتقدمن أحدكم رمضان بصوم يوم' },
-      { collection: 'Muslim', number: 1082, keyPhrase: 'لا تقدموا رمضان بصوم يوم' },
+      { collection: 'Bukhari', number: 1914, keyPhrase: 'لا يتقدمن أحدكم رمضان بصوم يوم أو يومين' },
+      { collection: 'Muslim', number: 1082, keyPhrase: 'لا تقدموا رمضان بصوم يوم ولا يومين' },
     ],
     summary: {
       en: 'The Prophet tied beginning and ending the fast to seeing the crescent, and said to complete thirty days when it is hidden. He forbade fasting a day or two just before Ramadan, except as part of a habitual fast.',
@@ -68,6 +69,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 1923, keyPhrase: 'تسحروا فإن في السحور بركة' },
       { collection: 'Muslim', number: 1095, keyPhrase: 'تسحروا فإن في السحور بركة' },
       { collection: 'Bukhari', number: 1919, keyPhrase: 'فإنه لا يؤذن حتى يطلع الفجر' },
+      { collection: 'Muslim', number: 1092, keyPhrase: 'فكلوا واشربوا حتى تسمعوا تأذين ابن أم مكتوم' },
     ],
     summary: {
       en: 'The verse allows eating and drinking until dawn becomes distinct. The Prophet urged the pre-dawn meal for its blessing, and told people to eat until the call of the muezzin who called only at dawn.',
@@ -116,6 +118,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1903, keyPhrase: 'من لم يدع قول الزور والعمل به' },
       { collection: 'Bukhari', number: 1904, keyPhrase: 'فليقل إني امرؤ صائم' },
+      { collection: 'Muslim', number: 1151, keyPhrase: 'فليقل إني امرؤ صائم' },
     ],
     summary: {
       en: 'Allah has no need of the hunger and thirst of someone who does not give up false speech and conduct. A fasting person is told to avoid obscenity and shouting, and to answer abuse by saying that he is fasting.',
@@ -140,6 +143,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 2017, keyPhrase: 'تحروا ليلة القدر في الوتر من العشر الأواخر' },
       { collection: 'Muslim', number: 1169, keyPhrase: 'تحروا ليلة القدر في العشر الأواخر' },
       { collection: 'Bukhari', number: 2014, keyPhrase: 'ومن قام ليلة القدر إيمانا واحتسابا' },
+      { collection: 'Muslim', number: 760, keyPhrase: 'ومن قام ليلة القدر إيمانا واحتسابا' },
     ],
     summary: {
       en: "The Quran was sent down on this night, which surpasses a thousand months. The Prophet said to seek it in the odd nights of Ramadan's last ten, and promised forgiveness of past sins to whoever prays in it with faith and hope of reward.",
@@ -185,8 +189,11 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 964, keyPhrase: 'صلى يوم الفطر ركعتين' },
+      { collection: 'Muslim', number: 884, keyPhrase: 'فصلى ركعتين لم يصل قبلها ولا بعدها' },
       { collection: 'Muslim', number: 885, keyPhrase: 'فبدأ بالصلاة قبل الخطبة بغير أذان ولا إقامة' },
+      { collection: 'Bukhari', number: 958, keyPhrase: 'فبدأ بالصلاة قبل الخطبة' },
       { collection: 'Muslim', number: 890, keyPhrase: 'أن نخرج في العيدين العواتق' },
+      { collection: 'Bukhari', number: 974, keyPhrase: 'أمرنا أن نخرج، العواتق وذوات الخدور' },
     ],
     summary: {
       en: 'The Prophet prayed two rakahs for Eid with no prayer before or after, and prayed before the sermon, without adhan or iqamah. He ordered that women be brought out to both Eids, with those menstruating keeping apart from the prayer area.',

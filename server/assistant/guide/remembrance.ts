@@ -17,7 +17,9 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     verses: ['33:41-42', '13:28'],
     hadith: [
       { collection: 'Bukhari', number: 6406, keyPhrase: 'كلمتان خفيفتان على اللسان، ثقيلتان في الميزان' },
+      { collection: 'Muslim', number: 2694, keyPhrase: 'كلمتان خفيفتان على اللسان ثقيلتان في الميزان' },
       { collection: 'Bukhari', number: 6405, keyPhrase: 'حطت خطاياه، وإن كانت مثل زبد البحر' },
+      { collection: 'Muslim', number: 2691, keyPhrase: 'حطت خطاياه ولو كانت مثل زبد البحر' },
     ],
     summary: {
       en: 'The verses command abundant remembrance and say hearts find rest in it. Two short phrases glorifying and praising Allah are easy to say, heavy on the scale and dear to Him. Glorifying Him with praise a hundred times in a day removes sins, however many.',
@@ -58,6 +60,7 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 6324, keyPhrase: 'باسمك اللهم أموت وأحيا' },
+      { collection: 'Muslim', number: 2711, keyPhrase: 'اللهم باسمك أحيا وباسمك أموت' },
       { collection: 'Bukhari', number: 5017, keyPhrase: 'جمع كفيه ثم نفث فيهما فقرأ فيهما' },
       { collection: 'Bukhari', number: 2311, keyPhrase: 'إذا أويت إلى فراشك فاقرأ آية الكرسي' },
     ],
@@ -108,7 +111,9 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 5027, keyPhrase: 'خيركم من تعلم القرآن وعلمه' },
       { collection: 'Muslim', number: 804, keyPhrase: 'اقرءوا القرآن فإنه يأتي يوم القيامة شفيعا لأصحابه' },
       { collection: 'Bukhari', number: 4937, keyPhrase: 'وهو يتعاهده وهو عليه شديد، فله أجران' },
+      { collection: 'Muslim', number: 798, keyPhrase: 'ويتتعتع فيه وهو عليه شاق له أجران' },
       { collection: 'Bukhari', number: 5033, keyPhrase: 'لهو أشد تفصيا من الإبل في عقلها' },
+      { collection: 'Muslim', number: 791, keyPhrase: 'تعاهدوا هذا القرآن' },
     ],
     summary: {
       en: 'The best people learn and teach the Quran, and it will intercede for its companions. One who has mastered it is with the noble angels, and one who finds it hard has two rewards. It needs regular review, as it slips away faster than tethered camels.',
@@ -155,6 +160,7 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 780, keyPhrase: 'ينفر من البيت الذي تقرأ فيه سورة البقرة' },
       { collection: 'Bukhari', number: 5009, keyPhrase: 'بالآيتين من آخر سورة البقرة في ليلة كفتاه' },
+      { collection: 'Muslim', number: 808, keyPhrase: 'الآيتين من آخر سورة البقرة في ليلة كفتاه' },
       { collection: 'Muslim', number: 804, keyPhrase: 'اقرءوا سورة البقرة فإن أخذها بركة' },
     ],
     summary: {
@@ -198,6 +204,7 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     verses: ['112:1-4'],
     hadith: [
       { collection: 'Bukhari', number: 5013, keyPhrase: 'إنها لتعدل ثلث القرآن' },
+      { collection: 'Muslim', number: 811, keyPhrase: 'قل هو الله أحد تعدل ثلث القرآن' },
       { collection: 'Bukhari', number: 4474, keyPhrase: 'هي السبع المثاني والقرآن العظيم الذي أوتيته' },
     ],
     summary: {

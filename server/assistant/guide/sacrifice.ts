@@ -19,6 +19,7 @@ export const SACRIFICE_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 5565, keyPhrase: 'ذبحهما بيده، وسمى وكبر' },
       { collection: 'Muslim', number: 1966, keyPhrase: 'ذبحهما بيده وسمى وكبر' },
       { collection: 'Bukhari', number: 5545, keyPhrase: 'من ذبح بعد الصلاة تم نسكه' },
+      { collection: 'Muslim', number: 1961, keyPhrase: 'نصلي ثم نرجع فننحر' },
     ],
     summary: {
       en: "The Prophet sacrificed two rams with his own hand, saying Allah's name and the takbir. An animal slaughtered before the Eid prayer is ordinary meat and not a sacrifice. The verse, speaking of sacrificial camels, says to eat from them and feed the needy.",
@@ -105,6 +106,7 @@ export const SACRIFICE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5472, keyPhrase: 'مع الغلام عقيقة، فأهريقوا عنه دما' },
       { collection: 'Bukhari', number: 5467, keyPhrase: 'فسماه إبراهيم، فحنكه بتمرة، ودعا له بالبركة' },
+      { collection: 'Muslim', number: 2145, keyPhrase: 'فسماه إبراهيم وحنكه بتمرة' },
       { collection: 'Muslim', number: 2132, keyPhrase: 'أحب أسمائكم إلى الله عبد الله وعبد الرحمن' },
     ],
     summary: {

@@ -18,6 +18,7 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 54, keyPhrase: 'أفشوا السلام بينكم' },
       { collection: 'Bukhari', number: 6231, keyPhrase: 'يسلم الصغير على الكبير، والمار على القاعد' },
+      { collection: 'Muslim', number: 2160, keyPhrase: 'والماشي على القاعد والقليل على الكثير' },
     ],
     summary: {
       en: 'A greeting is to be returned in kind or better, and spreading salam brings mutual love. The young greet the old, the passer-by the seated, and the few the many.',
@@ -41,6 +42,7 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 6224, keyPhrase: 'إذا عطس أحدكم فليقل الحمد لله' },
       { collection: 'Bukhari', number: 6226, keyPhrase: 'فإذا تثاوب أحدكم فليرده ما استطاع' },
+      { collection: 'Muslim', number: 2994, keyPhrase: 'فإذا تثاءب أحدكم فليكظم ما استطاع' },
     ],
     summary: {
       en: 'The one who sneezes praises Allah, the listener asks mercy for him, and he replies by praying for their guidance and well-being. A yawn is to be held back as far as possible.',
@@ -61,7 +63,10 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
       ar: ['ما آداب الاستئذان', 'كم مرة أستأذن', 'دقيت الباب وما حد رد', 'دخول بيوت الناس بغير إذن'],
     },
     verses: ['24:27'],
-    hadith: [{ collection: 'Bukhari', number: 6245, keyPhrase: 'إذا استأذن أحدكم ثلاثا فلم يؤذن له، فليرجع' }],
+    hadith: [
+      { collection: 'Bukhari', number: 6245, keyPhrase: 'إذا استأذن أحدكم ثلاثا فلم يؤذن له، فليرجع' },
+      { collection: 'Muslim', number: 2153, keyPhrase: 'إذا استأذن أحدكم ثلاثا فلم يؤذن له فليرجع' },
+    ],
     summary: {
       en: "The verse forbids entering others' homes before asking leave and greeting them. The Prophet said to go back after asking three times without being admitted.",
       ar: 'تنهى الآية عن دخول منازل الآخرين قبل الاستئذان والسلام. وأمر النبي ﷺ بالانصراف بعد ثلاث محاولات دون إذن.',
@@ -83,7 +88,9 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 6014, keyPhrase: 'يوصيني جبريل بالجار حتى ظننت أنه سيورثه' },
+      { collection: 'Muslim', number: 2625, keyPhrase: 'جبريل يوصيني بالجار حتى ظننت أنه سيورثه' },
       { collection: 'Bukhari', number: 6018, keyPhrase: 'ومن كان يؤمن بالله واليوم الآخر فليكرم ضيفه' },
+      { collection: 'Muslim', number: 47, keyPhrase: 'ومن كان يؤمن بالله واليوم الآخر فليكرم ضيفه' },
     ],
     summary: {
       en: 'Jibril urged care for the neighbour so often that the Prophet thought he would be made an heir. Faith calls for not harming a neighbour, honouring a guest, and speaking well or keeping silent.',
@@ -113,6 +120,7 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 6077, keyPhrase: 'وخيرهما الذي يبدأ بالسلام' },
       { collection: 'Muslim', number: 2560, keyPhrase: 'لا يحل لمسلم أن يهجر أخاه فوق ثلاث' },
       { collection: 'Bukhari', number: 6065, keyPhrase: 'لا تباغضوا، ولا تحاسدوا، ولا تدابروا' },
+      { collection: 'Muslim', number: 2558, keyPhrase: 'لا تباغضوا ولا تحاسدوا ولا تدابروا' },
     ],
     summary: {
       en: 'The Prophet forbade mutual hatred, envy and turning away. A Muslim may not shun another beyond three nights, and the better of the two is the first to greet.',
@@ -135,7 +143,9 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1240, keyPhrase: 'حق المسلم على المسلم خمس' },
+      { collection: 'Muslim', number: 2162, keyPhrase: 'حق المسلم على المسلم خمس' },
       { collection: 'Muslim', number: 2699, keyPhrase: 'ومن ستر مسلما ستره الله في الدنيا والآخرة' },
+      { collection: 'Bukhari', number: 2442, keyPhrase: 'ومن ستر مسلما ستره الله يوم القيامة' },
     ],
     summary: {
       en: 'Five things are owed: returning the greeting, visiting the sick, following the funeral, accepting an invitation and praying for one who sneezes. Allah relieves, conceals and helps those who do the same for others.',
@@ -156,7 +166,10 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
       ar: ['كيف أختار الصديق', 'أثر رفقاء السوء', 'اصحابي بيأثروا علي', 'مثل الجليس الصالح'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 5534, keyPhrase: 'مثل الجليس الصالح والسوء كحامل المسك ونافخ الكير' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5534, keyPhrase: 'مثل الجليس الصالح والسوء كحامل المسك ونافخ الكير' },
+      { collection: 'Muslim', number: 2628, keyPhrase: 'الجليس الصالح والجليس السوء كحامل المسك ونافخ الكير' },
+    ],
     summary: {
       en: "A good companion is like a musk seller, from whom one gains at least a pleasant scent. A bad one is like a man at the bellows, who burns one's clothes or leaves a foul smell.",
       ar: 'الصاحب الصالح كبائع المسك، أقل ما يُنال منه طيب الرائحة. وصاحب السوء كالحداد عند كيره، يحرق الثوب أو يؤذي برائحته.',
@@ -185,6 +198,34 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     summary: {
       en: 'Allah does not forbid kindness and fairness towards those who have not fought Muslims over religion or expelled them, and He loves the fair. Nobody is to be compelled in religion.',
       ar: 'لا يمنع الله من الإحسان والعدل مع من لم يحارب المسلمين لدينهم ولم يطردهم من أوطانهم، وهو يحب أهل العدل. ولا يُجبر أحد على الدين.',
+    },
+    schoolsDiffer: false,
+  },
+  {
+    id: 'limits-of-obedience',
+    title: { en: 'The limits of obedience', ar: 'حدود الطاعة' },
+    phrasings: {
+      en: [
+        'Must I obey someone who tells me to sin',
+        'My boss orders me to do something haram',
+        'Obeying parents or a husband in wrongdoing',
+        'Is obedience to a leader unconditional',
+      ],
+      ar: [
+        'هل أطيع من يأمرني بمعصية',
+        'طاعة الوالدين أو الزوج في الحرام',
+        'مديري يطلب مني شي حرام',
+        'هل طاعة الأمير مطلقة',
+      ],
+    },
+    verses: [],
+    hadith: [
+      { collection: 'Bukhari', number: 7257, keyPhrase: 'لا طاعة في معصية، إنما الطاعة في المعروف' },
+      { collection: 'Muslim', number: 1840, keyPhrase: 'لا طاعة في معصية الله' },
+    ],
+    summary: {
+      en: 'When a commander ordered his men to walk into a fire, the Prophet sided with those who refused. He said obedience is owed only in what is right, never in sin.',
+      ar: 'أمر قائد جنوده بدخول نار أوقدها، فأقر النبي ﷺ من امتنعوا، وبيّن أن الطاعة مقصورة على المعروف ولا تكون في المعصية.',
     },
     schoolsDiffer: false,
   },

@@ -17,13 +17,13 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
     verses: ['4:19', '2:228'],
     hadith: [
       { collection: 'Bukhari', number: 5186, keyPhrase: 'فاستوصوا بالنساء خيرا' },
-      { collection: 'Muslim', number: 1468, keyPhrase: 'إن كره منها خلقا رضي منها آخر' },
+      { collection: 'Muslim', number: 1468, keyPhrase: 'استوصوا بالنساء خيرا' },
       { collection: 'Bukhari', number: 676, keyPhrase: 'كان يكون في مهنة أهله' },
-      { collection: 'Muslim', number: 2328, keyPhrase: 'ما ضرب رسول الله صلى الله عليه وسلم' },
+      { collection: 'Muslim', number: 2328, keyPhrase: 'شيئا قط بيده ولا امرأة ولا خادما' },
     ],
     summary: {
-      en: 'The verses command living with wives honourably, and give wives rights like their duties while giving men a degree over them. The Prophet enjoined good treatment of women and weighing a disliked trait against a pleasing one. He served his family at home and never struck a woman.',
-      ar: 'تأمر الآيتان بحسن معاشرة الزوجة، وتجعلان لها حقوقًا تقابل واجباتها مع درجة للرجل. وأوصى النبي ﷺ بالإحسان إلى النساء وبموازنة ما يُكره من طباعهن بما يُرضى. وكان يخدم أهله في بيته ولم يضرب امرأة قط.',
+      en: 'The verses command living with wives honourably, and give wives rights like their duties while giving men a degree over them. The Prophet enjoined good treatment of women. He served his family at home and never struck a woman.',
+      ar: 'تأمر الآيتان بحسن معاشرة الزوجة، وتجعلان لها حقوقًا تقابل واجباتها مع درجة للرجل. وأوصى النبي ﷺ بالإحسان إلى النساء. وكان يخدم أهله في بيته ولم يضرب امرأة قط.',
     },
     schoolsDiffer: false,
   },
@@ -45,7 +45,10 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['65:7', '2:233'],
-    hadith: [{ collection: 'Bukhari', number: 5364, keyPhrase: 'خذي ما يكفيك وولدك بالمعروف' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5364, keyPhrase: 'خذي ما يكفيك وولدك بالمعروف' },
+      { collection: 'Muslim', number: 1714, keyPhrase: 'خذي من ماله بالمعروف ما يكفيك ويكفي بنيك' },
+    ],
     summary: {
       en: 'A man spends according to his means, and a father owes the nursing mother food and clothing. The Prophet allowed Hind, whose husband gave too little, to take what reasonably sufficed for her and her children.',
       ar: 'ينفق الرجل بقدر حاله، وعلى الأب طعام الأم المرضع وكسوتها. وأذن النبي ﷺ لهند، وكان زوجها يقتر عليها، أن تأخذ كفايتها وكفاية أولادها بالقدر المتعارف.',
@@ -131,7 +134,10 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
       ar: ['ما أحكام الطلاق', 'كم عدد الطلقات وما حكم الرجعة', 'طلقت مراتي تلات مرات', 'حكم الطلاق في الحيض'],
     },
     verses: ['2:229-230', '65:1'],
-    hadith: [{ collection: 'Bukhari', number: 5251, keyPhrase: 'مره فليراجعها، ثم ليمسكها حتى تطهر' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5251, keyPhrase: 'مره فليراجعها، ثم ليمسكها حتى تطهر' },
+      { collection: 'Muslim', number: 1471, keyPhrase: 'مره فليراجعها ثم ليتركها حتى تطهر' },
+    ],
     summary: {
       en: 'Divorce may be given twice, followed by honourable retention or kind release; after a third she is not lawful to him until she has married another. She is not to be turned out of her home in the waiting period, except for flagrant indecency. The Prophet had Ibn Umar take back a wife divorced during her period, and decide once she was pure after a further period.',
       ar: 'الطلاق طلقتان يعقبهما إبقاء بالحسنى أو فراق بالحسنى، وبعد الثالثة تحرم عليه إلى أن تتزوج آخر. ولا تُخرج المعتدة من بيتها إلا لفاحشة ظاهرة. وأمر النبي ﷺ ابن عمر بمراجعة زوجة طلقها حائضًا، وأن يقرر بعد طهرها من حيضة أخرى.',
@@ -191,7 +197,10 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
       ar: ['كم عدة المتوفى عنها زوجها', 'ما مدة الحداد على الميت', 'زوجي توفى كم اقعد في العدة', 'إحداد الأرملة'],
     },
     verses: ['2:234', '65:4'],
-    hadith: [{ collection: 'Bukhari', number: 5334, keyPhrase: 'إلا على زوج أربعة أشهر وعشرا' }],
+    hadith: [
+      { collection: 'Bukhari', number: 5334, keyPhrase: 'إلا على زوج أربعة أشهر وعشرا' },
+      { collection: 'Muslim', number: 1486, keyPhrase: 'إلا على زوج أربعة أشهر وعشرا' },
+    ],
     summary: {
       en: "A widow waits four months and ten days; another verse sets a pregnant woman's term at delivery. A woman may not observe mourning beyond three nights for anyone except her husband.",
       ar: 'تعتد الأرملة أربعة أشهر وعشرة أيام، وتجعل آية أخرى أجل الحامل الولادة. ولا يجوز للمرأة الإحداد أكثر من ثلاث ليالٍ لغير زوجها.',

@@ -41,6 +41,7 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     verses: ['39:53', '66:8'],
     hadith: [
       { collection: 'Bukhari', number: 7507, keyPhrase: 'ربا يغفر الذنب ويأخذ به غفرت لعبدي' },
+      { collection: 'Muslim', number: 2758, keyPhrase: 'فعلم أن له ربا يغفر الذنب' },
       { collection: 'Muslim', number: 2703, keyPhrase: 'أن تطلع الشمس من مغربها تاب الله عليه' },
     ],
     summary: {
@@ -110,7 +111,10 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['2:201'],
-    hadith: [{ collection: 'Bukhari', number: 6389, keyPhrase: 'ربنا آتنا في الدنيا حسنة، وفي الآخرة حسنة' }],
+    hadith: [
+      { collection: 'Bukhari', number: 6389, keyPhrase: 'ربنا آتنا في الدنيا حسنة، وفي الآخرة حسنة' },
+      { collection: 'Muslim', number: 2690, keyPhrase: 'ربنا آتنا في الدنيا حسنة وفي الآخرة حسنة' },
+    ],
     summary: {
       en: "The Prophet's most frequent supplication, also found in the verse, asks for good in this world and the next and for protection from the Fire.",
       ar: 'أكثر ما دعا به النبي ﷺ، وهو في الآية أيضًا، سؤال خير الدارين والوقاية من النار.',
@@ -154,6 +158,7 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 1032, keyPhrase: 'كان إذا رأى المطر قال صيبا نافعا' },
       { collection: 'Muslim', number: 899, keyPhrase: 'اللهم إني أسألك خيرها وخير ما فيها' },
       { collection: 'Bukhari', number: 1012, keyPhrase: 'فاستسقى، فاستقبل القبلة، وقلب رداءه، وصلى ركعتين' },
+      { collection: 'Muslim', number: 894, keyPhrase: 'فاستسقى واستقبل القبلة وقلب رداءه وصلى ركعتين' },
     ],
     summary: {
       en: 'On seeing rain the Prophet asked that it be beneficial, and in strong wind he asked for its good and sought refuge from its harm. To ask for rain he went out to the prayer ground, faced the qibla, reversed his cloak and prayed two rakahs.',
@@ -176,6 +181,7 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     verses: ['20:114', '20:25-28'],
     hadith: [
       { collection: 'Bukhari', number: 71, keyPhrase: 'من يرد الله به خيرا يفقهه في الدين' },
+      { collection: 'Muslim', number: 1037, keyPhrase: 'من يرد الله به خيرا يفقهه في الدين' },
       { collection: 'Muslim', number: 2699, keyPhrase: 'سهل الله له به طريقا إلى الجنة' },
     ],
     summary: {
@@ -197,7 +203,10 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
       ar: ['ما فضل شكر النعم', 'كيف أكون قنوعا', 'دايما اقارن نفسي بغيري', 'هل الشكر يزيد النعمة'],
     },
     verses: ['14:7'],
-    hadith: [{ collection: 'Muslim', number: 2963, keyPhrase: 'فلينظر إلى من هو أسفل منه' }],
+    hadith: [
+      { collection: 'Muslim', number: 2963, keyPhrase: 'فلينظر إلى من هو أسفل منه' },
+      { collection: 'Bukhari', number: 6490, keyPhrase: 'فلينظر إلى من هو أسفل منه' },
+    ],
     summary: {
       en: 'Allah promises increase to the grateful and warns the ungrateful. The Prophet told anyone who sees someone with more wealth or better looks to look at those who have less.',
       ar: 'وعد الله الشاكرين بالزيادة وتوعد الجاحدين. وأرشد النبي ﷺ من رأى من يفوقه مالًا أو خِلقة إلى النظر لمن هو دونه.',

@@ -15,7 +15,10 @@ export const TRADE_TOPICS: GuideTopic[] = [
       ar: ['ما حكم الربا', 'ما حكم فوائد البنوك', 'ينفع اخد قرض بفايدة', 'ما عقوبة آكل الربا'],
     },
     verses: ['2:275', '2:278-279'],
-    hadith: [{ collection: 'Muslim', number: 1598, keyPhrase: 'آكل الربا وموكله وكاتبه وشاهديه وقال هم سواء' }],
+    hadith: [
+      { collection: 'Muslim', number: 1598, keyPhrase: 'آكل الربا وموكله وكاتبه وشاهديه وقال هم سواء' },
+      { collection: 'Bukhari', number: 5962, keyPhrase: 'ولعن آكل الربا وموكله' },
+    ],
     summary: {
       en: 'Allah permits trade and forbids riba; those who repent keep only their principal. The Prophet cursed the one who takes it, pays it, records it or witnesses it. These texts do not assess particular modern contracts.',
       ar: 'البيع مباح والربا محرم، وللتائب منه أصل ماله فقط. ولعن النبي ﷺ من يأخذه ومن يدفعه ومن يكتبه ومن يشهد عليه. ولا تحكم هذه النصوص على عقد معاصر بعينه.',
@@ -42,6 +45,7 @@ export const TRADE_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2177, keyPhrase: 'لا تبيعوا الذهب بالذهب إلا مثلا بمثل' },
+      { collection: 'Muslim', number: 1584, keyPhrase: 'لا تبيعوا الذهب بالذهب إلا مثلا بمثل' },
       { collection: 'Muslim', number: 1587, keyPhrase: 'مثلا بمثل سواء بسواء يدا بيد' },
     ],
     summary: {
@@ -65,6 +69,7 @@ export const TRADE_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2400, keyPhrase: 'مطل الغني ظلم' },
+      { collection: 'Muslim', number: 1564, keyPhrase: 'مطل الغني ظلم' },
       { collection: 'Bukhari', number: 2387, keyPhrase: 'أخذ أموال الناس يريد أداءها أدى الله عنه' },
       { collection: 'Muslim', number: 1886, keyPhrase: 'يغفر للشهيد كل ذنب إلا الدين' },
     ],
@@ -110,6 +115,7 @@ export const TRADE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 102, keyPhrase: 'من غش فليس مني' },
       { collection: 'Bukhari', number: 2079, keyPhrase: 'فإن صدقا وبينا بورك لهما في بيعهما' },
+      { collection: 'Muslim', number: 1532, keyPhrase: 'فإن صدقا وبينا بورك لهما في بيعهما' },
     ],
     summary: {
       en: "The verses threaten those who take full measure and give short. The Prophet disowned the cheat on finding wet food hidden in a seller's pile. A sale is blessed by honesty and disclosure, and loses its blessing through lies and concealment.",
@@ -132,6 +138,7 @@ export const TRADE_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2236, keyPhrase: 'حرم بيع الخمر والميتة والخنزير والأصنام' },
+      { collection: 'Muslim', number: 1581, keyPhrase: 'حرم بيع الخمر والميتة والخنزير والأصنام' },
       { collection: 'Muslim', number: 1513, keyPhrase: 'عن بيع الحصاة وعن بيع الغرر' },
     ],
     summary: {
@@ -168,7 +175,10 @@ export const TRADE_TOPICS: GuideTopic[] = [
       ar: ['ما حكم الرشوة', 'حكم هدايا الموظفين', 'مراجع عطاني هدية في الدوام اخذها', 'أكل أموال الناس بالباطل'],
     },
     verses: ['2:188'],
-    hadith: [{ collection: 'Bukhari', number: 7174, keyPhrase: 'فهلا جلس في بيت أبيه وأمه' }],
+    hadith: [
+      { collection: 'Bukhari', number: 7174, keyPhrase: 'فهلا جلس في بيت أبيه وأمه' },
+      { collection: 'Muslim', number: 1832, keyPhrase: 'ما بال عامل أبعثه فيقول هذا لكم' },
+    ],
     summary: {
       en: "The verse forbids consuming one another's wealth wrongfully and offering it to judges to seize what is others'. The Prophet rebuked a collector who claimed gifts received in office, warning that he would carry them on the Day of Resurrection.",
       ar: 'تنهى الآية عن أخذ المال بغير حق وعن دفعه للحكام للاستيلاء على مال الغير. وأنكر النبي ﷺ على عامل أخذ هدايا بسبب وظيفته، وحذّر من حملها يوم القيامة.',

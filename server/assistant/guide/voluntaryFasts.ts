@@ -15,7 +15,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
       ar: ['ما فضل صيام ست من شوال', 'صيام الست بعد العيد', 'ابغى اصوم الست من شوال', 'أجر ستة أيام بعد رمضان'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 1164, keyPhrase: 'ثم أتبعه ستا من شوال' }],
+    hadith: [{ collection: 'Muslim', number: 1164, keyPhrase: 'ثم أتبعه ستا من شوال كان كصيام الدهر' }],
     summary: {
       en: 'Fasting Ramadan and following it with six days of Shawwal is likened to fasting all the time.',
       ar: 'صيام رمضان مع ستة أيام بعده من شوال يعدل صوم الدهر.',
@@ -38,6 +38,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 1162, keyPhrase: 'يكفر السنة التي قبله والسنة التي بعده' },
       { collection: 'Bukhari', number: 1988, keyPhrase: 'بقدح لبن وهو واقف على بعيره فشربه' },
+      { collection: 'Muslim', number: 1123, keyPhrase: 'بقدح لبن وهو واقف على بعيره بعرفة فشربه' },
     ],
     summary: {
       en: 'The Prophet hoped that fasting the day of Arafah would atone for the year before and the year after. While himself standing at Arafah, he drank milk that was sent to him.',
@@ -60,7 +61,8 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2004, keyPhrase: 'فصامه وأمر بصيامه' },
-      { collection: 'Muslim', number: 1162, keyPhrase: 'وصيام يوم عاشوراء أحتسب على الله' },
+      { collection: 'Muslim', number: 1130, keyPhrase: 'فنحن أحق وأولى بموسى منكم' },
+      { collection: 'Muslim', number: 1162, keyPhrase: 'عن صوم يوم عاشوراء فقال يكفر السنة الماضية' },
       { collection: 'Muslim', number: 1134, keyPhrase: 'صمنا اليوم التاسع' },
       { collection: 'Muslim', number: 1163, keyPhrase: 'أفضل الصيام بعد رمضان شهر الله المحرم' },
     ],
@@ -113,6 +115,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1976, keyPhrase: 'وصم من الشهر ثلاثة أيام' },
+      { collection: 'Muslim', number: 1159, keyPhrase: 'وصم من الشهر ثلاثة أيام' },
       { collection: 'Muslim', number: 1160, keyPhrase: 'لم يكن يبالي من أى أيام الشهر يصوم' },
     ],
     summary: {
@@ -145,6 +148,31 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     schoolsDiffer: false,
   },
   {
+    id: 'voluntary-fast-intention',
+    title: { en: 'Starting or ending a voluntary fast during the day', ar: 'نية صوم التطوع وقطعه' },
+    phrasings: {
+      en: [
+        'Can I make the intention for a nafl fast in the morning',
+        'Can I break a voluntary fast',
+        'I forgot the niyyah at night for an optional roza',
+        'Deciding to fast after Fajr',
+      ],
+      ar: [
+        'هل تصح نية صيام التطوع في النهار',
+        'حكم قطع صوم النافلة',
+        'صحيت وما نويت اقدر اصوم تطوع',
+        'الإفطار في صيام النفل',
+      ],
+    },
+    verses: [],
+    hadith: [{ collection: 'Muslim', number: 1154, keyPhrase: 'فقلنا لا . قال فإني إذا صائم' }],
+    summary: {
+      en: 'Finding no food at home one day, the Prophet said that he would then fast. On another day he ate a dish they had been given, although he had begun the morning fasting.',
+      ar: 'لم يجد النبي ﷺ طعامًا في بيته يومًا فأخبر أنه سيصوم. وفي يوم آخر أكل من طعام أُهدي لهم وكان قد بدأ نهاره صائمًا.',
+    },
+    schoolsDiffer: true,
+  },
+  {
     id: 'friday-fast',
     title: { en: 'Fasting Friday alone', ar: 'إفراد الجمعة بالصيام' },
     phrasings: {
@@ -163,8 +191,8 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1985, keyPhrase: 'لا يصومن أحدكم يوم الجمعة' },
-      { collection: 'Muslim', number: 1144, keyPhrase: 'ولا تخصوا يوم الجمعة بصيام' },
+      { collection: 'Bukhari', number: 1985, keyPhrase: 'لا يصومن أحدكم يوم الجمعة، إلا يوما قبله' },
+      { collection: 'Muslim', number: 1144, keyPhrase: 'ولا تخصوا يوم الجمعة بصيام من بين الأيام' },
     ],
     summary: {
       en: 'The Prophet forbade singling out Friday for fasting, unless one adds the day before or after it, or it falls within a fast one usually keeps.',

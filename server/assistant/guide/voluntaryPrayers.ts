@@ -21,8 +21,8 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 728, keyPhrase: 'من صلى اثنتى عشرة ركعة' },
-      { collection: 'Bukhari', number: 1180, keyPhrase: 'عشر ركعات ركعتين قبل الظهر' },
+      { collection: 'Muslim', number: 728, keyPhrase: 'من صلى اثنتى عشرة ركعة في يوم وليلة' },
+      { collection: 'Bukhari', number: 1180, keyPhrase: 'عشر ركعات ركعتين قبل الظهر، وركعتين بعدها' },
       { collection: 'Muslim', number: 725, keyPhrase: 'ركعتا الفجر خير من الدنيا وما فيها' },
     ],
     summary: {
@@ -30,6 +30,31 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
       ar: 'وُعد ببيت في الجنة من يصلي في يومه وليلته اثنتي عشرة ركعة. وحفظ ابن عمر عن النبي ﷺ عشرًا: اثنتان قبل الظهر واثنتان بعده، واثنتان بعد كل من المغرب والعشاء، واثنتان قبل الفجر. وركعتا الفجر تفوقان الدنيا كلها.',
     },
     schoolsDiffer: true,
+  },
+  {
+    id: 'voluntary-prayer-at-home',
+    title: { en: 'Voluntary prayer at home', ar: 'النافلة في البيت' },
+    phrasings: {
+      en: [
+        'Is nafl better at home or in the mosque',
+        'Where should I pray my sunnah',
+        'Praying voluntary salah in my house',
+        'Optional namaz at home',
+      ],
+      ar: [
+        'هل النافلة في البيت أفضل',
+        'أين أصلي السنة الراتبة',
+        'اصلي السنة في البيت ولا الجامع',
+        'صلاة التطوع في المنزل',
+      ],
+    },
+    verses: [],
+    hadith: [{ collection: 'Bukhari', number: 731, keyPhrase: 'أفضل الصلاة صلاة المرء في بيته إلا المكتوبة' }],
+    summary: {
+      en: 'The Prophet told people to pray in their homes, since prayer there is best, apart from the obligatory prayers.',
+      ar: 'أمر النبي ﷺ الناس بالصلاة في منازلهم لأنها فيها أفضل، واستثنى الفريضة.',
+    },
+    schoolsDiffer: false,
   },
   {
     id: 'witr',
@@ -45,9 +70,11 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 990, keyPhrase: 'صلى ركعة واحدة، توتر له' },
+      { collection: 'Bukhari', number: 990, keyPhrase: 'فإذا خشي أحدكم الصبح صلى ركعة واحدة' },
+      { collection: 'Muslim', number: 749, keyPhrase: 'فإذا خشي أحدكم الصبح صلى ركعة واحدة' },
       { collection: 'Bukhari', number: 998, keyPhrase: 'اجعلوا آخر صلاتكم بالليل وترا' },
-      { collection: 'Muslim', number: 755, keyPhrase: 'فليوتر أوله ومن طمع أن يقوم آخره' },
+      { collection: 'Muslim', number: 751, keyPhrase: 'اجعلوا آخر صلاتكم بالليل وترا' },
+      { collection: 'Muslim', number: 755, keyPhrase: 'ومن طمع أن يقوم آخره فليوتر آخر الليل' },
     ],
     summary: {
       en: "The Prophet described night prayer as pairs of rakahs closed by a single one, and said to end the night's prayer with witr. Someone who fears not waking prays it early; the end of the night is better for one who expects to rise.",
@@ -71,6 +98,7 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 1163, keyPhrase: 'وأفضل الصلاة بعد الفريضة صلاة الليل' },
       { collection: 'Bukhari', number: 990, keyPhrase: 'صلاة الليل مثنى مثنى' },
+      { collection: 'Muslim', number: 749, keyPhrase: 'صلاة الليل مثنى مثنى' },
       { collection: 'Bukhari', number: 1145, keyPhrase: 'حين يبقى ثلث الليل الآخر' },
       { collection: 'Muslim', number: 758, keyPhrase: 'من يدعوني فأستجيب له' },
     ],
@@ -96,7 +124,8 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 2009, keyPhrase: 'من قام رمضان إيمانا واحتسابا' },
       { collection: 'Muslim', number: 759, keyPhrase: 'من قام رمضان إيمانا واحتسابا' },
-      { collection: 'Bukhari', number: 2013, keyPhrase: 'على إحدى عشرة ركعة' },
+      { collection: 'Bukhari', number: 2013, keyPhrase: 'ولا في غيرها على إحدى عشرة ركعة' },
+      { collection: 'Muslim', number: 738, keyPhrase: 'ولا في غيره على إحدى عشرة ركعة' },
       { collection: 'Bukhari', number: 2010, keyPhrase: 'لو جمعت هؤلاء على قارئ واحد' },
     ],
     summary: {
@@ -119,7 +148,8 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1981, keyPhrase: 'وركعتى الضحى، وأن أوتر' },
+      { collection: 'Bukhari', number: 1981, keyPhrase: 'وركعتى الضحى، وأن أوتر قبل أن أنام' },
+      { collection: 'Muslim', number: 721, keyPhrase: 'وركعتى الضحى وأن أوتر قبل أن أرقد' },
       { collection: 'Muslim', number: 720, keyPhrase: 'ويجزئ من ذلك ركعتان يركعهما من الضحى' },
     ],
     summary: {
@@ -141,7 +171,10 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
       ar: ['كيف أصلي الاستخارة', 'ما دعاء الاستخارة', 'محتار في قرار وابغى استخير', 'طريقة الاستخارة للزواج أو العمل'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 1166, keyPhrase: 'فليركع ركعتين من غير الفريضة' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1166, keyPhrase: 'فليركع ركعتين من غير الفريضة' },
+      { collection: 'Bukhari', number: 6382, keyPhrase: 'اللهم إني أستخيرك بعلمك، وأستقدرك بقدرتك' },
+    ],
     summary: {
       en: 'Someone considering a matter prays two voluntary rakahs and then supplicates, naming the need. He asks Allah to decree, ease and bless it if it is good for his religion, livelihood and outcome, and otherwise to turn it away and grant him what is good and contentment with it.',
       ar: 'من عزم على أمر صلى ركعتين نافلة ثم دعا وذكر حاجته. فيسأل الله أن يقدّره وييسره ويبارك فيه إن كان خيرًا لدينه ومعاشه وعاقبته، وإلا أن يصرفه عنه ويكتب له الخير ويرضيه به.',
@@ -162,8 +195,8 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1075, keyPhrase: 'السورة فيها السجدة، فيسجد ونسجد' },
-      { collection: 'Muslim', number: 575, keyPhrase: 'فيها سجدة فيسجد ونسجد معه' },
+      { collection: 'Bukhari', number: 1075, keyPhrase: 'يقرأ علينا السورة فيها السجدة، فيسجد ونسجد' },
+      { collection: 'Muslim', number: 575, keyPhrase: 'فيقرأ سورة فيها سجدة فيسجد ونسجد معه' },
       { collection: 'Bukhari', number: 1073, keyPhrase: 'فلم يسجد فيها' },
     ],
     summary: {

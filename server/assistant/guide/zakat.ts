@@ -123,6 +123,7 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1483, keyPhrase: 'فيما سقت السماء والعيون أو كان عثريا العشر' },
       { collection: 'Muslim', number: 979, keyPhrase: 'ليس فيما دون خمسة أوسق صدقة' },
+      { collection: 'Bukhari', number: 1447, keyPhrase: 'وليس فيما دون خمسة أوسق صدقة' },
     ],
     summary: {
       en: "The verse commands giving the crop's due at harvest. The rate is a tenth for naturally watered crops and a twentieth for irrigated ones, and another hadith exempts amounts below five wasqs.",
@@ -147,6 +148,7 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 1503, keyPhrase: 'أن تؤدى قبل خروج الناس إلى الصلاة' },
       { collection: 'Muslim', number: 984, keyPhrase: 'فرض زكاة الفطر من رمضان على الناس' },
       { collection: 'Bukhari', number: 1506, keyPhrase: 'كنا نخرج زكاة الفطر صاعا من طعام' },
+      { collection: 'Muslim', number: 985, keyPhrase: 'كنا نخرج زكاة الفطر صاعا من طعام' },
     ],
     summary: {
       en: 'The Prophet set it at one sa (a measure of volume) of dates or barley for every Muslim, young or old, paid before people go out to the Eid prayer. Companions also gave it in other foods, such as raisins and dried curd. These texts do not mention cash.',
