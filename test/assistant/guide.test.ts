@@ -1,12 +1,17 @@
 // Checks the structure of the assistant's guide. Hadith numbers are checked by test/reference/guide.check.ts.
-import { readEditionBySurah } from '../../Content/Quran/sources';
+import { SURAHS } from '../../Content/Quran/surahs';
+import { loadPlainVerses } from '../../Content/Quran/verses';
 import { containsArabic, normalizeSearchText } from '../../Rules/arabic';
 import { LANGUAGES, type Language } from '../../Rules/preferences';
 import { GUIDE_TOPICS } from '../../server/assistant/guide';
 import type { GuideTopic } from '../../server/assistant/guide/topic';
 import { findCopiedPhrase } from './copiedPhrase';
 
-const versesBySurah = readEditionBySurah('plain');
+let versesBySurah: string[][];
+
+beforeAll(async () => {
+  versesBySurah = await Promise.all(SURAHS.map((surah) => loadPlainVerses(surah.number)));
+});
 
 /** Returns the texts of a reference such as "2:183-185", or an empty array if it is malformed or out of range. */
 function getVerseTexts(reference: string): string[] {

@@ -182,6 +182,6 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
       en: 'Five practices belong to the natural way: circumcision, shaving pubic hair, plucking armpit hair, clipping nails and trimming the moustache. Anas says the last four were not to be left beyond forty nights.',
       ar: 'من خصال الفطرة: الختان، وإزالة شعر العانة والإبط، وقص الأظفار والشارب. وذكر أنس أن أقصى مدة لترك الأربعة الأخيرة أربعون ليلة.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
 ];

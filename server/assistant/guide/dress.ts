@@ -63,10 +63,11 @@ export const DRESS_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 5863, keyPhrase: 'نهى عن خاتم الذهب' },
       { collection: 'Bukhari', number: 5426, keyPhrase: 'لا تلبسوا الحرير ولا الديباج' },
       { collection: 'Muslim', number: 2067, keyPhrase: 'لا تلبسوا الحرير ولا الديباج' },
+      { collection: 'Bukhari', number: 5840, keyPhrase: 'فرأيت الغضب في وجهه، فشققتها بين نسائي' },
     ],
     summary: {
-      en: "The Prophet forbade gold rings and wearing silk and brocade. Seeing a gold ring on a man's hand, he pulled it off and likened it to a burning coal.",
-      ar: 'نهى النبي ﷺ عن التختم بالذهب وعن لبس الحرير والديباج. ونزع خاتمًا ذهبيًا من يد رجل وشبّهه بالجمرة.',
+      en: "The Prophet forbade gold rings and wearing silk and brocade. Seeing a gold ring on a man's hand, he pulled it off and likened it to a burning coal. Ali, seeing the Prophet displeased that he wore a silk-striped robe, divided it among the women of his family.",
+      ar: 'نهى النبي ﷺ عن التختم بالذهب وعن لبس الحرير والديباج. ونزع خاتمًا ذهبيًا من يد رجل وشبّهه بالجمرة. ولما رأى عليّ غضبه من لبسه حلة مخططة بالحرير قسمها على نساء أهله.',
     },
     schoolsDiffer: false,
   },

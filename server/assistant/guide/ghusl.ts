@@ -89,8 +89,8 @@ export const GHUSL_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 288, keyPhrase: 'إذا أراد أن ينام وهو جنب' },
-      { collection: 'Muslim', number: 305, keyPhrase: 'وهو جنب توضأ وضوءه للصلاة' },
+      { collection: 'Bukhari', number: 288, keyPhrase: 'أن ينام وهو جنب، غسل فرجه، وتوضأ للصلاة' },
+      { collection: 'Muslim', number: 305, keyPhrase: 'توضأ وضوءه للصلاة قبل أن ينام' },
     ],
     summary: {
       en: 'When the Prophet wished to sleep while in major impurity, he first washed his private parts and made wudu as for prayer.',

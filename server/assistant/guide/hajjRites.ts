@@ -25,10 +25,11 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 1623, keyPhrase: 'فطاف بالبيت سبعا، ثم صلى خلف المقام ركعتين' },
       { collection: 'Muslim', number: 1234, keyPhrase: 'وصلى خلف المقام ركعتين وبين الصفا والمروة سبعا' },
       { collection: 'Bukhari', number: 1651, keyPhrase: 'أن يجعلوها عمرة، ويطوفوا، ثم يقصروا ويحلوا' },
+      { collection: 'Bukhari', number: 1524, keyPhrase: 'ممن أراد الحج والعمرة' },
     ],
     summary: {
-      en: "The Prophet circled the Kaaba seven times, prayed two rakahs behind the Maqam, and went seven times between Safa and Marwah, which the verse counts among Allah's symbols. He told Companions making umrah to trim their hair after their circuits and leave ihram.",
-      ar: 'طاف النبي ﷺ حول الكعبة سبعة أشواط، وصلى ركعتين وراء المقام، وسعى سبعًا بين الصفا والمروة، وهما في الآية من الشعائر. وأمر المعتمرين من أصحابه بالتقصير بعد طوافهم والتحلل.',
+      en: "The Prophet appointed boundary points (miqats) from which those intending umrah begin. He circled the Kaaba seven times, prayed two rakahs behind the Maqam, and went seven times between Safa and Marwah, which the verse counts among Allah's symbols. He told Companions making umrah to trim their hair after their circuits and leave ihram.",
+      ar: 'حدد النبي ﷺ مواقيت يبدأ منها قاصد العمرة. وطاف حول الكعبة سبعة أشواط، وصلى ركعتين وراء المقام، وسعى سبعًا بين الصفا والمروة، وهما في الآية من الشعائر. وأمر المعتمرين من أصحابه بالتقصير بعد طوافهم والتحلل.',
     },
     schoolsDiffer: false,
   },

@@ -48,7 +48,7 @@ export const IHRAM_TOPICS: GuideTopic[] = [
       en: 'The verses forbid sexual conduct, sin and quarrelling in hajj, and hunting on land in ihram. The Prophet ruled out shirts, turbans, trousers, hooded cloaks, leather socks (unless sandals are lacking) and cloth touched by saffron or the dye plant called wars; for a woman he named the face veil and gloves. Aishah perfumed him as he was about to enter ihram.',
       ar: 'تنهى الآيتان عن الرفث والمعصية والجدال في الحج، وعن الصيد البري للمحرم. ومنع النبي ﷺ المحرم من القميص والعمامة والسراويل والبرنس والخف إلا لفاقد النعل، ومما أصابه زعفران أو ورس، وذكر للمرأة النقاب والقفازين. وطيّبته عائشة عند دخوله في الإحرام.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'ihram-fidyah',

@@ -128,7 +128,7 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
       en: 'The Prophet told a newly married Companion to hold a feast, even with one sheep, and told those invited to a wedding feast to attend.',
       ar: 'أمر النبي ﷺ صحابيًا تزوج بإقامة وليمة وإن كانت شاة واحدة، وأمر المدعو إليها بالحضور.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'unmarriageable-relatives',

@@ -104,7 +104,7 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
       en: "Someone entering the mosque is told to ask Allah for His mercy and to pray two rakahs before sitting. On leaving he asks for Allah's bounty.",
       ar: 'أُرشد داخل المسجد إلى سؤال الله رحمته وإلى صلاة ركعتين قبل الجلوس، وعند الخروج يسأل الله من فضله.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'women-in-mosque',

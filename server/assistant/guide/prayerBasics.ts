@@ -99,7 +99,7 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 597, keyPhrase: 'من نسي صلاة فليصل إذا ذكرها' },
-      { collection: 'Muslim', number: 684, keyPhrase: 'من نسي صلاة أو نام عنها' },
+      { collection: 'Muslim', number: 684, keyPhrase: 'أو نام عنها فكفارتها أن يصليها إذا ذكرها' },
     ],
     summary: {
       en: 'Whoever forgets a prayer or sleeps through it prays it on remembering. No other expiation is due.',
@@ -183,10 +183,10 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 700, keyPhrase: 'غير أنه لا يصلي عليها المكتوبة' },
     ],
     summary: {
-      en: 'The verse commands turning towards the Sacred Mosque wherever one is. The Prophet prayed on his mount whichever way it went, but for an obligatory prayer he got down and faced the qibla.',
-      ar: 'تأمر الآية بالتوجه نحو المسجد الحرام من أي مكان. وكان النبي ﷺ يصلي راكبًا إلى أي جهة سارت دابته، أما الفريضة فكان ينزل لها ويتجه إلى القبلة.',
+      en: 'The verse commands turning towards the Sacred Mosque wherever one is. The Prophet prayed on his mount whichever way it went, but for an obligatory prayer he got down and faced the qibla. These texts do not address being unable to get down, as on a plane.',
+      ar: 'تأمر الآية بالتوجه نحو المسجد الحرام من أي مكان. وكان النبي ﷺ يصلي راكبًا إلى أي جهة سارت دابته، أما الفريضة فكان ينزل لها ويتجه إلى القبلة. ولا تتناول هذه النصوص من يتعذر عليه النزول كراكب الطائرة.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'prayer-clothing',

@@ -71,7 +71,7 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 539, keyPhrase: 'فأمرنا بالسكوت ونهينا عن الكلام' },
-      { collection: 'Bukhari', number: 1200, keyPhrase: 'يكلم أحدنا صاحبه بحاجته حتى نزلت' },
+      { collection: 'Bukhari', number: 4534, keyPhrase: 'أخاه في حاجته حتى نزلت هذه الآية' },
     ],
     summary: {
       en: 'Zayd ibn Arqam says the Companions used to speak to one another during prayer until a verse was revealed. They were then ordered to be silent and forbidden to talk.',

@@ -23,7 +23,7 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
       en: 'The Prophet had a man repeat his prayer and then taught him: say the takbir, recite what Quran you can, bow, stand upright, prostrate and sit, settling in each position. He told him to do so throughout the prayer.',
       ar: 'أمر النبي ﷺ رجلًا بإعادة صلاته ثم علّمه: التكبير، وقراءة المتيسر من القرآن، والركوع، والاعتدال، والسجود، والجلوس، مع الطمأنينة، وأن يلتزم ذلك في الصلاة جميعها.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'opening-supplication',
@@ -46,7 +46,7 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
       en: 'Between the takbir and the recitation the Prophet paused briefly, asking Allah to put his sins far from him and to cleanse and wash him of them.',
       ar: 'كان النبي ﷺ يسكت قليلًا بعد التكبير وقبل القراءة، يسأل الله أن يبعد عنه الخطايا وأن ينقيه ويغسله منها.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'hands-in-prayer',
@@ -155,7 +155,7 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
       en: 'The Prophet was commanded to prostrate on seven parts: the forehead (he pointed to his nose as he said it), both hands, both knees and the toes of both feet, and not to tuck up clothes or hair.',
       ar: 'أُمر النبي ﷺ بالسجود على سبعة أعضاء: الجبهة، وأشار معها إلى الأنف، والكفين، والركبتين، وأصابع القدمين، ونُهي عن ضم الثوب والشعر.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'tashahhud',
@@ -179,7 +179,7 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
       en: 'The Prophet taught words for the sitting that honour Allah, send peace on the Prophet, the worshippers and all righteous servants, and end with the two testimonies. One then asks for what one wishes, and seeks refuge from Hell, the punishment of the grave, the trials of life and death, and the Dajjal.',
       ar: 'علّم النبي ﷺ للجلوس تشهدًا فيه تعظيم الله، والسلام على النبي والمصلين والصالحين، ثم الشهادتان. وبعده يدعو المصلي بما أحب، ويستعيذ من النار وعذاب القبر وفتن الحياة والموت والدجال.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'dhikr-after-prayer',

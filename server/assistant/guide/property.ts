@@ -192,6 +192,6 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
       en: 'A vow to obey Allah is to be fulfilled, and a vow to disobey Him is not. The Prophet told people not to make vows, saying that they avert nothing.',
       ar: 'نذر الطاعة يُوفى به، ونذر المعصية لا يُنفذ. وقد نهى النبي ﷺ عن إنشاء النذور مبينًا أنها لا تدفع شيئًا.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
 ];

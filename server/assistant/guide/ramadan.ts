@@ -17,7 +17,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     verses: ['2:183-185'],
     hadith: [
       { collection: 'Bukhari', number: 38, keyPhrase: 'من صام رمضان إيمانا واحتسابا' },
-      { collection: 'Muslim', number: 760, keyPhrase: 'من صام رمضان إيمانا واحتسابا' },
+      { collection: 'Muslim', number: 760, keyPhrase: 'إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
       { collection: 'Muslim', number: 1079, keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة' },
       { collection: 'Bukhari', number: 1898, keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة' },
     ],
@@ -116,7 +116,7 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1903, keyPhrase: 'من لم يدع قول الزور والعمل به' },
+      { collection: 'Bukhari', number: 1903, keyPhrase: 'فليس لله حاجة في أن يدع طعامه وشرابه' },
       { collection: 'Bukhari', number: 1904, keyPhrase: 'فليقل إني امرؤ صائم' },
       { collection: 'Muslim', number: 1151, keyPhrase: 'فليقل إني امرؤ صائم' },
     ],

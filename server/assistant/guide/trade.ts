@@ -52,7 +52,7 @@ export const TRADE_TOPICS: GuideTopic[] = [
       en: 'Gold for gold, or silver for silver, is exchanged only in equal amounts and on the spot. When the kinds differ the amounts may differ, provided the exchange is immediate. These texts do not mention paper money.',
       ar: 'لا يُبادل الذهب بجنسه ولا الفضة بجنسها إلا مع التساوي والتقابض. فإن اختلف الصنفان جاز التفاضل بشرط التقابض. ولا تذكر هذه النصوص النقود الورقية.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'repaying-debt',

@@ -36,7 +36,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 1162, keyPhrase: 'يكفر السنة التي قبله والسنة التي بعده' },
+      { collection: 'Muslim', number: 1162, keyPhrase: 'صوم يوم عرفة فقال يكفر السنة الماضية والباقية' },
       { collection: 'Bukhari', number: 1988, keyPhrase: 'بقدح لبن وهو واقف على بعيره فشربه' },
       { collection: 'Muslim', number: 1123, keyPhrase: 'بقدح لبن وهو واقف على بعيره بعرفة فشربه' },
     ],
@@ -91,7 +91,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 1162, keyPhrase: 'ذاك يوم ولدت فيه' },
+      { collection: 'Muslim', number: 1162, keyPhrase: 'صوم يوم الاثنين قال ذاك يوم ولدت فيه' },
       { collection: 'Muslim', number: 2565, keyPhrase: 'تعرض الأعمال في كل يوم خميس واثنين' },
     ],
     summary: {
@@ -138,7 +138,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1969, keyPhrase: 'أكثر صياما منه في شعبان' },
+      { collection: 'Bukhari', number: 1969, keyPhrase: 'وما رأيته أكثر صياما منه في شعبان' },
       { collection: 'Muslim', number: 1156, keyPhrase: 'أكثر منه صياما في شعبان' },
     ],
     summary: {

@@ -123,7 +123,7 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2009, keyPhrase: 'من قام رمضان إيمانا واحتسابا' },
-      { collection: 'Muslim', number: 759, keyPhrase: 'من قام رمضان إيمانا واحتسابا' },
+      { collection: 'Muslim', number: 759, keyPhrase: 'إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
       { collection: 'Bukhari', number: 2013, keyPhrase: 'ولا في غيرها على إحدى عشرة ركعة' },
       { collection: 'Muslim', number: 738, keyPhrase: 'ولا في غيره على إحدى عشرة ركعة' },
       { collection: 'Bukhari', number: 2010, keyPhrase: 'لو جمعت هؤلاء على قارئ واحد' },

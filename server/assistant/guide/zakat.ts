@@ -42,7 +42,7 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
       en: 'The rate on silver is one fortieth (2.5%), and nothing is due on less than five uqiyyahs of it. These texts give no equivalent in grams or modern currency.',
       ar: 'زكاة الفضة ربع العشر (٢٫٥٪)، ولا تجب في أقل من خمس أواقٍ. ولا تذكر هذه النصوص ما يعادل ذلك بالغرامات أو بالعملات الحديثة.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'zakat-recipients',
@@ -77,7 +77,7 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
       ar: ['ما عقوبة مانع الزكاة', 'حكم من لا يخرج زكاة ماله', 'ما طلعت زكاتي وش يصير', 'إثم كنز المال والبخل به'],
     },
     verses: ['3:180', '9:34-35'],
-    hadith: [{ collection: 'Bukhari', number: 1403, keyPhrase: 'فلم يؤد زكاته مثل له يوم القيامة شجاعا' }],
+    hadith: [{ collection: 'Bukhari', number: 1403, keyPhrase: 'من آتاه الله مالا، فلم يؤد زكاته' }],
     summary: {
       en: "The verses warn that hoarded and withheld wealth will become its owner's punishment on the Day of Resurrection. The hadith says wealth whose zakat was unpaid will appear as a serpent coiled around his neck.",
       ar: 'تحذر الآيات من أن المال المكنوز والمبخول به يصير عذابًا لصاحبه في الآخرة. وفي الحديث أن المال الذي لم تُخرج زكاته يُصوَّر ثعبانًا يلتف حول عنقه.',
