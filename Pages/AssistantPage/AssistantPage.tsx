@@ -37,7 +37,8 @@ export function AssistantPage() {
   const availability = useRemoteAvailability('assistant');
   const [awaitingConsent, setAwaitingConsent] = useState<{ request: AppThunk } | null>(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
-  const unavailableReason = availability.unavailableReason ?? getRequestReason(requestStatus);
+  const requestReason = getRequestReason(requestStatus);
+  const unavailableReason = availability.unavailableReason ?? requestReason;
   const isDisabled = unavailableReason !== null;
 
   function sendRequest(request: AppThunk) {
@@ -51,7 +52,7 @@ export function AssistantPage() {
 
   function handleReconnect() {
     availability.checkAgain();
-    handleRetry();
+    if (requestReason) handleRetry();
   }
 
   const disclaimer = (
