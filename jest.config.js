@@ -9,6 +9,7 @@ const untranspiledPackages = [
   'reanimated-color-picker',
   '@formatjs',
   'immer',
+  'quran-meta',
   '@reduxjs/toolkit',
   'react-redux',
 ];
