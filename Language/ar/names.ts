@@ -1,5 +1,22 @@
-// Arabic text of the names screens.
+// Arabic text of the Names pages.
 import type { ArabicStrings } from '../arabicStrings';
 import type { names as english } from '../en/names';
 
-export const names: ArabicStrings<typeof english> = {};
+export const names: ArabicStrings<typeof english> = {
+  title: 'أسماء الله الحسنى',
+  search: 'ابحث بالاسم أو المعنى أو الرقم',
+  noResults: 'لا نتائج في هذه القائمة. جرّب كتابة أخرى، أو كلمة من المعنى مثل «الرحمة».',
+  hadith: '«إن لله تسعة وتسعين اسمًا، مائة إلا واحدًا، من أحصاها دخل الجنة»',
+  hadithSource: 'البخاري ٢٧٣٦، ومسلم ٢٦٧٧',
+  listSource: 'والأسماء الآتية من رواية الترمذي ٣٥٠٧.',
+  about: 'عن هذه القائمة',
+  aboutList:
+    'ورد العدد في صحيح البخاري (٢٧٣٦) وصحيح مسلم (٢٦٧٧) دون سرد الأسماء. وهذه القائمة بترتيبها من رواية الترمذي (٣٥٠٧)، ويرى كثير من أهل العلم أن سردها من جمع بعض الرواة، ولذلك تختلف القوائم، ففي بعضها «الأحد» مثلًا.',
+  authorship: 'المعاني والشروح كتبها نموذج ذكاء اصطناعي، ولم يراجعها عالم بعد.',
+  inQuran: 'في القرآن الكريم',
+  inConstruct: 'ورد الاسم في هذه الآية مضافًا.',
+  openVerse: 'افتح في المصحف: {{verse}}',
+  fromList: 'من الأسماء الواردة في رواية الترمذي (٣٥٠٧).',
+  notFound: 'الأسماء مرقّمة من ١ إلى ٩٩.',
+  showAll: 'عرض كل الأسماء',
+};
