@@ -110,3 +110,7 @@ export function selectDownloadStatus({ downloads }: RootState, surah: number): D
   if (isCached(downloads, surah)) return 'complete';
   return downloads.usageBySurah[surah]?.fileCount ? 'partial' : 'absent';
 }
+
+export function selectTotalByteCount({ downloads }: RootState): number {
+  return Object.values(downloads.usageBySurah).reduce((total, usage) => total + usage.byteCount, 0);
+}

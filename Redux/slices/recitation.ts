@@ -73,6 +73,9 @@ export const recitationSlice = createSlice({
       state.status = 'failed';
       state.failure = action.payload;
     },
+    versePreviewFailed(state, _action: PayloadAction<{ failure: RecitationFailure; reference: VerseReference }>) {
+      Object.assign(state, IDLE_PLAYBACK);
+    },
     playerStatusChanged(state, action: PayloadAction<'playing' | 'paused'>) {
       state.status = action.payload;
     },
@@ -94,6 +97,7 @@ export const {
   recitationResumed,
   recitationStopped,
   recitationFailed,
+  versePreviewFailed,
   playerStatusChanged,
   repeatChanged,
   recitationSettingsChanged,
