@@ -1,0 +1,34 @@
+// The result of a recitation check, and its score.
+import type { VerseWord } from './expectedWords';
+
+export type WordStatus = 'correct' | 'wrong' | 'missing';
+
+export interface WordResult extends VerseWord {
+  status: WordStatus;
+  /** What was heard in place of a wrong word. */
+  heard?: string;
+  /** Words heard after this one that are neither in the text nor a repeat of it. */
+  addedAfter?: string;
+}
+
+export type WordCounts = Record<WordStatus | 'added', number>;
+
+export function countWords(diff: WordResult[]): WordCounts {
+  const counts = { correct: 0, wrong: 0, missing: 0, added: 0 };
+  for (const { status, addedAfter } of diff) {
+    counts[status] += 1;
+    counts.added += addedAfter?.split(' ').length ?? 0;
+  }
+  return counts;
+}
+
+/** Correct words ÷ expected words × 100. */
+export function computeScore(diff: WordResult[]): number {
+  return (countWords(diff).correct / diff.length) * 100;
+}
+
+/** Rounds the score for display. A recitation with any wrong, missing or added word shows at most 99. */
+export function computeDisplayScore(diff: WordResult[]): number {
+  const { wrong, missing, added } = countWords(diff);
+  return wrong + missing + added === 0 ? 100 : Math.min(99, Math.round(computeScore(diff)));
+}
