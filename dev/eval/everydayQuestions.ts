@@ -1130,7 +1130,6 @@ export const EVERYDAY_QUESTIONS: { question: string; language: 'ar' | 'en'; acce
       'Bukhari 3879',
       'Bukhari 3881',
       'Muslim 951',
-      'Muslim 952',
       'Muslim 954',
       'Muslim 957',
     ],
