@@ -1,6 +1,30 @@
-// The Reader page.
-import { SheetScreen } from '../Components/SheetScreen';
+// The reader's route: validates the surah and verse parameters, which can come from a link.
+import { isValidVerseReference } from '../../Content/Quran/surahs';
+import { useLocale } from '../../Language/LocaleProvider';
+import type { StackPageProps } from '../../routes';
+import { InvalidReferenceState } from '../Components/InvalidReferenceState';
+import { PageScreen } from '../Components/PageScreen';
+import { SurahReader } from './SurahReader';
 
-export function ReaderPage() {
-  return <SheetScreen title="" />;
+export function ReaderPage({ route, navigation }: StackPageProps<'Reader'>) {
+  const { t } = useLocale();
+  const { surah, verse } = route.params;
+
+  function openSurah(nextSurah: number) {
+    navigation.setParams({ surah: nextSurah, verse: undefined });
+  }
+
+  if (!isValidVerseReference({ surah, verse: verse ?? 1 })) {
+    return (
+      <PageScreen title={t('quran.title')}>
+        <InvalidReferenceState
+          surah={surah}
+          onOpenSurah={openSurah}
+          onOpenIndex={() => navigation.popTo('Tabs', { screen: 'Quran' })}
+        />
+      </PageScreen>
+    );
+  }
+
+  return <SurahReader key={`${surah}:${verse}`} surah={surah} lookupVerse={verse} onOpenSurah={openSurah} />;
 }
