@@ -3,7 +3,7 @@ export const names = {
   title: 'The Beautiful Names',
   search: 'Name, meaning or number',
   noResults: 'No Name in this list matches. Try another spelling, or a word such as “merciful”.',
-  hadith: '“Allah has ninety-nine names, one hundred less one. Whoever takes them to heart will enter Paradise.”',
+  hadith: '“Allah has ninety-nine names, one hundred less one. Whoever learns them by heart will enter Paradise.”',
   hadithSource: 'Bukhari 2736, Muslim 2677',
   listSource: 'The list below follows Tirmidhi 3507.',
   about: 'About this list',

@@ -12,6 +12,9 @@ import { ScrollContent } from '../Components/ScrollContent';
 import { StarBadge } from '../Components/StarBadge';
 import { NameVerseCard } from './NameVerseCard';
 
+// Already larger than other Arabic at the highest font scale, so it is not scaled.
+const NAME_FONT_SIZE = 56;
+
 export function NamePage({ navigation, route }: StackPageProps<'Name'>) {
   const { t, language } = useLocale();
   const name = findName(route.params.number);
@@ -36,7 +39,9 @@ export function NamePage({ navigation, route }: StackPageProps<'Name'>) {
             <ArabicText
               testID="name-arabic"
               role="heading"
-              size={52}
+              size={NAME_FONT_SIZE}
+              isScaled={false}
+              style={styles.arabic}
               tone="accent"
               align="center"
               allowFontScaling={false}
@@ -84,6 +89,8 @@ export function NamePage({ navigation, route }: StackPageProps<'Name'>) {
 const styles = StyleSheet.create({
   content: { gap: 18 },
   heading: { alignItems: 'center' },
+  // A vowel above a shadda rises past the line, where phones clip it.
+  arabic: { paddingTop: 14 },
   buttons: { flexDirection: 'row', gap: 12, paddingHorizontal: 12, paddingBottom: 12 },
   button: { flex: 1 },
 });
