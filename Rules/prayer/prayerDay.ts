@@ -1,6 +1,5 @@
 // Calculates the six times of one calendar date at a location.
-import { fromAbsolute } from '@internationalized/date';
-import { addDays, DAY_MS, MINUTE_MS, type IsoDate } from '../dates';
+import { addDays, DAY_MS, getZonedTime, MINUTE_MS, type IsoDate } from '../dates';
 import { isRamadan } from './hijri';
 import { getMethodParameters, RAMADAN_ISHA_INTERVAL_MINUTES, type MethodParameters } from './methods';
 import { resolveConvention } from './settings';
@@ -46,7 +45,7 @@ export function calculatePrayerDay(date: IsoDate, location: Location, settings: 
 
 /** adhan dates a day by longitude. A zone across the date line, such as Apia's, is a whole day away from that date. */
 function getSolarDate(date: IsoDate, { lng, timeZone }: Location): IsoDate {
-  const zoneOffsetDays = fromAbsolute(Date.parse(date), timeZone).offset / DAY_MS;
+  const zoneOffsetDays = getZonedTime(Date.parse(date), timeZone).offset / DAY_MS;
   // adhan treats longitude -180 as +180.
   const solarOffsetDays = (lng === -180 ? 180 : lng) / 360;
   return addDays(date, Math.round(solarOffsetDays - zoneOffsetDays));

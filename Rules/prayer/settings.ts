@@ -1,4 +1,5 @@
 // The default prayer settings, their limits, and the presets that apply in each country until the user chooses.
+import { parseDecimal, parseInteger } from '../digits';
 import { mapTimeNames, type AsrSchool, type HighLatitudeRule, type Method, type PrayerSettings } from './types';
 
 export const ADJUSTMENT_MINUTES_RANGE = { min: -60, max: 60 } as const;
@@ -54,10 +55,11 @@ const COUNTRY_CONVENTIONS: Record<string, Partial<Convention>> = {
   YE: { method: 'Yemen' },
 };
 
-/** A setting on which a country's mosques differ, so that no preset is right for everyone there. */
-export type AmbiguousSetting = 'method' | 'asrSchool';
+/** The settings on which a country's mosques can differ, so that no preset is right for everyone there. */
+export const AMBIGUOUS_SETTINGS = ['method', 'asrSchool'] as const;
+export type AmbiguousSetting = (typeof AMBIGUOUS_SETTINGS)[number];
 
-const AMBIGUOUS_SETTINGS: Record<string, AmbiguousSetting> = { FR: 'method', GB: 'asrSchool' };
+const AMBIGUOUS_SETTING_BY_COUNTRY: Record<string, AmbiguousSetting> = { FR: 'method', GB: 'asrSchool' };
 
 export function getCountryConvention(countryCode: string): Convention {
   return { ...DEFAULT_CONVENTION, ...COUNTRY_CONVENTIONS[countryCode] };
@@ -75,6 +77,20 @@ export function resolveConvention(countryCode: string, settings: PrayerSettings)
 
 /** Returns the country's ambiguous setting if the user has not chosen a value for it; otherwise null. */
 export function findUnchosenSetting(countryCode: string, settings: PrayerSettings): AmbiguousSetting | null {
-  const setting = AMBIGUOUS_SETTINGS[countryCode];
+  const setting = AMBIGUOUS_SETTING_BY_COUNTRY[countryCode];
   return setting && settings[setting] === null ? setting : null;
+}
+
+/** Returns null unless `input` is a whole number of minutes within `ADJUSTMENT_MINUTES_RANGE`. */
+export function parseAdjustmentMinutes(input: string): number | null {
+  return filterByRange(parseInteger(input), ADJUSTMENT_MINUTES_RANGE);
+}
+
+/** Returns null unless `input` is within `CUSTOM_ANGLE_RANGE`. A decimal comma is accepted, as some keypads have no point. */
+export function parseCustomAngle(input: string): number | null {
+  return filterByRange(parseDecimal(input.replace(/[,،]/, '.')), CUSTOM_ANGLE_RANGE);
+}
+
+function filterByRange(value: number | null, { min, max }: { min: number; max: number }): number | null {
+  return value !== null && value >= min && value <= max ? value : null;
 }
