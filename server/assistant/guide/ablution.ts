@@ -16,8 +16,18 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: ['5:6'],
     hadith: [
-      { collection: 'Bukhari', number: 159, keyPhrase: 'ثم غسل وجهه ثلاثا، ويديه إلى المرفقين' },
-      { collection: 'Muslim', number: 226, keyPhrase: 'ثم غسل وجهه ثلاث مرات' },
+      {
+        collection: 'Bukhari',
+        number: 159,
+        keyPhrase:
+          'فمضمض، واستنشق، ثم غسل وجهه ثلاثا، ويديه إلى المرفقين ثلاث مرار، ثم مسح برأسه، ثم غسل رجليه ثلاث مرار إلى الكعبين',
+      },
+      {
+        collection: 'Muslim',
+        number: 226,
+        keyPhrase:
+          'فمضمض واستنثر ثم غسل وجهه ثلاث مرات ويديه إلى المرفقين ثلاث مرات ثم مسح برأسه ثم غسل رجليه ثلاث مرات',
+      },
       { collection: 'Bukhari', number: 157, keyPhrase: 'توضأ النبي صلى الله عليه وسلم مرة مرة' },
     ],
     summary: {
@@ -50,8 +60,8 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 225, keyPhrase: 'لا تقبل صلاة أحدكم إذا أحدث حتى يتوضأ' },
     ],
     summary: {
-      en: 'Prayer is not accepted from someone who has lost wudu until it is renewed, and Abu Hurayrah explained losing it as passing wind. The verse mentions relieving oneself and contact with women among the occasions for purification.',
-      ar: 'لا تُقبل الصلاة ممن انتقض وضوؤه إلى أن يجدده، وفسّر أبو هريرة الحدث بخروج الريح. وتذكر الآية قضاء الحاجة وملامسة النساء ضمن ما يُتطهر منه.',
+      en: 'Prayer is not accepted from someone who has lost wudu until it is renewed, and Abu Hurayrah explained losing it as passing wind. The verse mentions relieving oneself and contact with women among the occasions for purification. These texts do not list everything that breaks wudu.',
+      ar: 'لا تُقبل الصلاة ممن انتقض وضوؤه إلى أن يجدده، وفسّر أبو هريرة الحدث بخروج الريح. وتذكر الآية قضاء الحاجة وملامسة النساء ضمن ما يُتطهر منه. ولا تحصر هذه النصوص نواقض الوضوء كلها.',
     },
     schoolsDiffer: true,
   },
@@ -91,10 +101,16 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
       ar: ['هل النوم ينقض الوضوء', 'غفوت قليلا فهل أعيد الوضوء', 'نمت شوي لازم اتوضى', 'هل النعاس يبطل الوضوء'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 376, keyPhrase: 'ينامون ثم يصلون ولا يتوضئون' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 376,
+        keyPhrase: 'كان أصحاب رسول الله صلى الله عليه وسلم ينامون ثم يصلون ولا يتوضئون',
+      },
+    ],
     summary: {
-      en: 'Anas reports that Companions would fall asleep and then pray without renewing wudu. This report does not say how deep or long that sleep was.',
-      ar: 'أخبر أنس أن الصحابة كان يقع منهم النوم فيصلون بعده دون تجديد الوضوء، ولا تبيّن هذه الرواية عمق ذلك النوم ولا مدته.',
+      en: 'Anas reports that Companions would fall asleep and then pray without renewing wudu; in his other narrations they fell asleep while waiting for the prayer to begin. The report does not say how deep or long that sleep was, so it does not establish that wudu lasts through deep sleep.',
+      ar: 'أخبر أنس أن الصحابة كان يقع منهم النوم فيصلون بعده دون تجديد الوضوء، وفي رواياته الأخرى أنهم ناموا وهم ينتظرون الصلاة. ولا تبيّن الرواية عمق ذلك النوم ولا مدته، فليس فيها تصريح ببقاء الوضوء مع النوم العميق.',
     },
     schoolsDiffer: true,
   },
@@ -116,7 +132,7 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
       ],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 360, keyPhrase: 'نعم فتوضأ من لحوم الإبل' }],
+    hadith: [{ collection: 'Muslim', number: 360, keyPhrase: 'أتوضأ من لحوم الإبل قال نعم فتوضأ من لحوم الإبل' }],
     summary: {
       en: "Asked about wudu after eating meat, the Prophet left it to the man's choice for mutton and told him to make wudu after camel meat.",
       ar: 'سُئل النبي ﷺ عن الوضوء بعد أكل اللحم، فخيّر السائل في لحم الغنم وأمره به في لحم الإبل.',
@@ -142,13 +158,26 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 206, keyPhrase: 'دعهما، فإني أدخلتهما طاهرتين' },
-      { collection: 'Muslim', number: 274, keyPhrase: 'دعهما فإني أدخلتهما طاهرتين' },
-      { collection: 'Muslim', number: 276, keyPhrase: 'ثلاثة أيام ولياليهن للمسافر ويوما وليلة للمقيم' },
+      {
+        collection: 'Bukhari',
+        number: 206,
+        keyPhrase:
+          'كنت مع النبي صلى الله عليه وسلم في سفر، فأهويت لأنزع خفيه فقال دعهما، فإني أدخلتهما طاهرتين . فمسح عليهما',
+      },
+      {
+        collection: 'Muslim',
+        number: 274,
+        keyPhrase: 'ثم أهويت لأنزع خفيه فقال دعهما فإني أدخلتهما طاهرتين . ومسح عليهما',
+      },
+      {
+        collection: 'Muslim',
+        number: 276,
+        keyPhrase: 'جعل رسول الله صلى الله عليه وسلم ثلاثة أيام ولياليهن للمسافر ويوما وليلة للمقيم',
+      },
     ],
     summary: {
-      en: 'The Prophet wiped over his leather socks (khuffs), having put them on in a state of purity. He set the period at one day and night for a resident and three for a traveller. These texts do not mention cloth socks.',
-      ar: 'مسح النبي ﷺ على خفيه وكان قد لبسهما على طهارة، وحدد المدة للمقيم بيوم وليلة وللمسافر بثلاثة أيام بلياليها. ولا تذكر هذه النصوص جوارب القماش.',
+      en: 'In wudu the Prophet wiped over his leather socks (khuffs), having put them on in a state of purity. He set the period at one day and night for a resident and three for a traveller. These texts do not mention cloth socks.',
+      ar: 'مسح النبي ﷺ على خفيه في الوضوء وكان قد لبسهما على طهارة، وحدد المدة للمقيم بيوم وليلة وللمسافر بثلاثة أيام بلياليها. ولا تذكر هذه النصوص جوارب القماش.',
     },
     schoolsDiffer: true,
   },
@@ -173,10 +202,16 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 165, keyPhrase: 'ويل للأعقاب من النار' },
       { collection: 'Muslim', number: 241, keyPhrase: 'ويل للأعقاب من النار أسبغوا الوضوء' },
+      {
+        collection: 'Muslim',
+        number: 243,
+        keyPhrase:
+          'أن رجلا، توضأ فترك موضع ظفر على قدمه فأبصره النبي صلى الله عليه وسلم فقال ارجع فأحسن وضوءك . فرجع ثم صلى',
+      },
     ],
     summary: {
-      en: 'Seeing people whose heels stayed dry after a hurried wudu, the Prophet warned of the Fire for that and told them to make wudu thoroughly.',
-      ar: 'رأى النبي ﷺ قومًا استعجلوا في وضوئهم فبقيت أعقابهم جافة، فحذّر من النار على ذلك وأمر بإتمام الوضوء.',
+      en: 'Seeing people whose heels stayed dry after a hurried wudu, the Prophet warned of the Fire for that and told them to make wudu thoroughly. He sent back a man who had missed a spot the size of a fingernail on his foot to make his wudu properly.',
+      ar: 'رأى النبي ﷺ قومًا استعجلوا في وضوئهم فبقيت أعقابهم جافة، فحذّر من النار على ذلك وأمر بإتمام الوضوء. وأمر رجلًا ترك من قدمه قدر ظفر أن يرجع فيحسن وضوءه.',
     },
     schoolsDiffer: false,
   },
@@ -189,8 +224,17 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 234, keyPhrase: 'إلا فتحت له أبواب الجنة الثمانية' },
-      { collection: 'Muslim', number: 244, keyPhrase: 'حتى يخرج نقيا من الذنوب' },
+      {
+        collection: 'Muslim',
+        number: 234,
+        keyPhrase:
+          'ما منكم من أحد يتوضأ فيبلغ - أو فيسبغ - الوضوء ثم يقول أشهد أن لا إله إلا الله وأن محمدا عبد الله ورسوله إلا فتحت له أبواب الجنة الثمانية يدخل من أيها شاء',
+      },
+      {
+        collection: 'Muslim',
+        number: 244,
+        keyPhrase: 'فإذا غسل رجليه خرجت كل خطيئة مشتها رجلاه مع الماء - أو مع آخر قطر الماء - حتى يخرج نقيا من الذنوب',
+      },
     ],
     summary: {
       en: 'Sins leave the face, hands and feet with the water of wudu. Whoever makes wudu thoroughly and then says the two testimonies of faith has all eight gates of Paradise opened to him.',
@@ -218,7 +262,7 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 214, keyPhrase: 'يجزئ أحدنا الوضوء ما لم يحدث' },
-      { collection: 'Muslim', number: 277, keyPhrase: 'صلى الصلوات يوم الفتح بوضوء واحد' },
+      { collection: 'Muslim', number: 277, keyPhrase: 'أن النبي صلى الله عليه وسلم صلى الصلوات يوم الفتح بوضوء واحد' },
     ],
     summary: {
       en: 'The Prophet used to make wudu for each prayer, and on the day Makkah was conquered he deliberately prayed several with one. Anas says one wudu served the Companions until it was broken.',
@@ -240,8 +284,16 @@ export const ABLUTION_TOPICS: GuideTopic[] = [
     },
     verses: ['4:43', '5:6'],
     hadith: [
-      { collection: 'Bukhari', number: 338, keyPhrase: 'ثم مسح بهما وجهه وكفيه' },
-      { collection: 'Muslim', number: 368, keyPhrase: 'ثم ضرب بيديه الأرض ضربة واحدة' },
+      {
+        collection: 'Bukhari',
+        number: 338,
+        keyPhrase: 'فضرب النبي صلى الله عليه وسلم بكفيه الأرض، ونفخ فيهما ثم مسح بهما وجهه وكفيه',
+      },
+      {
+        collection: 'Muslim',
+        number: 368,
+        keyPhrase: 'إنما كان يكفيك أن تضرب بيديك الأرض ثم تنفخ ثم تمسح بهما وجهك وكفيك',
+      },
     ],
     summary: {
       en: 'The verses direct those who are ill, travelling or in need of purification, and find no water, to wipe the face and hands using clean earth. The Prophet showed Ammar, who needed ghusl and had no water, by striking the ground with his palms and wiping his face and hands.',

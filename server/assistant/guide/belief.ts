@@ -16,8 +16,18 @@ export const BELIEF_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 8, keyPhrase: 'بني الإسلام على خمس' },
-      { collection: 'Muslim', number: 16, keyPhrase: 'بني الإسلام على خمسة' },
+      {
+        collection: 'Bukhari',
+        number: 8,
+        keyPhrase:
+          'بني الإسلام على خمس شهادة أن لا إله إلا الله وأن محمدا رسول الله، وإقام الصلاة، وإيتاء الزكاة، والحج، وصوم رمضان',
+      },
+      {
+        collection: 'Muslim',
+        number: 16,
+        keyPhrase:
+          'بني الإسلام على خمس شهادة أن لا إله إلا الله وأن محمدا عبده ورسوله وإقام الصلاة وإيتاء الزكاة وحج البيت وصوم رمضان',
+      },
     ],
     summary: {
       en: 'Islam rests on five things: the two testimonies of faith, prayer, zakat, hajj and fasting Ramadan.',
@@ -38,7 +48,13 @@ export const BELIEF_TOPICS: GuideTopic[] = [
       ar: ['ما أركان الإيمان', 'بماذا يؤمن المسلم', 'وش اركان الايمان الستة', 'ما معنى الإحسان'],
     },
     verses: ['4:136'],
-    hadith: [{ collection: 'Muslim', number: 8, keyPhrase: 'أن تؤمن بالله وملائكته وكتبه ورسله واليوم الآخر' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 8,
+        keyPhrase: 'فأخبرني عن الإيمان . قال أن تؤمن بالله وملائكته وكتبه ورسله واليوم الآخر وتؤمن بالقدر خيره وشره',
+      },
+    ],
     summary: {
       en: 'Faith is belief in Allah, His angels, His books, His messengers, the Last Day, and the decree, good and bad. Ihsan is worshipping Allah as though seeing Him, knowing that He sees you.',
       ar: 'الإيمان هو التصديق بالله والملائكة والكتب والرسل والآخرة والقدر بخيره وشره. والإحسان أن يعبد المرء ربه كأنه يشاهده، عالمًا أن الله يراه.',
@@ -54,8 +70,8 @@ export const BELIEF_TOPICS: GuideTopic[] = [
     },
     verses: ['112:1-4', '4:48', '8:38'],
     hadith: [
-      { collection: 'Bukhari', number: 2856, keyPhrase: 'أن يعبدوه ولا يشركوا به شيئا' },
-      { collection: 'Muslim', number: 30, keyPhrase: 'أن يعبدوا الله ولا يشركوا به شيئا' },
+      { collection: 'Bukhari', number: 2856, keyPhrase: 'فإن حق الله على العباد أن يعبدوه ولا يشركوا به شيئا' },
+      { collection: 'Muslim', number: 30, keyPhrase: 'فإن حق الله على العباد أن يعبدوه ولا يشركوا به شيئا' },
     ],
     summary: {
       en: 'Allah is One, has no child, parent or equal, and His right over people is that they worship Him alone. He does not forgive associating partners with Him, and forgives anything less for whom He wills. Those who give up disbelief are forgiven what is past.',
@@ -82,11 +98,11 @@ export const BELIEF_TOPICS: GuideTopic[] = [
     },
     verses: ['7:180'],
     hadith: [
-      { collection: 'Bukhari', number: 2736, keyPhrase: 'إن لله تسعة وتسعين اسما' },
-      { collection: 'Muslim', number: 2677, keyPhrase: 'إن لله تسعة وتسعين اسما' },
+      { collection: 'Bukhari', number: 2736, keyPhrase: 'إن لله تسعة وتسعين اسما مائة إلا واحدا من أحصاها دخل الجنة' },
+      { collection: 'Muslim', number: 2677, keyPhrase: 'إن لله تسعة وتسعين اسما مائة إلا واحدا من أحصاها دخل الجنة' },
     ],
     summary: {
-      en: 'The most beautiful names belong to Allah, and He is to be called on by them. Whoever enumerates ninety-nine names of His enters Paradise; this hadith does not list them.',
+      en: 'The most beautiful names belong to Allah, and He is to be called on by them. He has ninety-nine names, and whoever enumerates them enters Paradise; this hadith does not list them.',
       ar: 'لله أحسن الأسماء، وقد أمر بدعائه بها. وله تسعة وتسعون اسمًا وُعد محصيها بالجنة، ولا يسردها هذا الحديث.',
     },
     schoolsDiffer: false,
@@ -106,8 +122,8 @@ export const BELIEF_TOPICS: GuideTopic[] = [
     verses: ['8:38'],
     hadith: [
       { collection: 'Muslim', number: 121, keyPhrase: 'أما علمت أن الإسلام يهدم ما كان قبله' },
-      { collection: 'Bukhari', number: 1395, keyPhrase: 'ادعهم إلى شهادة أن لا إله إلا الله' },
-      { collection: 'Muslim', number: 19, keyPhrase: 'فادعهم إلى شهادة أن لا إله إلا الله' },
+      { collection: 'Bukhari', number: 1395, keyPhrase: 'ادعهم إلى شهادة أن لا إله إلا الله، وأني رسول الله' },
+      { collection: 'Muslim', number: 19, keyPhrase: 'فادعهم إلى شهادة أن لا إله إلا الله وأني رسول الله' },
     ],
     summary: {
       en: 'The Prophet had people invited first to testify that there is no god but Allah and that he is His messenger, and then taught prayer and zakat. Accepting Islam wipes away what came before it.',
@@ -166,7 +182,13 @@ export const BELIEF_TOPICS: GuideTopic[] = [
       ar: ['مم خلقت الملائكة', 'هل الجن موجود', 'الجن مخلوقين من ايه', 'هل تعصي الملائكة ربها'],
     },
     verses: ['51:56', '66:6'],
-    hadith: [{ collection: 'Muslim', number: 2996, keyPhrase: 'خلقت الملائكة من نور' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 2996,
+        keyPhrase: 'خلقت الملائكة من نور وخلق الجان من مارج من نار وخلق آدم مما وصف لكم',
+      },
+    ],
     summary: {
       en: 'Angels were created from light and jinn from a flame of fire. Jinn, like humans, were created to worship Allah, and the angels set over the Fire never disobey Him.',
       ar: 'أصل الملائكة النور وأصل الجن لهب النار. والجن كالإنس مخلوقون للعبادة، والملائكة الموكلون بالنار لا يخالفون أمر الله.',
@@ -193,7 +215,11 @@ export const BELIEF_TOPICS: GuideTopic[] = [
     verses: ['54:49'],
     hadith: [
       { collection: 'Muslim', number: 2664, keyPhrase: 'احرص على ما ينفعك واستعن بالله ولا تعجز' },
-      { collection: 'Muslim', number: 8, keyPhrase: 'وتؤمن بالقدر خيره وشره' },
+      {
+        collection: 'Muslim',
+        number: 8,
+        keyPhrase: 'فأخبرني عن الإيمان . قال أن تؤمن بالله وملائكته وكتبه ورسله واليوم الآخر وتؤمن بالقدر خيره وشره',
+      },
     ],
     summary: {
       en: "Allah created everything by a decree, and believing in it is part of faith. The Prophet said to pursue what benefits you and seek Allah's help, and after a setback to acknowledge His decree instead of dwelling on what might have been.",

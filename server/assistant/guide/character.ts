@@ -11,7 +11,11 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     },
     verses: ['49:12'],
     hadith: [
-      { collection: 'Muslim', number: 2589, keyPhrase: 'ذكرك أخاك بما يكره' },
+      {
+        collection: 'Muslim',
+        number: 2589,
+        keyPhrase: 'أتدرون ما الغيبة . قالوا الله ورسوله أعلم . قال ذكرك أخاك بما يكره',
+      },
       { collection: 'Muslim', number: 105, keyPhrase: 'لا يدخل الجنة نمام' },
       { collection: 'Bukhari', number: 6056, keyPhrase: 'لا يدخل الجنة قتات' },
     ],
@@ -32,8 +36,8 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 6094, keyPhrase: 'إن الصدق يهدي إلى البر' },
       { collection: 'Muslim', number: 2607, keyPhrase: 'وإن الكذب يهدي إلى الفجور' },
-      { collection: 'Bukhari', number: 2692, keyPhrase: 'ليس الكذاب الذي يصلح بين الناس' },
-      { collection: 'Muslim', number: 2605, keyPhrase: 'ليس الكذاب الذي يصلح بين الناس' },
+      { collection: 'Bukhari', number: 2692, keyPhrase: 'ليس الكذاب الذي يصلح بين الناس، فينمي خيرا، أو يقول خيرا' },
+      { collection: 'Muslim', number: 2605, keyPhrase: 'ليس الكذاب الذي يصلح بين الناس ويقول خيرا وينمي خيرا' },
     ],
     summary: {
       en: 'Truthfulness leads to righteousness and so to Paradise, and lying leads to wickedness and so to the Fire. Someone who says good things to reconcile people is not counted a liar.',
@@ -55,8 +59,8 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     },
     verses: ['4:58'],
     hadith: [
-      { collection: 'Bukhari', number: 33, keyPhrase: 'آية المنافق ثلاث إذا حدث كذب' },
-      { collection: 'Muslim', number: 59, keyPhrase: 'وإذا وعد أخلف وإذا ائتمن خان' },
+      { collection: 'Bukhari', number: 33, keyPhrase: 'آية المنافق ثلاث إذا حدث كذب، وإذا وعد أخلف، وإذا اؤتمن خان' },
+      { collection: 'Muslim', number: 59, keyPhrase: 'آية المنافق ثلاث إذا حدث كذب وإذا وعد أخلف وإذا ائتمن خان' },
     ],
     summary: {
       en: 'The verse commands returning trusts to their owners and judging justly. The Prophet gave three signs of a hypocrite: lying, breaking promises and betraying trust.',
@@ -78,10 +82,14 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     },
     verses: ['3:134'],
     hadith: [
-      { collection: 'Bukhari', number: 6116, keyPhrase: 'أوصني. قال لا تغضب' },
+      { collection: 'Bukhari', number: 6116, keyPhrase: 'أن رجلا، قال للنبي صلى الله عليه وسلم أوصني. قال لا تغضب' },
       { collection: 'Bukhari', number: 6114, keyPhrase: 'إنما الشديد الذي يملك نفسه عند الغضب' },
       { collection: 'Muslim', number: 2609, keyPhrase: 'إنما الشديد الذي يملك نفسه عند الغضب' },
-      { collection: 'Bukhari', number: 6115, keyPhrase: 'لو قال أعوذ بالله من الشيطان الرجيم' },
+      {
+        collection: 'Bukhari',
+        number: 6115,
+        keyPhrase: 'إني لأعلم كلمة لو قالها لذهب عنه ما يجد لو قال أعوذ بالله من الشيطان الرجيم',
+      },
       { collection: 'Muslim', number: 2610, keyPhrase: 'أعوذ بالله من الشيطان الرجيم' },
     ],
     summary: {
@@ -173,9 +181,13 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 2578, keyPhrase: 'اتقوا الظلم فإن الظلم ظلمات يوم القيامة' },
       { collection: 'Bukhari', number: 2447, keyPhrase: 'الظلم ظلمات يوم القيامة' },
-      { collection: 'Bukhari', number: 2449, keyPhrase: 'فليتحلله منه اليوم' },
-      { collection: 'Muslim', number: 19, keyPhrase: 'واتق دعوة المظلوم' },
-      { collection: 'Bukhari', number: 1496, keyPhrase: 'واتق دعوة المظلوم' },
+      {
+        collection: 'Bukhari',
+        number: 2449,
+        keyPhrase: 'من كانت له مظلمة لأحد من عرضه أو شىء فليتحلله منه اليوم، قبل أن لا يكون دينار ولا درهم',
+      },
+      { collection: 'Muslim', number: 19, keyPhrase: 'واتق دعوة المظلوم فإنه ليس بينها وبين الله حجاب' },
+      { collection: 'Bukhari', number: 1496, keyPhrase: 'واتق دعوة المظلوم، فإنه ليس بينه وبين الله حجاب' },
     ],
     summary: {
       en: "Injustice will be darkness on the Day of Resurrection, and nothing screens the victim's prayer from Allah. Whoever has wronged another should seek release now, before it is settled from his good deeds or by bearing the other's sins.",
@@ -198,8 +210,8 @@ export const CHARACTER_TOPICS: GuideTopic[] = [
     verses: ['42:40', '24:22'],
     hadith: [{ collection: 'Muslim', number: 2588, keyPhrase: 'وما زاد الله عبدا بعفو إلا عزا' }],
     summary: {
-      en: "A wrong may be repaid with its like, but whoever pardons and reconciles is rewarded by Allah. Believers are urged to overlook as they would love to be forgiven, and pardoning only increases a person's honour.",
-      ar: 'الإساءة تُجازى بمثلها، ومن سامح وأصلح فثوابه عند الله. ويُحث المؤمنون على الصفح كما يحبون المغفرة لأنفسهم، والعفو يزيد صاحبه عزة.',
+      en: "The recompense of a wrong is its like, but whoever pardons and reconciles is rewarded by Allah, who does not love the unjust. Believers are urged to overlook as they would love to be forgiven, and pardoning only increases a person's honour.",
+      ar: 'الإساءة تُجازى بمثلها، ومن سامح وأصلح فثوابه عند الله، والله لا يحب أهل الظلم. ويُحث المؤمنون على الصفح كما يحبون المغفرة لأنفسهم، والعفو يزيد صاحبه عزة.',
     },
     schoolsDiffer: false,
   },

@@ -17,12 +17,22 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     verses: ['2:261'],
     hadith: [
       { collection: 'Muslim', number: 2588, keyPhrase: 'ما نقصت صدقة من مال' },
-      { collection: 'Bukhari', number: 1410, keyPhrase: 'ثم يربيها لصاحبه كما يربي أحدكم فلوه' },
-      { collection: 'Muslim', number: 1014, keyPhrase: 'فيربيها كما يربي أحدكم فلوه' },
+      {
+        collection: 'Bukhari',
+        number: 1410,
+        keyPhrase:
+          'من تصدق بعدل تمرة من كسب طيب ولا يقبل الله إلا الطيب وإن الله يتقبلها بيمينه، ثم يربيها لصاحبه كما يربي أحدكم فلوه',
+      },
+      {
+        collection: 'Muslim',
+        number: 1014,
+        keyPhrase:
+          'لا يتصدق أحد بتمرة من كسب طيب إلا أخذها الله بيمينه فيربيها كما يربي أحدكم فلوه أو قلوصه حتى تكون مثل الجبل أو أعظم',
+      },
     ],
     summary: {
       en: "Spending in Allah's cause is likened to a grain that yields seven hundred. Charity does not diminish wealth, and Allah grows even a date's worth from lawful earnings until it is like a mountain.",
-      ar: 'يُشبَّه الإنفاق لوجه الله بحبة تثمر سبعمائة. والصدقة لا تُنقص المال، والله ينمّي ما يساوي تمرة من كسب حلال إلى أن يصير كالجبل.',
+      ar: 'يُشبَّه الإنفاق في سبيل الله بحبة تثمر سبعمائة. والصدقة لا تُنقص المال، والله ينمّي ما يساوي تمرة من كسب حلال إلى أن يصير كالجبل.',
     },
     schoolsDiffer: false,
   },
@@ -63,8 +73,8 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     },
     verses: ['2:271', '2:264'],
     hadith: [
-      { collection: 'Bukhari', number: 1423, keyPhrase: 'ورجل تصدق بصدقة فأخفاها' },
-      { collection: 'Muslim', number: 1031, keyPhrase: 'ورجل تصدق بصدقة فأخفاها' },
+      { collection: 'Muslim', number: 1031, keyPhrase: 'سبعة يظلهم الله في ظله يوم لا ظل إلا ظله' },
+      { collection: 'Bukhari', number: 1423, keyPhrase: 'ورجل تصدق بصدقة فأخفاها حتى لا تعلم شماله ما تنفق يمينه' },
     ],
     summary: {
       en: 'Open charity is good, and giving it to the poor in secret is better; reminders of the favour and hurtful treatment cancel it. One who conceals his charity is among the seven whom Allah will shade.',
@@ -86,9 +96,21 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     },
     verses: ['59:10'],
     hadith: [
-      { collection: 'Muslim', number: 1631, keyPhrase: 'صدقة جارية أو علم ينتفع به' },
-      { collection: 'Bukhari', number: 1388, keyPhrase: 'فهل لها أجر إن تصدقت عنها قال نعم' },
-      { collection: 'Muslim', number: 1004, keyPhrase: 'أفلها أجر إن تصدقت عنها قال نعم' },
+      {
+        collection: 'Muslim',
+        number: 1631,
+        keyPhrase: 'إذا مات الإنسان انقطع عنه عمله إلا من ثلاثة إلا من صدقة جارية أو علم ينتفع به أو ولد صالح يدعو له',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1388,
+        keyPhrase: 'إن أمي افتلتت نفسها، وأظنها لو تكلمت تصدقت، فهل لها أجر إن تصدقت عنها قال نعم',
+      },
+      {
+        collection: 'Muslim',
+        number: 1004,
+        keyPhrase: 'إن أمي افتلتت نفسها ولم توص وأظنها لو تكلمت تصدقت أفلها أجر إن تصدقت عنها قال نعم',
+      },
     ],
     summary: {
       en: "Three things continue after death: ongoing charity, useful knowledge, and a righteous child's supplication. The Prophet told a man that his late mother would be rewarded for charity given on her behalf. The verse shows believers asking forgiveness for those who went before them.",
@@ -135,12 +157,26 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 1041, keyPhrase: 'من سأل الناس أموالهم تكثرا فإنما يسأل جمرا' },
-      { collection: 'Bukhari', number: 1471, keyPhrase: 'خير له من أن يسأل الناس' },
-      { collection: 'Muslim', number: 1042, keyPhrase: 'فيبيعها خير له من أن يسأل رجلا' },
+      {
+        collection: 'Bukhari',
+        number: 1471,
+        keyPhrase:
+          'لأن يأخذ أحدكم حبله فيأتي بحزمة الحطب على ظهره فيبيعها فيكف الله بها وجهه، خير له من أن يسأل الناس أعطوه أو منعوه',
+      },
+      {
+        collection: 'Muslim',
+        number: 1042,
+        keyPhrase: 'لأن يحتزم أحدكم حزمة من حطب فيحملها على ظهره فيبيعها خير له من أن يسأل رجلا يعطيه أو يمنعه',
+      },
+      {
+        collection: 'Muslim',
+        number: 1044,
+        keyPhrase: 'ورجل أصابته جائحة اجتاحت ماله فحلت له المسألة حتى يصيب قواما من عيش',
+      },
     ],
     summary: {
-      en: 'Asking people for money in order to accumulate more is likened to asking for burning coals. Gathering and selling firewood is better than begging.',
-      ar: 'طلب المال من الناس بقصد الاستكثار بمنزلة طلب الجمر. وجمع الحطب وبيعه أفضل للمرء من المسألة.',
+      en: 'Asking people for money in order to accumulate more is likened to asking for burning coals. Gathering and selling firewood is better than begging. The Prophet allowed asking, until the need is met, for someone who has taken on a liability, lost his property to a disaster or fallen into poverty.',
+      ar: 'طلب المال من الناس بقصد الاستكثار بمنزلة طلب الجمر. وجمع الحطب وبيعه أفضل للمرء من المسألة. وأباح النبي ﷺ السؤال بقدر الحاجة لمن تحمّل غُرمًا، أو ذهبت بماله كارثة، أو نزل به فقر.',
     },
     schoolsDiffer: false,
   },
@@ -158,8 +194,16 @@ export const CHARITY_TOPICS: GuideTopic[] = [
     },
     verses: ['4:10'],
     hadith: [
-      { collection: 'Bukhari', number: 6005, keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا' },
-      { collection: 'Muslim', number: 2983, keyPhrase: 'كافل اليتيم له أو لغيره أنا وهو كهاتين' },
+      {
+        collection: 'Bukhari',
+        number: 6005,
+        keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا . وقال بإصبعيه السبابة والوسطى',
+      },
+      {
+        collection: 'Muslim',
+        number: 2983,
+        keyPhrase: 'كافل اليتيم له أو لغيره أنا وهو كهاتين في الجنة . وأشار مالك بالسبابة والوسطى',
+      },
     ],
     summary: {
       en: "The Prophet showed with two adjacent fingers how he and an orphan's carer will be in Paradise. The verse warns of the Fire for those who consume orphans' property unjustly.",

@@ -26,7 +26,7 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 262, keyPhrase: 'نهانا أن نستقبل القبلة لغائط أو بول' },
     ],
     summary: {
-      en: "On entering the toilet the Prophet sought Allah's protection from evil beings. Salman reports that he forbade facing the qibla while relieving oneself, and cleaning oneself with the right hand, with fewer than three stones, or with dung or bone.",
+      en: 'On entering the toilet the Prophet sought refuge in Allah. Salman reports that he forbade facing the qibla while relieving oneself, and cleaning oneself with the right hand, with fewer than three stones, or with dung or bone.',
       ar: 'كان النبي ﷺ يستعيذ بالله عند دخول الخلاء. وروى سلمان نهيه عن استقبال القبلة حال قضاء الحاجة، وعن الاستنجاء باليد اليمنى أو بما دون ثلاثة أحجار أو بالروث والعظم.',
     },
     schoolsDiffer: true,
@@ -50,10 +50,23 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 218, keyPhrase: 'أما أحدهما فكان لا يستتر من البول' },
-      { collection: 'Muslim', number: 292, keyPhrase: 'وأما الآخر فكان لا يستتر من بوله' },
-      { collection: 'Bukhari', number: 220, keyPhrase: 'وهريقوا على بوله سجلا من ماء' },
-      { collection: 'Muslim', number: 284, keyPhrase: 'دعا بدلو من ماء فصبه عليه' },
+      {
+        collection: 'Bukhari',
+        number: 218,
+        keyPhrase: 'إنهما ليعذبان، وما يعذبان في كبير أما أحدهما فكان لا يستتر من البول، وأما الآخر فكان يمشي بالنميمة',
+      },
+      {
+        collection: 'Muslim',
+        number: 292,
+        keyPhrase:
+          'أما إنهما ليعذبان وما يعذبان في كبير أما أحدهما فكان يمشي بالنميمة وأما الآخر فكان لا يستتر من بوله',
+      },
+      {
+        collection: 'Bukhari',
+        number: 220,
+        keyPhrase: 'دعوه وهريقوا على بوله سجلا من ماء، أو ذنوبا من ماء، فإنما بعثتم ميسرين، ولم تبعثوا معسرين',
+      },
+      { collection: 'Muslim', number: 284, keyPhrase: 'فلما فرغ أمر رسول الله صلى الله عليه وسلم بذنوب فصب على بوله' },
     ],
     summary: {
       en: 'The Prophet said a man was being punished in his grave for not guarding himself from urine. When a Bedouin urinated in the mosque, he had a bucket of water poured over the spot.',
@@ -80,8 +93,12 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 223, keyPhrase: 'فدعا بماء فنضحه ولم يغسله' },
-      { collection: 'Muslim', number: 287, keyPhrase: 'فلم يزد على أن نضح بالماء' },
+      { collection: 'Bukhari', number: 223, keyPhrase: 'فبال على ثوبه، فدعا بماء فنضحه ولم يغسله' },
+      {
+        collection: 'Muslim',
+        number: 287,
+        keyPhrase: 'دخلت بابن لي على رسول الله صلى الله عليه وسلم لم يأكل الطعام فبال عليه فدعا بماء فرشه',
+      },
     ],
     summary: {
       en: "A baby boy who was not yet eating food urinated on the Prophet's garment. He sprinkled water on it and did not wash it.",
@@ -103,9 +120,21 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 227, keyPhrase: 'تحته، ثم تقرصه بالماء' },
-      { collection: 'Muslim', number: 291, keyPhrase: 'تحته ثم تقرصه بالماء' },
-      { collection: 'Bukhari', number: 229, keyPhrase: 'كنت أغسل الجنابة من ثوب النبي' },
+      {
+        collection: 'Bukhari',
+        number: 227,
+        keyPhrase: 'أرأيت إحدانا تحيض في الثوب كيف تصنع قال تحته، ثم تقرصه بالماء، وتنضحه وتصلي فيه',
+      },
+      {
+        collection: 'Muslim',
+        number: 291,
+        keyPhrase: 'إحدانا يصيب ثوبها من دم الحيضة كيف تصنع به قال تحته ثم تقرصه بالماء ثم تنضحه ثم تصلي فيه',
+      },
+      {
+        collection: 'Bukhari',
+        number: 229,
+        keyPhrase: 'كنت أغسل الجنابة من ثوب النبي صلى الله عليه وسلم، فيخرج إلى الصلاة، وإن بقع الماء في ثوبه',
+      },
       { collection: 'Muslim', number: 288, keyPhrase: 'إنما كان يجزئك إن رأيته أن تغسل مكانه' },
     ],
     summary: {
@@ -151,8 +180,12 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 887, keyPhrase: 'لأمرتهم بالسواك مع كل صلاة' },
-      { collection: 'Muslim', number: 252, keyPhrase: 'لأمرتهم بالسواك عند كل صلاة' },
+      { collection: 'Bukhari', number: 887, keyPhrase: 'لولا أن أشق على أمتي أو على الناس لأمرتهم بالسواك مع كل صلاة' },
+      {
+        collection: 'Muslim',
+        number: 252,
+        keyPhrase: 'لولا أن أشق على المؤمنين - وفي حديث زهير على أمتي - لأمرتهم بالسواك عند كل صلاة',
+      },
     ],
     summary: {
       en: 'The Prophet said that only the fear of burdening his community kept him from ordering the tooth stick for every prayer.',
@@ -174,9 +207,21 @@ export const CLEANLINESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5889, keyPhrase: 'خمس من الفطرة الختان، والاستحداد' },
-      { collection: 'Muslim', number: 257, keyPhrase: 'الختان والاستحداد وتقليم الأظفار ونتف الإبط وقص الشارب' },
-      { collection: 'Muslim', number: 258, keyPhrase: 'أن لا نترك أكثر من أربعين ليلة' },
+      {
+        collection: 'Bukhari',
+        number: 5889,
+        keyPhrase: 'خمس من الفطرة الختان، والاستحداد، ونتف الإبط، وتقليم الأظفار، وقص الشارب',
+      },
+      {
+        collection: 'Muslim',
+        number: 257,
+        keyPhrase: 'الفطرة خمس الاختتان والاستحداد وقص الشارب وتقليم الأظفار ونتف الإبط',
+      },
+      {
+        collection: 'Muslim',
+        number: 258,
+        keyPhrase: 'وقت لنا في قص الشارب وتقليم الأظفار ونتف الإبط وحلق العانة أن لا نترك أكثر من أربعين ليلة',
+      },
     ],
     summary: {
       en: 'Five practices belong to the natural way: circumcision, shaving pubic hair, plucking armpit hair, clipping nails and trimming the moustache. Anas says the last four were not to be left beyond forty nights.',

@@ -10,19 +10,13 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
         'What is the reward of praying in congregation',
         'Is jamaah better than praying alone',
         'Namaz with jamaat or at home',
-        'Must I pray at the mosque',
       ],
-      ar: [
-        'ما فضل صلاة الجماعة',
-        'هل صلاة الجماعة واجبة',
-        'اصلي في البيت ولا في المسجد',
-        'أجر الجماعة مقارنة بصلاة المنفرد',
-      ],
+      ar: ['ما فضل صلاة الجماعة', 'اصلي في البيت ولا في المسجد', 'أجر الجماعة مقارنة بصلاة المنفرد'],
     },
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 645, keyPhrase: 'صلاة الجماعة تفضل صلاة الفذ بسبع وعشرين درجة' },
-      { collection: 'Muslim', number: 650, keyPhrase: 'صلاة الجماعة أفضل من صلاة الفذ' },
+      { collection: 'Muslim', number: 650, keyPhrase: 'صلاة الجماعة أفضل من صلاة الفذ بسبع وعشرين درجة' },
     ],
     summary: {
       en: 'Prayer in congregation is twenty-seven degrees better than prayer alone.',
@@ -49,15 +43,24 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 636, keyPhrase: 'فما أدركتم فصلوا وما فاتكم فأتموا' },
-      { collection: 'Muslim', number: 602, keyPhrase: 'فما أدركتم فصلوا وما فاتكم فأتموا' },
+      {
+        collection: 'Bukhari',
+        number: 636,
+        keyPhrase:
+          'إذا سمعتم الإقامة فامشوا إلى الصلاة، وعليكم بالسكينة والوقار ولا تسرعوا، فما أدركتم فصلوا وما فاتكم فأتموا',
+      },
+      {
+        collection: 'Muslim',
+        number: 602,
+        keyPhrase: 'إذا أقيمت الصلاة فلا تأتوها تسعون وأتوها تمشون وعليكم السكينة فما أدركتم فصلوا وما فاتكم فأتموا',
+      },
       { collection: 'Bukhari', number: 580, keyPhrase: 'من أدرك ركعة من الصلاة فقد أدرك الصلاة' },
       { collection: 'Muslim', number: 607, keyPhrase: 'من أدرك ركعة من الصلاة فقد أدرك الصلاة' },
       { collection: 'Muslim', number: 710, keyPhrase: 'إذا أقيمت الصلاة فلا صلاة إلا المكتوبة' },
     ],
     summary: {
-      en: 'The Prophet said to walk to prayer calmly, pray what one catches and complete what was missed. Catching one rakah is catching the prayer, and after the iqamah he allowed only the obligatory prayer.',
-      ar: 'أمر النبي ﷺ بالمشي إلى الصلاة بهدوء، فيصلي المرء ما لحقه ويكمل ما فاته. ومن لحق ركعة فقد لحق الصلاة، ولا يُصلّى بعد الإقامة غير الفريضة.',
+      en: 'The Prophet said to walk to prayer calmly, pray what one catches and complete what was missed. He said that catching one rakah is catching the prayer, and after the iqamah he allowed only the obligatory prayer.',
+      ar: 'أمر النبي ﷺ بالمشي إلى الصلاة بهدوء، فيصلي المرء ما لحقه ويكمل ما فاته. وأخبر أن من لحق ركعة فقد لحق الصلاة، وأنه لا يُصلّى بعد الإقامة غير الفريضة.',
     },
     schoolsDiffer: true,
   },
@@ -126,9 +129,19 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 611, keyPhrase: 'إذا سمعتم النداء فقولوا مثل ما يقول المؤذن' },
       { collection: 'Muslim', number: 383, keyPhrase: 'إذا سمعتم النداء فقولوا مثل ما يقول المؤذن' },
-      { collection: 'Muslim', number: 384, keyPhrase: 'ثم سلوا الله لي الوسيلة' },
-      { collection: 'Bukhari', number: 614, keyPhrase: 'اللهم رب هذه الدعوة التامة' },
-      { collection: 'Muslim', number: 385, keyPhrase: 'قال لا حول ولا قوة إلا بالله' },
+      {
+        collection: 'Muslim',
+        number: 384,
+        keyPhrase:
+          'إذا سمعتم المؤذن فقولوا مثل ما يقول ثم صلوا على فإنه من صلى على صلاة صلى الله عليه بها عشرا ثم سلوا الله لي الوسيلة',
+      },
+      {
+        collection: 'Bukhari',
+        number: 614,
+        keyPhrase:
+          'من قال حين يسمع النداء اللهم رب هذه الدعوة التامة والصلاة القائمة آت محمدا الوسيلة والفضيلة وابعثه مقاما محمودا الذي وعدته، حلت له شفاعتي يوم القيامة',
+      },
+      { collection: 'Muslim', number: 385, keyPhrase: 'ثم قال حى على الصلاة . قال لا حول ولا قوة إلا بالله' },
     ],
     summary: {
       en: "The listener repeats the muezzin's words (answering the two calls to come by affirming that all strength is from Allah), sends blessings on the Prophet, and asks Allah to grant him al-Wasilah, a rank in Paradise. Whoever asks this is promised his intercession.",
@@ -150,8 +163,16 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 666, keyPhrase: 'ألا صلوا في الرحال' },
-      { collection: 'Muslim', number: 697, keyPhrase: 'ألا صلوا في الرحال' },
+      {
+        collection: 'Bukhari',
+        number: 666,
+        keyPhrase: 'كان يأمر المؤذن إذا كانت ليلة ذات برد ومطر يقول ألا صلوا في الرحال',
+      },
+      {
+        collection: 'Muslim',
+        number: 697,
+        keyPhrase: 'كان رسول الله صلى الله عليه وسلم يأمر المؤذن إذا كانت ليلة باردة ذات مطر يقول ألا صلوا في الرحال',
+      },
     ],
     summary: {
       en: 'On cold, rainy nights the Prophet had the muezzin announce that people should pray where they were staying.',
@@ -174,12 +195,27 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     verses: ['4:101'],
     hadith: [
       { collection: 'Muslim', number: 686, keyPhrase: 'صدقة تصدق الله بها عليكم فاقبلوا صدقته' },
-      { collection: 'Bukhari', number: 1081, keyPhrase: 'فكان يصلي ركعتين ركعتين حتى رجعنا' },
-      { collection: 'Muslim', number: 693, keyPhrase: 'فصلى ركعتين ركعتين حتى رجع' },
+      {
+        collection: 'Bukhari',
+        number: 1081,
+        keyPhrase:
+          'خرجنا مع النبي صلى الله عليه وسلم من المدينة إلى مكة، فكان يصلي ركعتين ركعتين حتى رجعنا إلى المدينة',
+      },
+      {
+        collection: 'Muslim',
+        number: 693,
+        keyPhrase:
+          'خرجنا مع رسول الله صلى الله عليه وسلم من المدينة إلى مكة فصلى ركعتين ركعتين حتى رجع . قلت كم أقام بمكة قال عشرا',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1092,
+        keyPhrase: 'يؤخر المغرب، فيصليها ثلاثا ثم يسلم، ثم قلما يلبث حتى يقيم العشاء فيصليها ركعتين ثم يسلم',
+      },
     ],
     summary: {
-      en: 'The verse permits shortening prayer on a journey when in fear, and the Prophet called it a gift from Allah to be accepted even in safety. He prayed in twos throughout a trip to Makkah that included a ten-day stay. These texts set no distance or maximum stay.',
-      ar: 'تبيح الآية القصر في السفر عند الخوف، وبيّن النبي ﷺ أنه عطية من الله تُقبل ولو مع الأمن. وقد قصر طوال سفره إلى مكة الذي أقام فيه عشرة أيام. ولا تحدد هذه النصوص مسافة ولا أقصى مدة.',
+      en: "The verse permits shortening prayer on a journey when in fear, and the Prophet called it a gift from Allah to be accepted even in safety. He prayed in twos throughout a trip to Makkah that included a ten-day stay; in Ibn Umar's report of prayer on a journey, Maghrib remains three rakahs. These texts set no distance or maximum stay.",
+      ar: 'تبيح الآية القصر في السفر عند الخوف، وبيّن النبي ﷺ أنه عطية من الله تُقبل ولو مع الأمن. وقد صلى ركعتين ركعتين طوال سفره إلى مكة الذي أقام فيه عشرة أيام، وفي حديث ابن عمر أن المغرب تبقى في السفر ثلاث ركعات. ولا تحدد هذه النصوص مسافة ولا أقصى مدة.',
     },
     schoolsDiffer: true,
   },
@@ -202,14 +238,31 @@ export const CONGREGATION_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1107, keyPhrase: 'يجمع بين صلاة الظهر والعصر' },
-      { collection: 'Bukhari', number: 1111, keyPhrase: 'أخر الظهر إلى وقت العصر' },
-      { collection: 'Muslim', number: 704, keyPhrase: 'أخر الظهر إلى وقت العصر' },
-      { collection: 'Muslim', number: 705, keyPhrase: 'جميعا بالمدينة في غير خوف ولا سفر' },
+      {
+        collection: 'Bukhari',
+        number: 1107,
+        keyPhrase:
+          'كان رسول الله صلى الله عليه وسلم يجمع بين صلاة الظهر والعصر إذا كان على ظهر سير، ويجمع بين المغرب والعشاء',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1111,
+        keyPhrase: 'إذا ارتحل قبل أن تزيغ الشمس أخر الظهر إلى وقت العصر، ثم يجمع بينهما، وإذا زاغت صلى الظهر ثم ركب',
+      },
+      {
+        collection: 'Muslim',
+        number: 704,
+        keyPhrase: 'إذا أراد أن يجمع بين الصلاتين في السفر أخر الظهر حتى يدخل أول وقت العصر ثم يجمع بينهما',
+      },
+      {
+        collection: 'Muslim',
+        number: 705,
+        keyPhrase: 'صلى رسول الله صلى الله عليه وسلم الظهر والعصر جميعا بالمدينة في غير خوف ولا سفر',
+      },
     ],
     summary: {
-      en: 'While travelling the Prophet combined Dhuhr with Asr and Maghrib with Isha. Ibn Abbas also reports him combining Dhuhr and Asr in Madinah without fear or travel, and explains that he meant to spare his community hardship.',
-      ar: 'جمع النبي ﷺ أثناء سفره الظهر مع العصر والمغرب مع العشاء. وروى ابن عباس أنه جمع الظهرين في المدينة دون خوف أو سفر، وعلل ذلك برفع الحرج عن الأمة.',
+      en: 'While travelling the Prophet combined Dhuhr with Asr and Maghrib with Isha. Ibn Abbas also reports him combining Dhuhr and Asr in Madinah without fear or travel, and explains that he meant to spare his community hardship. Two of the narrators thought that he did this by praying the first prayer late and the second early, and the texts do not say which needs allow it.',
+      ar: 'جمع النبي ﷺ أثناء سفره الظهر مع العصر والمغرب مع العشاء. وروى ابن عباس أنه جمع الظهر مع العصر في المدينة دون خوف أو سفر، وعلل ذلك برفع الحرج عن الأمة. وظن اثنان من الرواة أن ذلك كان بتأخير الأولى وتعجيل الثانية، ولا تبيّن النصوص الحاجات التي تبيحه.',
     },
     schoolsDiffer: true,
   },

@@ -33,9 +33,13 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1, keyPhrase: 'إنما الأعمال بالنيات، وإنما لكل امرئ ما نوى' },
       { collection: 'Muslim', number: 1907, keyPhrase: 'إنما الأعمال بالنية وإنما لامرئ ما نوى' },
-      { collection: 'Muslim', number: 2985, keyPhrase: 'أنا أغنى الشركاء عن الشرك' },
-      { collection: 'Bukhari', number: 6491, keyPhrase: 'فمن هم بحسنة فلم يعملها كتبها الله له' },
-      { collection: 'Muslim', number: 131, keyPhrase: 'فمن هم بحسنة فلم يعملها كتبها الله عنده' },
+      {
+        collection: 'Muslim',
+        number: 2985,
+        keyPhrase: 'قال الله تبارك وتعالى أنا أغنى الشركاء عن الشرك من عمل عملا أشرك فيه معي غيري تركته وشركه',
+      },
+      { collection: 'Bukhari', number: 6491, keyPhrase: 'فمن هم بحسنة فلم يعملها كتبها الله له عنده حسنة كاملة' },
+      { collection: 'Muslim', number: 131, keyPhrase: 'فمن هم بحسنة فلم يعملها كتبها الله عنده حسنة كاملة' },
     ],
     summary: {
       en: 'Deeds are judged by intention, and Allah rejects a deed done partly for someone else. A good deed intended but not done is recorded as a full one, and when done it counts ten to seven hundred times or more.',
@@ -109,13 +113,13 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
     },
     verses: ['27:65'],
     hadith: [
-      { collection: 'Muslim', number: 2230, keyPhrase: 'لم تقبل له صلاة أربعين ليلة' },
-      { collection: 'Bukhari', number: 5776, keyPhrase: 'ولا طيرة، ويعجبني الفأل' },
-      { collection: 'Muslim', number: 2224, keyPhrase: 'ولا طيرة ويعجبني الفأل' },
+      { collection: 'Muslim', number: 2230, keyPhrase: 'من أتى عرافا فسأله عن شىء لم تقبل له صلاة أربعين ليلة' },
+      { collection: 'Bukhari', number: 5776, keyPhrase: 'ولا طيرة، ويعجبني الفأل . قالوا وما الفأل قال كلمة طيبة' },
+      { collection: 'Muslim', number: 2224, keyPhrase: 'ولا طيرة ويعجبني الفأل الكلمة الحسنة الكلمة الطيبة' },
     ],
     summary: {
-      en: 'Only Allah knows the unseen. Whoever goes to a diviner and asks him about something has no prayer accepted for forty nights. The Prophet rejected bad omens and liked the optimism of a good word.',
-      ar: 'علم الغيب لله وحده. ومن قصد عرافًا وسأله لا تُقبل صلاته أربعين ليلة. ونفى النبي ﷺ التطير وأحب التفاؤل بالكلمة الحسنة.',
+      en: 'Only Allah knows the unseen. Whoever goes to a diviner and asks him about something has no prayer accepted for forty nights; the hadith does not say that he may stop praying. The Prophet rejected bad omens and liked the optimism of a good word.',
+      ar: 'علم الغيب لله وحده. ومن قصد عرافًا وسأله لا تُقبل صلاته أربعين ليلة، وليس في الحديث إذن بترك الصلاة. ونفى النبي ﷺ التطير وأحب التفاؤل بالكلمة الحسنة.',
     },
     schoolsDiffer: false,
   },
@@ -133,8 +137,8 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2697, keyPhrase: 'في أمرنا هذا ما ليس فيه فهو رد' },
-      { collection: 'Muslim', number: 1718, keyPhrase: 'في أمرنا هذا ما ليس منه فهو رد' },
+      { collection: 'Bukhari', number: 2697, keyPhrase: 'من أحدث في أمرنا هذا ما ليس فيه فهو رد' },
+      { collection: 'Muslim', number: 1718, keyPhrase: 'من أحدث في أمرنا هذا ما ليس منه فهو رد' },
     ],
     summary: {
       en: 'The Prophet said that whatever is introduced into the religion and does not belong to it is rejected. These texts name no particular practice.',
@@ -158,7 +162,7 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
     hadith: [{ collection: 'Muslim', number: 2901, keyPhrase: 'إنها لن تقوم حتى ترون قبلها عشر آيات' }],
     summary: {
       en: 'Only Allah knows when the Hour will be, and it comes suddenly. Ten signs precede it: the smoke, the Dajjal, the beast, sunrise from the west, the descent of Isa, Gog and Magog, three sinkings of the earth, and a fire from Yemen.',
-      ar: 'لا يعلم موعد الساعة إلا الله، وهي تأتي فجأة. وتسبقها عشر علامات: الدخان، والدجال، والدابة، وشروق الشمس من المغرب، ونزول عيسى، ويأجوج ومأجوج، وخسوف ثلاثة، ونار من اليمن.',
+      ar: 'لا يعلم موعد الساعة إلا الله، وهي تأتي فجأة. وتسبقها عشر علامات: الدخان، والدجال، والدابة، وشروق الشمس من المغرب، ونزول عيسى، ويأجوج ومأجوج، وخسف بالأرض في ثلاثة مواضع، ونار من اليمن.',
     },
     schoolsDiffer: false,
   },
@@ -195,7 +199,13 @@ export const DEEDS_AND_HEREAFTER_TOPICS: GuideTopic[] = [
       ar: ['ما وصف الجنة', 'ماذا أعد الله للصالحين', 'الجنة شكلها ايه', 'هل يمكن تخيل نعيم الجنة'],
     },
     verses: ['32:17'],
-    hadith: [{ collection: 'Bukhari', number: 3244, keyPhrase: 'أعددت لعبادي الصالحين ما لا عين رأت' }],
+    hadith: [
+      {
+        collection: 'Bukhari',
+        number: 3244,
+        keyPhrase: 'قال الله أعددت لعبادي الصالحين ما لا عين رأت، ولا أذن سمعت، ولا خطر على قلب بشر',
+      },
+    ],
     summary: {
       en: 'Nobody knows the joy kept hidden as a reward for good deeds. Allah has prepared for the righteous what has never been seen, heard or imagined.',
       ar: 'لا يعلم أحد ما خُبئ من النعيم ثوابًا على العمل. وقد هيأ الله للصالحين ما لم يُرَ ولم يُسمع ولم يُتخيل.',

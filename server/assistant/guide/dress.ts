@@ -63,7 +63,11 @@ export const DRESS_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 5863, keyPhrase: 'نهى عن خاتم الذهب' },
       { collection: 'Bukhari', number: 5426, keyPhrase: 'لا تلبسوا الحرير ولا الديباج' },
       { collection: 'Muslim', number: 2067, keyPhrase: 'لا تلبسوا الحرير ولا الديباج' },
-      { collection: 'Bukhari', number: 5840, keyPhrase: 'فرأيت الغضب في وجهه، فشققتها بين نسائي' },
+      {
+        collection: 'Bukhari',
+        number: 5840,
+        keyPhrase: 'كساني النبي صلى الله عليه وسلم حلة سيراء، فخرجت فيها، فرأيت الغضب في وجهه، فشققتها بين نسائي',
+      },
     ],
     summary: {
       en: "The Prophet forbade gold rings and wearing silk and brocade. Seeing a gold ring on a man's hand, he pulled it off and likened it to a burning coal. Ali, seeing the Prophet displeased that he wore a silk-striped robe, divided it among the women of his family.",
@@ -103,7 +107,11 @@ export const DRESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5931, keyPhrase: 'والمتنمصات والمتفلجات للحسن، المغيرات خلق الله' },
+      {
+        collection: 'Bukhari',
+        number: 5931,
+        keyPhrase: 'لعن الله الواشمات، والمستوشمات، والمتنمصات والمتفلجات للحسن، المغيرات خلق الله',
+      },
       { collection: 'Muslim', number: 2125, keyPhrase: 'لعن الله الواشمات والمستوشمات والنامصات والمتنمصات' },
       { collection: 'Bukhari', number: 5937, keyPhrase: 'لعن الله الواصلة والمستوصلة' },
       { collection: 'Muslim', number: 2122, keyPhrase: 'لعن الله الواصلة والمستوصلة' },
@@ -128,7 +136,12 @@ export const DRESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 2102, keyPhrase: 'غيروا هذا بشىء واجتنبوا السواد' },
+      {
+        collection: 'Muslim',
+        number: 2102,
+        keyPhrase:
+          'أتي بأبي قحافة يوم فتح مكة ورأسه ولحيته كالثغامة بياضا فقال رسول الله صلى الله عليه وسلم غيروا هذا بشىء واجتنبوا السواد',
+      },
       { collection: 'Bukhari', number: 5899, keyPhrase: 'إن اليهود والنصارى لا يصبغون فخالفوهم' },
       { collection: 'Muslim', number: 2103, keyPhrase: 'إن اليهود والنصارى لا يصبغون فخالفوهم' },
     ],
@@ -152,8 +165,12 @@ export const DRESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 2120, keyPhrase: 'نهى عن القزع' },
-      { collection: 'Bukhari', number: 5920, keyPhrase: 'ينهى عن القزع' },
+      {
+        collection: 'Muslim',
+        number: 2120,
+        keyPhrase: 'نهى عن القزع . قال قلت لنافع وما القزع قال يحلق بعض رأس الصبي ويترك بعض',
+      },
+      { collection: 'Bukhari', number: 5920, keyPhrase: 'سمعت رسول الله صلى الله عليه وسلم ينهى عن القزع' },
     ],
     summary: {
       en: "The Prophet forbade qaza, which a narrator explained as shaving part of a boy's head and leaving the rest.",
@@ -176,8 +193,8 @@ export const DRESS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 5787, keyPhrase: 'ما أسفل من الكعبين من الإزار ففي النار' },
-      { collection: 'Bukhari', number: 5784, keyPhrase: 'من جر ثوبه خيلاء لم ينظر الله إليه' },
-      { collection: 'Muslim', number: 2085, keyPhrase: 'جر ثوبه من الخيلاء لم ينظر الله إليه' },
+      { collection: 'Bukhari', number: 5784, keyPhrase: 'من جر ثوبه خيلاء لم ينظر الله إليه يوم القيامة' },
+      { collection: 'Muslim', number: 2085, keyPhrase: 'من جر ثوبه من الخيلاء لم ينظر الله إليه يوم القيامة' },
     ],
     summary: {
       en: 'One hadith warns of the Fire for a lower garment hanging below the ankles. Another warns against trailing it out of pride, and in it the Prophet tells Abu Bakr, whose garment slipped, that he is not one who does so from pride.',
@@ -199,7 +216,11 @@ export const DRESS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5885, keyPhrase: 'المتشبهين من الرجال بالنساء، والمتشبهات من النساء بالرجال' },
+      {
+        collection: 'Bukhari',
+        number: 5885,
+        keyPhrase: 'لعن رسول الله صلى الله عليه وسلم المتشبهين من الرجال بالنساء، والمتشبهات من النساء بالرجال',
+      },
     ],
     summary: {
       en: 'The Prophet cursed men who imitate women and women who imitate men. The text names no particular garment.',

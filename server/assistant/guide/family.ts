@@ -16,8 +16,16 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     },
     verses: ['17:23-24'],
     hadith: [
-      { collection: 'Bukhari', number: 5971, keyPhrase: 'من أحق بحسن صحابتي قال أمك' },
-      { collection: 'Muslim', number: 2548, keyPhrase: 'من أحق الناس بحسن صحابتي قال أمك' },
+      {
+        collection: 'Bukhari',
+        number: 5971,
+        keyPhrase: 'من أحق بحسن صحابتي قال أمك . قال ثم من قال أمك . قال ثم من قال أمك . قال ثم من قال ثم أبوك',
+      },
+      {
+        collection: 'Muslim',
+        number: 2548,
+        keyPhrase: 'من أحق بحسن الصحبة قال أمك ثم أمك ثم أمك ثم أبوك ثم أدناك أدناك',
+      },
     ],
     summary: {
       en: 'The verses command goodness to parents, especially in old age: no word of irritation, gracious speech, humility and prayer for them. Asked who most deserves good company, the Prophet named the mother three times and then the father.',
@@ -69,13 +77,13 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5984, keyPhrase: 'لا يدخل الجنة قاطع' },
       { collection: 'Muslim', number: 2556, keyPhrase: 'لا يدخل الجنة قاطع رحم' },
-      { collection: 'Bukhari', number: 5991, keyPhrase: 'ولكن الواصل الذي إذا قطعت رحمه وصلها' },
-      { collection: 'Muslim', number: 2557, keyPhrase: 'أو ينسأ في أثره فليصل رحمه' },
-      { collection: 'Bukhari', number: 5986, keyPhrase: 'وينسأ له في أثره، فليصل رحمه' },
+      { collection: 'Bukhari', number: 5991, keyPhrase: 'ليس الواصل بالمكافئ، ولكن الواصل الذي إذا قطعت رحمه وصلها' },
+      { collection: 'Muslim', number: 2557, keyPhrase: 'من سره أن يبسط عليه رزقه أو ينسأ في أثره فليصل رحمه' },
+      { collection: 'Bukhari', number: 5986, keyPhrase: 'من أحب أن يبسط له في رزقه، وينسأ له في أثره، فليصل رحمه' },
     ],
     summary: {
       en: 'The Prophet warned that one who severs kinship will not enter Paradise, and linked keeping it to wider provision and longer life. The true keeper of ties is one who maintains them when relatives cut him off.',
-      ar: 'توعّد النبي ﷺ قاطع الرحم بعدم دخول الجنة، وربط صلتها بسعة الرزق وطول الأثر. والواصل حقًا من يصل أقاربه وإن قطعوه.',
+      ar: 'توعّد النبي ﷺ قاطع الرحم بعدم دخول الجنة، وربط صلتها بسعة الرزق وطول العمر. والواصل حقًا من يصل أقاربه وإن قطعوه.',
     },
     schoolsDiffer: false,
   },
@@ -95,9 +103,13 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5997, keyPhrase: 'من لا يرحم لا يرحم' },
       { collection: 'Muslim', number: 2318, keyPhrase: 'من لا يرحم لا يرحم' },
-      { collection: 'Bukhari', number: 5995, keyPhrase: 'فأحسن إليهن كن له سترا من النار' },
-      { collection: 'Muslim', number: 2629, keyPhrase: 'فأحسن إليهن كن له سترا من النار' },
-      { collection: 'Muslim', number: 2631, keyPhrase: 'من عال جاريتين حتى تبلغا' },
+      { collection: 'Bukhari', number: 5995, keyPhrase: 'من يلي من هذه البنات شيئا فأحسن إليهن كن له سترا من النار' },
+      { collection: 'Muslim', number: 2629, keyPhrase: 'من ابتلي من البنات بشىء فأحسن إليهن كن له سترا من النار' },
+      {
+        collection: 'Muslim',
+        number: 2631,
+        keyPhrase: 'من عال جاريتين حتى تبلغا جاء يوم القيامة أنا وهو . وضم أصابعه',
+      },
     ],
     summary: {
       en: 'The verse commands believers to protect themselves and their families from the Fire. The Prophet kissed his grandson and told a man who never kissed his children that the merciless receive no mercy. Caring well for daughters is a shield from the Fire and brings closeness to him on the Day of Resurrection.',
@@ -141,7 +153,11 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 2645, keyPhrase: 'يحرم من الرضاع ما يحرم من النسب' },
       { collection: 'Muslim', number: 1447, keyPhrase: 'يحرم من الرضاعة ما يحرم من النسب' },
-      { collection: 'Muslim', number: 1452, keyPhrase: 'عشر رضعات معلومات يحرمن . ثم نسخن بخمس معلومات' },
+      {
+        collection: 'Muslim',
+        number: 1452,
+        keyPhrase: 'كان فيما أنزل من القرآن عشر رضعات معلومات يحرمن . ثم نسخن بخمس معلومات',
+      },
     ],
     summary: {
       en: 'The verse forbids marrying milk mothers and milk sisters, and the Prophet said nursing prohibits what blood kinship does. Aishah reports that ten known feedings were first specified and then replaced by five.',
@@ -163,8 +179,16 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     },
     verses: ['33:4-5'],
     hadith: [
-      { collection: 'Bukhari', number: 6005, keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا' },
-      { collection: 'Muslim', number: 2983, keyPhrase: 'كافل اليتيم له أو لغيره أنا وهو كهاتين' },
+      {
+        collection: 'Bukhari',
+        number: 6005,
+        keyPhrase: 'أنا وكافل اليتيم، في الجنة هكذا . وقال بإصبعيه السبابة والوسطى',
+      },
+      {
+        collection: 'Muslim',
+        number: 2983,
+        keyPhrase: 'كافل اليتيم له أو لغيره أنا وهو كهاتين في الجنة . وأشار مالك بالسبابة والوسطى',
+      },
     ],
     summary: {
       en: "The verses say adopted children do not become one's own sons and are to be named after their fathers, or treated as brothers in faith when the father is unknown. Caring for an orphan is promised closeness to the Prophet in Paradise.",
@@ -188,7 +212,7 @@ export const FAMILY_TOPICS: GuideTopic[] = [
     hadith: [],
     summary: {
       en: 'Zakariyya asked his Lord for good offspring and not to be left alone, and was granted Yahya. Another verse gives a prayer for spouses and children who are a joy to the eyes.',
-      ar: 'سأل زكريا ربه ذرية صالحة وألا يتركه وحيدًا، فرزقه يحيى. وفي آية أخرى دعاء بأن تقر العين بالأزواج والأولاد.',
+      ar: 'سأل زكريا ربه ذرية طيبة وألا يتركه وحيدًا، فرزقه يحيى. وفي آية أخرى دعاء بأن تقر العين بالأزواج والأولاد.',
     },
     schoolsDiffer: false,
   },

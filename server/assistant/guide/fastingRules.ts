@@ -16,8 +16,12 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1933, keyPhrase: 'إذا نسي فأكل وشرب فليتم صومه' },
-      { collection: 'Muslim', number: 1155, keyPhrase: 'فليتم صومه فإنما أطعمه الله وسقاه' },
+      { collection: 'Bukhari', number: 1933, keyPhrase: 'إذا نسي فأكل وشرب فليتم صومه، فإنما أطعمه الله وسقاه' },
+      {
+        collection: 'Muslim',
+        number: 1155,
+        keyPhrase: 'من نسي وهو صائم فأكل أو شرب فليتم صومه فإنما أطعمه الله وسقاه',
+      },
     ],
     summary: {
       en: 'The Prophet told someone who eats or drinks forgetfully to complete the fast, describing it as food and drink given by Allah.',
@@ -38,10 +42,10 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
       ar: ['ما مبطلات الصيام', 'ما هي المفطرات', 'ايش الاشياء اللي تفطر', 'هل يجوز الجماع في ليل رمضان'],
     },
     verses: ['2:187'],
-    hadith: [],
+    hadith: [{ collection: 'Bukhari', number: 304, keyPhrase: 'أليس إذا حاضت لم تصل ولم تصم' }],
     summary: {
-      en: 'The verse permits food, drink and marital relations during the nights of fasting until dawn, then commands fasting until night. It does not address other matters such as medicines or injections.',
-      ar: 'تبيح الآية الطعام والشراب والجماع في ليالي الصيام إلى الفجر، ثم تأمر بالإمساك حتى الليل. ولا تتناول غير ذلك كالأدوية والحقن.',
+      en: 'The verse permits food, drink and marital relations during the nights of fasting until dawn, then commands fasting until night. The hadith adds that a woman does not fast during her period. These texts do not list everything that breaks the fast, and do not address medicines or injections.',
+      ar: 'تبيح الآية الطعام والشراب والجماع في ليالي الصيام إلى الفجر، ثم تأمر بالإمساك حتى الليل. وفي الحديث أن المرأة لا تصوم أيام حيضها. ولا تحصر هذه النصوص المفطرات كلها، ولا تتناول الأدوية والحقن.',
     },
     schoolsDiffer: true,
   },
@@ -59,8 +63,17 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: ['2:184-185'],
     hadith: [
-      { collection: 'Bukhari', number: 1943, keyPhrase: 'إن شئت فصم، وإن شئت فأفطر' },
-      { collection: 'Muslim', number: 1121, keyPhrase: 'إن شئت فصم وإن شئت فأفطر' },
+      {
+        collection: 'Bukhari',
+        number: 1943,
+        keyPhrase: 'أأصوم في السفر وكان كثير الصيام. فقال إن شئت فصم، وإن شئت فأفطر',
+      },
+      {
+        collection: 'Muslim',
+        number: 1121,
+        keyPhrase:
+          'سأل حمزة بن عمرو الأسلمي رسول الله صلى الله عليه وسلم عن الصيام في السفر فقال إن شئت فصم وإن شئت فأفطر',
+      },
     ],
     summary: {
       en: 'Someone ill or on a journey makes up the days missed at another time, since Allah intends ease. Asked about fasting while travelling, the Prophet left the man free to fast or not.',
@@ -81,7 +94,14 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
       ar: ['ما فدية الصيام', 'حكم كبير السن الذي لا يستطيع الصوم', 'ابوي كبير وما يقدر يصوم', 'الإطعام بدل الصيام'],
     },
     verses: ['2:184'],
-    hadith: [{ collection: 'Bukhari', number: 4505, keyPhrase: 'فليطعمان مكان كل يوم مسكينا' }],
+    hadith: [
+      {
+        collection: 'Bukhari',
+        number: 4505,
+        keyPhrase:
+          'قال ابن عباس ليست بمنسوخة، هو الشيخ الكبير والمرأة الكبيرة لا يستطيعان أن يصوما، فليطعمان مكان كل يوم مسكينا',
+      },
+    ],
     summary: {
       en: 'The verse mentions a ransom of feeding a poor person. Ibn Abbas held that it is not abrogated and applies to old men and women who cannot fast: they feed one poor person for each day.',
       ar: 'تذكر الآية فدية هي إطعام مسكين. ورأى ابن عباس أن حكمها باقٍ في المسنّ والمسنّة العاجزين عن الصوم، فيطعمان مسكينًا عن كل يوم.',
@@ -102,8 +122,12 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: ['2:185'],
     hadith: [
-      { collection: 'Bukhari', number: 1950, keyPhrase: 'فما أستطيع أن أقضي إلا في شعبان' },
-      { collection: 'Muslim', number: 1146, keyPhrase: 'فما أستطيع أن أقضيه إلا في شعبان' },
+      {
+        collection: 'Bukhari',
+        number: 1950,
+        keyPhrase: 'كان يكون على الصوم من رمضان، فما أستطيع أن أقضي إلا في شعبان',
+      },
+      { collection: 'Muslim', number: 1146, keyPhrase: 'كان يكون على الصوم من رمضان فما أستطيع أن أقضيه إلا في شعبان' },
     ],
     summary: {
       en: 'The verse has days missed through illness or travel made up by the same number of other days. Aishah says she could not make up hers until Shaban.',
@@ -153,8 +177,18 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1936, keyPhrase: 'فهل تستطيع أن تصوم شهرين متتابعين' },
-      { collection: 'Muslim', number: 1111, keyPhrase: 'فهل تجد ما تطعم ستين مسكينا' },
+      {
+        collection: 'Bukhari',
+        number: 1936,
+        keyPhrase:
+          'هل تجد رقبة تعتقها . قال لا. قال فهل تستطيع أن تصوم شهرين متتابعين . قال لا. فقال فهل تجد إطعام ستين مسكينا',
+      },
+      {
+        collection: 'Muslim',
+        number: 1111,
+        keyPhrase:
+          'هل تجد ما تعتق رقبة . قال لا . قال فهل تستطيع أن تصوم شهرين متتابعين . قال لا . قال فهل تجد ما تطعم ستين مسكينا',
+      },
     ],
     summary: {
       en: 'A man confessed to intercourse while fasting Ramadan. The Prophet asked in turn whether he could free a slave, fast two consecutive months, or feed sixty poor people. As he could not, he gave him dates to donate, then let him feed them to his own needy family.',
@@ -181,12 +215,16 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1927, keyPhrase: 'يقبل ويباشر، وهو صائم' },
-      { collection: 'Muslim', number: 1106, keyPhrase: 'يقبل إحدى نسائه وهو صائم' },
+      {
+        collection: 'Bukhari',
+        number: 1927,
+        keyPhrase: 'كان النبي صلى الله عليه وسلم يقبل ويباشر، وهو صائم، وكان أملككم لإربه',
+      },
+      { collection: 'Muslim', number: 1106, keyPhrase: 'كان يقبل وهو صائم وكان أملككم لإربه' },
     ],
     summary: {
-      en: 'Aishah says the Prophet kissed and embraced while fasting, and adds that he had more self-control than anyone.',
-      ar: 'ذكرت عائشة وقوع التقبيل والمباشرة من النبي ﷺ أثناء صيامه، ونبّهت إلى أنه أقدر الناس على ضبط نفسه.',
+      en: 'Aishah says the Prophet kissed and embraced while fasting, and adds that he had more self-control than anyone. These texts do not address contact that leads to ejaculation.',
+      ar: 'ذكرت عائشة وقوع التقبيل والملامسة من النبي ﷺ أثناء صيامه، ونبّهت إلى أنه أقدر الناس على ضبط نفسه. ولا تتناول هذه النصوص ما أدى من ذلك إلى الإنزال.',
     },
     schoolsDiffer: true,
   },
@@ -209,8 +247,8 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1926, keyPhrase: 'وهو جنب من أهله، ثم يغتسل ويصوم' },
-      { collection: 'Muslim', number: 1109, keyPhrase: 'يصبح جنبا من غير حلم ثم يصوم' },
+      { collection: 'Bukhari', number: 1926, keyPhrase: 'كان يدركه الفجر وهو جنب من أهله، ثم يغتسل ويصوم' },
+      { collection: 'Muslim', number: 1109, keyPhrase: 'كان النبي صلى الله عليه وسلم يصبح جنبا من غير حلم ثم يصوم' },
     ],
     summary: {
       en: 'Aishah and Umm Salamah report that dawn would find the Prophet in major impurity from marital relations, and he would then bathe and fast.',
@@ -237,8 +275,8 @@ export const FASTING_RULES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1938, keyPhrase: 'واحتجم وهو صائم' },
-      { collection: 'Bukhari', number: 1940, keyPhrase: 'أكنتم تكرهون الحجامة للصائم قال لا' },
+      { collection: 'Bukhari', number: 1938, keyPhrase: 'أن النبي صلى الله عليه وسلم احتجم، وهو محرم واحتجم وهو صائم' },
+      { collection: 'Bukhari', number: 1940, keyPhrase: 'أكنتم تكرهون الحجامة للصائم قال لا. إلا من أجل الضعف' },
     ],
     summary: {
       en: 'Ibn Abbas reports that the Prophet was cupped while fasting. Anas says they disliked it for a fasting person only because it weakens him.',

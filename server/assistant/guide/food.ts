@@ -63,7 +63,13 @@ export const FOOD_TOPICS: GuideTopic[] = [
       ],
     },
     verses: ['5:5', '6:121'],
-    hadith: [{ collection: 'Bukhari', number: 5507, keyPhrase: 'سموا عليه أنتم وكلوه' }],
+    hadith: [
+      {
+        collection: 'Bukhari',
+        number: 5507,
+        keyPhrase: 'إن قوما يأتونا باللحم لا ندري أذكر اسم الله عليه أم لا فقال سموا عليه أنتم وكلوه',
+      },
+    ],
     summary: {
       en: "One verse makes the food of the People of the Book lawful, and another forbids what Allah's name was not pronounced over. Asked about meat from recent converts, when it was unknown whether they had said the name, the Prophet said to say it and eat.",
       ar: 'تبيح آية طعام أهل الكتاب، وتنهى أخرى عما تُركت عليه التسمية. وسُئل النبي ﷺ عن لحم يأتي به قوم أسلموا حديثًا ولا يُعلم هل سمّوا عليه، فأمر بالتسمية والأكل.',
@@ -90,7 +96,7 @@ export const FOOD_TOPICS: GuideTopic[] = [
     verses: ['5:96'],
     hadith: [
       { collection: 'Bukhari', number: 4362, keyPhrase: 'كلوا رزقا أخرجه الله' },
-      { collection: 'Muslim', number: 1935, keyPhrase: 'هو رزق أخرجه الله لكم' },
+      { collection: 'Muslim', number: 1935, keyPhrase: 'هو رزق أخرجه الله لكم فهل معكم من لحمه شىء فتطعمونا' },
     ],
     summary: {
       en: 'The verse makes the catch and food of the sea lawful. Companions ate from a huge sea creature washed up dead, and the Prophet approved and ate some. These texts do not list species.',
@@ -112,10 +118,18 @@ export const FOOD_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 1934, keyPhrase: 'وعن كل ذي مخلب من الطير' },
+      {
+        collection: 'Muslim',
+        number: 1934,
+        keyPhrase: 'نهى رسول الله صلى الله عليه وسلم عن كل ذي ناب من السباع وعن كل ذي مخلب من الطير',
+      },
       { collection: 'Bukhari', number: 5530, keyPhrase: 'نهى عن أكل كل ذي ناب من السباع' },
-      { collection: 'Bukhari', number: 5520, keyPhrase: 'ورخص في لحوم الخيل' },
-      { collection: 'Muslim', number: 1941, keyPhrase: 'عن لحوم الحمر الأهلية وأذن في لحوم الخيل' },
+      {
+        collection: 'Bukhari',
+        number: 5520,
+        keyPhrase: 'نهى النبي صلى الله عليه وسلم يوم خيبر عن لحوم الحمر، ورخص في لحوم الخيل',
+      },
+      { collection: 'Muslim', number: 1941, keyPhrase: 'نهى يوم خيبر عن لحوم الحمر الأهلية وأذن في لحوم الخيل' },
     ],
     summary: {
       en: 'The Prophet forbade eating fanged predators and birds with talons. At Khaybar he forbade the meat of domestic donkeys and allowed horse meat.',
@@ -139,9 +153,21 @@ export const FOOD_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5376, keyPhrase: 'سم الله، وكل بيمينك وكل مما يليك' },
       { collection: 'Muslim', number: 2022, keyPhrase: 'سم الله وكل بيمينك وكل مما يليك' },
-      { collection: 'Muslim', number: 2734, keyPhrase: 'ليرضى عن العبد أن يأكل الأكلة فيحمده عليها' },
-      { collection: 'Bukhari', number: 5409, keyPhrase: 'إن اشتهاه أكله، وإن كرهه تركه' },
-      { collection: 'Muslim', number: 2064, keyPhrase: 'كان إذا اشتهى شيئا أكله وإن كرهه تركه' },
+      {
+        collection: 'Muslim',
+        number: 2734,
+        keyPhrase: 'إن الله ليرضى عن العبد أن يأكل الأكلة فيحمده عليها أو يشرب الشربة فيحمده عليها',
+      },
+      {
+        collection: 'Bukhari',
+        number: 5409,
+        keyPhrase: 'ما عاب النبي صلى الله عليه وسلم طعاما قط، إن اشتهاه أكله، وإن كرهه تركه',
+      },
+      {
+        collection: 'Muslim',
+        number: 2064,
+        keyPhrase: 'ما عاب رسول الله صلى الله عليه وسلم طعاما قط كان إذا اشتهى شيئا أكله وإن كرهه تركه',
+      },
     ],
     summary: {
       en: "The Prophet taught saying Allah's name, eating with the right hand and taking what is nearest. Allah is pleased when a person praises Him after food or drink. The Prophet never criticised food: he ate it or left it.",
@@ -163,15 +189,15 @@ export const FOOD_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 2024, keyPhrase: 'زجر عن الشرب قائما' },
-      { collection: 'Bukhari', number: 5617, keyPhrase: 'قائما من زمزم' },
-      { collection: 'Muslim', number: 2027, keyPhrase: 'من زمزم فشرب وهو قائم' },
+      { collection: 'Muslim', number: 2024, keyPhrase: 'أن النبي صلى الله عليه وسلم زجر عن الشرب قائما' },
+      { collection: 'Bukhari', number: 5617, keyPhrase: 'شرب النبي صلى الله عليه وسلم قائما من زمزم' },
+      { collection: 'Muslim', number: 2027, keyPhrase: 'سقيت رسول الله صلى الله عليه وسلم من زمزم فشرب وهو قائم' },
       { collection: 'Bukhari', number: 5631, keyPhrase: 'كان يتنفس ثلاثا' },
       { collection: 'Bukhari', number: 153, keyPhrase: 'إذا شرب أحدكم فلا يتنفس في الإناء' },
-      { collection: 'Muslim', number: 267, keyPhrase: 'ولا يتنفس في الإناء' },
+      { collection: 'Muslim', number: 267, keyPhrase: 'أن النبي صلى الله عليه وسلم نهى أن يتنفس في الإناء' },
     ],
     summary: {
-      en: 'One report has the Prophet disapproving of drinking while standing, and another has him drinking Zamzam standing. He paused for breath three times when drinking, and forbade breathing into the vessel.',
+      en: 'One report has the Prophet forbidding drinking while standing, and another has him drinking Zamzam standing. He paused for breath three times when drinking, and forbade breathing into the vessel.',
       ar: 'ورد نهي النبي ﷺ عن الشرب واقفًا، وورد أنه شرب ماء زمزم واقفًا. وكان يشرب على ثلاثة أنفاس، ونهى عن التنفس داخل الإناء.',
     },
     schoolsDiffer: true,
@@ -195,7 +221,7 @@ export const FOOD_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5426, keyPhrase: 'ولا تشربوا في آنية الذهب والفضة' },
+      { collection: 'Bukhari', number: 5426, keyPhrase: 'ولا تشربوا في آنية الذهب والفضة، ولا تأكلوا في صحافها' },
       { collection: 'Muslim', number: 2067, keyPhrase: 'لا تشربوا في إناء الذهب والفضة' },
     ],
     summary: {

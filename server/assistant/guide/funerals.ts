@@ -36,9 +36,21 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     },
     verses: ['2:155-157'],
     hadith: [
-      { collection: 'Muslim', number: 918, keyPhrase: 'اللهم أجرني في مصيبتي وأخلف لي خيرا منها' },
-      { collection: 'Bukhari', number: 1284, keyPhrase: 'إن لله ما أخذ وله ما أعطى' },
-      { collection: 'Muslim', number: 923, keyPhrase: 'إن لله ما أخذ وله ما أعطى' },
+      {
+        collection: 'Muslim',
+        number: 918,
+        keyPhrase: 'إنا لله وإنا إليه راجعون اللهم أجرني في مصيبتي وأخلف لي خيرا منها',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1284,
+        keyPhrase: 'إن لله ما أخذ وله ما أعطى وكل عنده بأجل مسمى، فلتصبر ولتحتسب',
+      },
+      {
+        collection: 'Muslim',
+        number: 923,
+        keyPhrase: 'إن لله ما أخذ وله ما أعطى وكل شىء عنده بأجل مسمى فمرها فلتصبر ولتحتسب',
+      },
     ],
     summary: {
       en: 'Mercy is promised to those who meet loss by affirming that they belong to Allah and return to Him; one who also asks for reward and something better is given better. The Prophet consoled his daughter that what Allah takes and gives is His, each for a set term, and urged patience.',
@@ -60,8 +72,8 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1303, keyPhrase: 'إن العين تدمع، والقلب يحزن' },
-      { collection: 'Muslim', number: 2315, keyPhrase: 'تدمع العين ويحزن القلب' },
+      { collection: 'Bukhari', number: 1303, keyPhrase: 'إن العين تدمع، والقلب يحزن، ولا نقول إلا ما يرضى ربنا' },
+      { collection: 'Muslim', number: 2315, keyPhrase: 'تدمع العين ويحزن القلب ولا نقول إلا ما يرضى ربنا' },
       { collection: 'Bukhari', number: 1294, keyPhrase: 'ليس منا من لطم الخدود، وشق الجيوب' },
       { collection: 'Muslim', number: 103, keyPhrase: 'ليس منا من ضرب الخدود أو شق الجيوب' },
     ],
@@ -85,16 +97,33 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1253, keyPhrase: 'اغسلنها ثلاثا أو خمسا أو أكثر من ذلك' },
-      { collection: 'Muslim', number: 939, keyPhrase: 'اغسلنها ثلاثا أو خمسا أو أكثر من ذلك' },
-      { collection: 'Bukhari', number: 1264, keyPhrase: 'كفن في ثلاثة أثواب يمانية بيض' },
-      { collection: 'Muslim', number: 941, keyPhrase: 'وكفن في ثلاثة أثواب بيض سحولية' },
+      {
+        collection: 'Bukhari',
+        number: 1253,
+        keyPhrase: 'اغسلنها ثلاثا أو خمسا أو أكثر من ذلك إن رأيتن ذلك بماء وسدر، واجعلن في الآخرة كافورا',
+      },
+      {
+        collection: 'Muslim',
+        number: 939,
+        keyPhrase: 'اغسلنها ثلاثا أو خمسا أو أكثر من ذلك إن رأيتن ذلك بماء وسدر واجعلن في الآخرة كافورا',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1264,
+        keyPhrase:
+          'أن رسول الله صلى الله عليه وسلم كفن في ثلاثة أثواب يمانية بيض سحولية من كرسف، ليس فيهن قميص ولا عمامة',
+      },
+      {
+        collection: 'Muslim',
+        number: 941,
+        keyPhrase: 'كفن رسول الله صلى الله عليه وسلم في ثلاثة أثواب بيض سحولية من كرسف ليس فيها قميص ولا عمامة',
+      },
     ],
     summary: {
       en: 'The Prophet told the women washing his daughter to do so three times, five or more, with water and lote leaves, and camphor in the last. He himself was shrouded in three white cotton cloths, with no shirt or turban.',
       ar: 'أمر النبي ﷺ من غسّلن ابنته بثلاث غسلات أو خمس أو أكثر، بالماء والسدر، مع الكافور في الأخيرة. وكان كفنه ﷺ ثلاث قطع بيضاء من القطن دون قميص أو عمامة.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'funeral-prayer',
@@ -110,14 +139,27 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1245, keyPhrase: 'خرج إلى المصلى، فصف بهم وكبر أربعا' },
-      { collection: 'Muslim', number: 951, keyPhrase: 'فخرج بهم إلى المصلى وكبر أربع تكبيرات' },
-      { collection: 'Muslim', number: 963, keyPhrase: 'اللهم اغفر له وارحمه وعافه واعف عنه' },
+      {
+        collection: 'Bukhari',
+        number: 1245,
+        keyPhrase: 'نعى النجاشي في اليوم الذي مات فيه، خرج إلى المصلى، فصف بهم وكبر أربعا',
+      },
+      {
+        collection: 'Muslim',
+        number: 951,
+        keyPhrase: 'نعى للناس النجاشي في اليوم الذي مات فيه فخرج بهم إلى المصلى وكبر أربع تكبيرات',
+      },
+      {
+        collection: 'Muslim',
+        number: 963,
+        keyPhrase:
+          'اللهم اغفر له وارحمه واعف عنه وعافه وأكرم نزله ووسع مدخله واغسله بماء وثلج وبرد ونقه من الخطايا كما ينقى الثوب الأبيض من الدنس وأبدله دارا خيرا من داره وأهلا خيرا من أهله وزوجا خيرا من زوجه وقه فتنة القبر وعذاب النار',
+      },
       { collection: 'Bukhari', number: 1335, keyPhrase: 'فقرأ بفاتحة الكتاب قال ليعلموا أنها سنة' },
     ],
     summary: {
-      en: 'On the day the Negus died, the Prophet lined people up and said four takbirs. Ibn Abbas recited al-Fatihah in a funeral prayer and called it sunnah. The Prophet prayed that the deceased be forgiven, shown mercy, admitted to Paradise and protected from punishment.',
-      ar: 'يوم وفاة النجاشي صفّ النبي ﷺ الناس وكبر أربع تكبيرات. وقرأ ابن عباس الفاتحة في صلاة جنازة وعدّها سنة. ودعا النبي ﷺ للميت بالمغفرة والرحمة والجنة والوقاية من العذاب.',
+      en: 'On the day the Negus died, the Prophet lined people up and said four takbirs. Ibn Abbas recited al-Fatihah in a funeral prayer and called it sunnah. The Prophet prayed that the deceased be forgiven, shown mercy, admitted to Paradise and protected from punishment; these texts do not give every step of the prayer.',
+      ar: 'يوم وفاة النجاشي صفّ النبي ﷺ الناس وكبر أربع تكبيرات. وقرأ ابن عباس الفاتحة في صلاة جنازة وعدّها سنة. ودعا النبي ﷺ للميت بالمغفرة والرحمة والجنة والوقاية من العذاب، ولا تذكر هذه النصوص خطوات الصلاة كلها.',
     },
     schoolsDiffer: true,
   },
@@ -135,16 +177,28 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1325, keyPhrase: 'ومن شهد حتى تدفن كان له قيراطان' },
-      { collection: 'Muslim', number: 945, keyPhrase: 'ومن شهدها حتى تدفن فله قيراطان' },
+      {
+        collection: 'Bukhari',
+        number: 1325,
+        keyPhrase: 'من شهد الجنازة حتى يصلي عليها فله قيراط، ومن شهد حتى تدفن كان له قيراطان',
+      },
+      {
+        collection: 'Muslim',
+        number: 945,
+        keyPhrase: 'من شهد الجنازة حتى يصلى عليها فله قيراط ومن شهدها حتى تدفن فله قيراطان',
+      },
       { collection: 'Bukhari', number: 1315, keyPhrase: 'أسرعوا بالجنازة، فإن تك صالحة فخير تقدمونها' },
-      { collection: 'Muslim', number: 944, keyPhrase: 'أسرعوا بالجنازة فإن تك صالحة فخير' },
+      {
+        collection: 'Muslim',
+        number: 944,
+        keyPhrase: 'أسرعوا بالجنازة فإن كانت صالحة قربتموها إلى الخير وإن كانت غير ذلك كان شرا تضعونه عن رقابكم',
+      },
       { collection: 'Bukhari', number: 1278, keyPhrase: 'نهينا عن اتباع الجنائز، ولم يعزم علينا' },
       { collection: 'Muslim', number: 938, keyPhrase: 'نهينا عن اتباع الجنائز، ولم يعزم علينا' },
     ],
     summary: {
       en: 'Attending until the prayer earns one measure of reward and staying until burial two, each like a great mountain. The Prophet said to be quick with the funeral. Umm Atiyyah says women were told not to follow funerals, but not strictly.',
-      ar: 'لمن حضر إلى الصلاة قيراط، ولمن بقي إلى الدفن قيراطان كجبلين عظيمين. وأمر النبي ﷺ بالإسراع بها. وذكرت أم عطية أن النساء نُهين عن تشييعها نهيًا غير مؤكد.',
+      ar: 'لمن حضر الجنازة حتى الصلاة عليها قيراط من الأجر، ولمن بقي إلى الدفن قيراطان كجبلين عظيمين. وأمر النبي ﷺ بالإسراع بها. وذكرت أم عطية أن النساء نُهين عن تشييعها نهيًا غير مؤكد.',
     },
     schoolsDiffer: false,
   },
@@ -163,7 +217,11 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 977, keyPhrase: 'نهيتكم عن زيارة القبور فزوروها' },
-      { collection: 'Muslim', number: 975, keyPhrase: 'السلام عليكم أهل الديار من المؤمنين والمسلمين' },
+      {
+        collection: 'Muslim',
+        number: 975,
+        keyPhrase: 'السلام عليكم أهل الديار من المؤمنين والمسلمين وإنا إن شاء الله للاحقون أسأل الله لنا ولكم العافية',
+      },
     ],
     summary: {
       en: 'The Prophet first forbade visiting graves and then told people to visit them. He taught greeting the believers buried there and asking well-being for them and oneself.',
@@ -185,7 +243,11 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 970, keyPhrase: 'أن يجصص القبر وأن يقعد عليه' },
+      {
+        collection: 'Muslim',
+        number: 970,
+        keyPhrase: 'نهى رسول الله صلى الله عليه وسلم أن يجصص القبر وأن يقعد عليه وأن يبنى عليه',
+      },
       { collection: 'Muslim', number: 972, keyPhrase: 'لا تجلسوا على القبور ولا تصلوا إليها' },
     ],
     summary: {
@@ -209,9 +271,22 @@ export const FUNERALS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1372, keyPhrase: 'عذاب القبر حق' },
-      { collection: 'Muslim', number: 586, keyPhrase: 'إنهم يعذبون عذابا تسمعه البهائم' },
-      { collection: 'Bukhari', number: 218, keyPhrase: 'إنهما ليعذبان، وما يعذبان في كبير' },
-      { collection: 'Muslim', number: 292, keyPhrase: 'أما أحدهما فكان يمشي بالنميمة' },
+      {
+        collection: 'Muslim',
+        number: 586,
+        keyPhrase: 'صدقتا إنهم يعذبون عذابا تسمعه البهائم . قالت فما رأيته بعد في صلاة إلا يتعوذ من عذاب القبر',
+      },
+      {
+        collection: 'Bukhari',
+        number: 218,
+        keyPhrase: 'إنهما ليعذبان، وما يعذبان في كبير أما أحدهما فكان لا يستتر من البول، وأما الآخر فكان يمشي بالنميمة',
+      },
+      {
+        collection: 'Muslim',
+        number: 292,
+        keyPhrase:
+          'أما إنهما ليعذبان وما يعذبان في كبير أما أحدهما فكان يمشي بالنميمة وأما الآخر فكان لا يستتر من بوله',
+      },
     ],
     summary: {
       en: 'The Prophet affirmed the punishment of the grave, and Aishah saw him seek refuge from it at every prayer afterwards. He said two men were being punished in their graves, one for tale-bearing and one for not guarding against urine.',

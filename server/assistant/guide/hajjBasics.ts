@@ -38,8 +38,8 @@ export const HAJJ_BASICS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1773, keyPhrase: 'والحج المبرور ليس له جزاء إلا الجنة' },
       { collection: 'Muslim', number: 1349, keyPhrase: 'العمرة إلى العمرة كفارة لما بينهما' },
-      { collection: 'Bukhari', number: 1521, keyPhrase: 'فلم يرفث ولم يفسق رجع كيوم ولدته أمه' },
-      { collection: 'Muslim', number: 1350, keyPhrase: 'فلم يرفث ولم يفسق رجع كما ولدته أمه' },
+      { collection: 'Bukhari', number: 1521, keyPhrase: 'من حج لله فلم يرفث ولم يفسق رجع كيوم ولدته أمه' },
+      { collection: 'Muslim', number: 1350, keyPhrase: 'من أتى هذا البيت فلم يرفث ولم يفسق رجع كما ولدته أمه' },
     ],
     summary: {
       en: 'One umrah after another atones for what lies between them, and an accepted hajj is rewarded with Paradise. Whoever performs hajj without obscenity or sin returns as on the day he was born.',
@@ -65,8 +65,8 @@ export const HAJJ_BASICS_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1256, keyPhrase: 'فعمرة في رمضان تقضي حجة' },
     ],
     summary: {
-      en: 'The Prophet told a woman who had been unable to join his hajj that an umrah in Ramadan is equivalent to a hajj with him.',
-      ar: 'أخبر النبي ﷺ امرأة تعذّر عليها الحج معه أن الاعتمار في رمضان يعدل حجة معه.',
+      en: 'The Prophet told a woman who had been unable to join his hajj that an umrah in Ramadan is equivalent to a hajj with him. The texts do not say that it replaces the obligatory hajj.',
+      ar: 'أخبر النبي ﷺ امرأة تعذّر عليها الحج معه أن عمرة رمضان تعدل حجة معه. ولا تذكر النصوص أنها تغني عن حجة الفريضة.',
     },
     schoolsDiffer: false,
   },
@@ -84,9 +84,22 @@ export const HAJJ_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1513, keyPhrase: 'لا يثبت على الراحلة، أفأحج عنه قال نعم' },
-      { collection: 'Muslim', number: 1334, keyPhrase: 'أفأحج عنه قال نعم' },
-      { collection: 'Bukhari', number: 1852, keyPhrase: 'حجي عنها، أرأيت لو كان على أمك دين' },
+      {
+        collection: 'Bukhari',
+        number: 1513,
+        keyPhrase: 'إن فريضة الله على عباده في الحج أدركت أبي شيخا كبيرا، لا يثبت على الراحلة، أفأحج عنه قال نعم',
+      },
+      {
+        collection: 'Muslim',
+        number: 1334,
+        keyPhrase:
+          'إن فريضة الله على عباده في الحج أدركت أبي شيخا كبيرا لا يستطيع أن يثبت على الراحلة أفأحج عنه قال نعم',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1852,
+        keyPhrase: 'إن أمي نذرت أن تحج، فلم تحج حتى ماتت أفأحج عنها قال نعم. حجي عنها',
+      },
     ],
     summary: {
       en: 'The Prophet let a woman perform hajj for her father, who was too old to ride. He told another to perform the hajj her late mother had vowed, comparing it to paying a debt.',
@@ -135,7 +148,13 @@ export const HAJJ_BASICS_TOPICS: GuideTopic[] = [
       ar: ['هل يصح حج الطفل', 'حكم حج الصبي الصغير', 'باخذ ولدي الصغير للحج', 'هل يؤجر الوالدان على حج الطفل'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 1336, keyPhrase: 'ألهذا حج قال نعم ولك أجر' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 1336,
+        keyPhrase: 'رفعت امرأة صبيا لها فقالت يا رسول الله ألهذا حج قال نعم ولك أجر',
+      },
+    ],
     summary: {
       en: 'A woman held up a child and asked whether he could have a hajj. The Prophet said yes, and that she would be rewarded. The text does not say whether it replaces the adult obligation.',
       ar: 'رفعت امرأة طفلًا وسألت عن صحة حجه، فأثبت النبي ﷺ له الحج ولها الثواب. ولا يذكر النص هل يغني عن حجة الفريضة.',
@@ -156,11 +175,15 @@ export const HAJJ_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: ['2:196'],
     hadith: [
-      { collection: 'Bukhari', number: 1562, keyPhrase: 'ومنا من أهل بحجة وعمرة' },
-      { collection: 'Muslim', number: 1211, keyPhrase: 'ومنا من أهل بحج وعمرة' },
+      {
+        collection: 'Bukhari',
+        number: 1562,
+        keyPhrase: 'فمنا من أهل بعمرة، ومنا من أهل بحجة وعمرة، ومنا من أهل بالحج',
+      },
+      { collection: 'Muslim', number: 1211, keyPhrase: 'منا من أهل بالحج مفردا ومنا من قرن ومنا من تمتع' },
     ],
     summary: {
-      en: 'At the Farewell Hajj some entered ihram for umrah, some for hajj, and some for both. The verse requires an offering from a non-resident who joins umrah to hajj in tamattu; one who cannot fasts three days during hajj and seven on returning.',
+      en: 'At the Farewell Hajj some entered ihram for umrah, some for hajj, and some for both. The verse requires an offering from someone who joins umrah to hajj in tamattu and whose family does not live by the Sacred Mosque; one who cannot offer it fasts three days during hajj and seven on returning.',
       ar: 'أحرم بعض الصحابة في حجة الوداع بالعمرة، وبعضهم بالحج، وبعضهم بهما معًا. وتوجب الآية الهدي على المتمتع من غير أهل الحرم، فإن عجز صام ثلاثة أثناء الحج وسبعة بعد عودته.',
     },
     schoolsDiffer: true,

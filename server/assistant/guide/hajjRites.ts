@@ -22,14 +22,27 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     },
     verses: ['2:158'],
     hadith: [
-      { collection: 'Bukhari', number: 1623, keyPhrase: 'فطاف بالبيت سبعا، ثم صلى خلف المقام ركعتين' },
-      { collection: 'Muslim', number: 1234, keyPhrase: 'وصلى خلف المقام ركعتين وبين الصفا والمروة سبعا' },
-      { collection: 'Bukhari', number: 1651, keyPhrase: 'أن يجعلوها عمرة، ويطوفوا، ثم يقصروا ويحلوا' },
-      { collection: 'Bukhari', number: 1524, keyPhrase: 'ممن أراد الحج والعمرة' },
+      {
+        collection: 'Bukhari',
+        number: 1623,
+        keyPhrase:
+          'قدم رسول الله صلى الله عليه وسلم فطاف بالبيت سبعا، ثم صلى خلف المقام ركعتين، وطاف بين الصفا والمروة',
+      },
+      {
+        collection: 'Muslim',
+        number: 1234,
+        keyPhrase: 'قدم رسول الله صلى الله عليه وسلم فطاف بالبيت سبعا وصلى خلف المقام ركعتين وبين الصفا والمروة سبعا',
+      },
+      { collection: 'Bukhari', number: 1568, keyPhrase: 'أحلوا من إحرامكم بطواف البيت وبين الصفا والمروة، وقصروا' },
+      {
+        collection: 'Bukhari',
+        number: 1524,
+        keyPhrase: 'وقت لأهل المدينة ذا الحليفة، ولأهل الشأم الجحفة، ولأهل نجد قرن المنازل، ولأهل اليمن يلملم',
+      },
     ],
     summary: {
-      en: "The Prophet appointed boundary points (miqats) from which those intending umrah begin. He circled the Kaaba seven times, prayed two rakahs behind the Maqam, and went seven times between Safa and Marwah, which the verse counts among Allah's symbols. He told Companions making umrah to trim their hair after their circuits and leave ihram.",
-      ar: 'حدد النبي ﷺ مواقيت يبدأ منها قاصد العمرة. وطاف حول الكعبة سبعة أشواط، وصلى ركعتين وراء المقام، وسعى سبعًا بين الصفا والمروة، وهما في الآية من الشعائر. وأمر المعتمرين من أصحابه بالتقصير بعد طوافهم والتحلل.',
+      en: "The Prophet appointed boundary points (miqats) from which those intending umrah enter ihram. He circled the Kaaba seven times, prayed two rakahs behind the Maqam, and went seven times between Safa and Marwah, which the verse counts among Allah's symbols. He told Companions making umrah to leave ihram by circling the Kaaba, going between Safa and Marwah and trimming their hair.",
+      ar: 'حدد النبي ﷺ مواقيت يحرم منها قاصد العمرة. وطاف حول الكعبة سبعة أشواط، وصلى ركعتين وراء المقام، وسعى سبعًا بين الصفا والمروة، وهما في الآية من الشعائر. وأمر المعتمرين من أصحابه بأن يتحللوا بالطواف والسعي والتقصير.',
     },
     schoolsDiffer: false,
   },
@@ -52,8 +65,16 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1597, keyPhrase: 'إني أعلم أنك حجر لا تضر ولا تنفع' },
-      { collection: 'Muslim', number: 1270, keyPhrase: 'قبل عمر بن الخطاب الحجر' },
+      {
+        collection: 'Bukhari',
+        number: 1597,
+        keyPhrase: 'إني أعلم أنك حجر لا تضر ولا تنفع، ولولا أني رأيت النبي صلى الله عليه وسلم يقبلك ما قبلتك',
+      },
+      {
+        collection: 'Muslim',
+        number: 1270,
+        keyPhrase: 'إني لأقبلك وإني لأعلم أنك حجر ولكني رأيت رسول الله صلى الله عليه وسلم يقبلك',
+      },
     ],
     summary: {
       en: 'Umar kissed the Black Stone, declaring that it can neither harm nor benefit and that he did so only because he had seen the Prophet kiss it.',
@@ -76,15 +97,23 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     verses: ['2:198-199'],
     hadith: [
       { collection: 'Muslim', number: 1218, keyPhrase: 'ووقفت ها هنا وعرفة كلها موقف' },
-      { collection: 'Muslim', number: 1348, keyPhrase: 'وإنه ليدنو ثم يباهي بهم الملائكة' },
-      { collection: 'Bukhari', number: 1674, keyPhrase: 'جمع في حجة الوداع المغرب والعشاء بالمزدلفة' },
-      { collection: 'Muslim', number: 1287, keyPhrase: 'في حجة الوداع المغرب والعشاء بالمزدلفة' },
+      { collection: 'Muslim', number: 1348, keyPhrase: 'ما من يوم أكثر من أن يعتق الله فيه عبدا من النار من يوم عرفة' },
+      {
+        collection: 'Bukhari',
+        number: 1674,
+        keyPhrase: 'أن رسول الله صلى الله عليه وسلم جمع في حجة الوداع المغرب والعشاء بالمزدلفة',
+      },
+      {
+        collection: 'Muslim',
+        number: 1287,
+        keyPhrase: 'صلى مع رسول الله صلى الله عليه وسلم في حجة الوداع المغرب والعشاء بالمزدلفة',
+      },
     ],
     summary: {
-      en: 'On no day does Allah free more people from the Fire than the day of Arafah, and pilgrims may stand anywhere in Arafah and Muzdalifah. On leaving Arafat they are told to remember Allah at al-Mashar al-Haram and seek forgiveness. The Prophet combined Maghrib and Isha at Muzdalifah.',
-      ar: 'يوم عرفة أكثر الأيام عتقًا من النار، ويصح الوقوف في أي موضع من عرفة ومزدلفة. وأُمر الحجاج بعد الإفاضة بالذكر عند المشعر الحرام وبالاستغفار. وجمع النبي ﷺ المغرب مع العشاء في مزدلفة.',
+      en: 'On no day does Allah free more people from the Fire than the day of Arafah, and pilgrims may stand anywhere in Arafah and Muzdalifah. On leaving Arafat they are told to remember Allah at al-Mashar al-Haram and seek forgiveness. The Prophet stood at Arafah until sunset, then combined Maghrib and Isha at Muzdalifah and stayed there until after dawn.',
+      ar: 'يوم عرفة أكثر الأيام عتقًا من النار، ويصح الوقوف في أي موضع من عرفة ومزدلفة. وأُمر الحجاج بعد الإفاضة بالذكر عند المشعر الحرام وبالاستغفار. ووقف النبي ﷺ بعرفة إلى الغروب، ثم جمع المغرب مع العشاء في مزدلفة وبقي فيها إلى ما بعد الفجر.',
     },
-    schoolsDiffer: false,
+    schoolsDiffer: true,
   },
   {
     id: 'stoning',
@@ -100,13 +129,32 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1748, keyPhrase: 'ومنى عن يمينه، ورمى بسبع' },
-      { collection: 'Muslim', number: 1296, keyPhrase: 'بسبع حصيات يكبر مع كل حصاة' },
-      { collection: 'Muslim', number: 1299, keyPhrase: 'يوم النحر ضحى وأما بعد فإذا زالت الشمس' },
+      {
+        collection: 'Bukhari',
+        number: 1748,
+        keyPhrase:
+          'انتهى إلى الجمرة الكبرى جعل البيت عن يساره، ومنى عن يمينه، ورمى بسبع، وقال هكذا رمى الذي أنزلت عليه سورة البقرة',
+      },
+      {
+        collection: 'Muslim',
+        number: 1296,
+        keyPhrase: 'رمى عبد الله بن مسعود جمرة العقبة من بطن الوادي بسبع حصيات يكبر مع كل حصاة',
+      },
+      {
+        collection: 'Muslim',
+        number: 1299,
+        keyPhrase: 'رمى رسول الله صلى الله عليه وسلم الجمرة يوم النحر ضحى وأما بعد فإذا زالت الشمس',
+      },
+      { collection: 'Bukhari', number: 1751, keyPhrase: 'كان يرمي الجمرة الدنيا بسبع حصيات، يكبر على إثر كل حصاة' },
+      {
+        collection: 'Muslim',
+        number: 1218,
+        keyPhrase: 'ثم سلك الطريق الوسطى التي تخرج على الجمرة الكبرى حتى أتى الجمرة التي عند الشجرة فرماها بسبع حصيات',
+      },
     ],
     summary: {
-      en: 'A Companion threw seven pebbles at the large jamrah and said the Prophet had done so. The Prophet threw in the forenoon on the Day of Sacrifice, and after midday on the following days.',
-      ar: 'رمى أحد الصحابة الجمرة الكبرى بسبع حصيات ونسب ذلك إلى فعل النبي ﷺ. وكان رميه ﷺ في ضحى يوم النحر، وبعد الزوال في الأيام التالية.',
+      en: 'A Companion threw seven pebbles at the large jamrah and said the Prophet had done so. The Prophet stoned that jamrah in the forenoon on the Day of Sacrifice, and threw after midday on the following days. Ibn Umar would stone the nearest jamrah, then the middle one, then that of al-Aqabah, and said he had seen the Prophet do so.',
+      ar: 'رمى أحد الصحابة الجمرة الكبرى بسبع حصيات ونسب ذلك إلى فعل النبي ﷺ. وقد رماها ﷺ في ضحى يوم النحر، ورمى بعد الزوال في الأيام التالية. وكان ابن عمر يبدأ بالجمرة الدنيا، ثم الوسطى، ثم جمرة العقبة، ويذكر أنه رأى النبي ﷺ يفعل ذلك.',
     },
     schoolsDiffer: true,
   },
@@ -129,8 +177,8 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1736, keyPhrase: 'فحلقت قبل أن أذبح. قال اذبح ولا حرج' },
-      { collection: 'Muslim', number: 1306, keyPhrase: 'فحلقت قبل أن أنحر . فقال اذبح ولا حرج' },
+      { collection: 'Bukhari', number: 1736, keyPhrase: 'لم أشعر فحلقت قبل أن أذبح. قال اذبح ولا حرج' },
+      { collection: 'Muslim', number: 1306, keyPhrase: 'لم أشعر فحلقت قبل أن أنحر . فقال اذبح ولا حرج' },
     ],
     summary: {
       en: 'Pilgrims told the Prophet they had unknowingly shaved before sacrificing, or sacrificed before stoning. To every such question of order that day he replied that there was no harm.',
@@ -152,8 +200,12 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1755, keyPhrase: 'أمر الناس أن يكون آخر عهدهم بالبيت' },
-      { collection: 'Muslim', number: 1328, keyPhrase: 'أمر الناس أن يكون، آخر عهدهم بالبيت' },
+      { collection: 'Bukhari', number: 1755, keyPhrase: 'أمر الناس أن يكون آخر عهدهم بالبيت، إلا أنه خفف عن الحائض' },
+      {
+        collection: 'Muslim',
+        number: 1328,
+        keyPhrase: 'أمر الناس أن يكون، آخر عهدهم بالبيت إلا أنه خفف عن المرأة الحائض',
+      },
     ],
     summary: {
       en: 'People were ordered to make the Kaaba their last stop before leaving, and menstruating women were excused.',
@@ -174,7 +226,14 @@ export const HAJJ_RITES_TOPICS: GuideTopic[] = [
       ar: ['ما فضل ماء زمزم', 'هل ماء زمزم مبارك', 'وش فوايد زمزم', 'الشرب من بئر زمزم'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 2473, keyPhrase: 'إنها مباركة إنها طعام طعم' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 2473,
+        keyPhrase:
+          'ما كان لي طعام إلا ماء زمزم . فسمنت حتى تكسرت عكن بطني وما أجد على كبدي سخفة جوع قال إنها مباركة إنها طعام طعم',
+      },
+    ],
     summary: {
       en: 'When a Companion said he had lived on nothing but Zamzam water, the Prophet described it as blessed and as nourishing like food.',
       ar: 'ذكر صحابي أنه عاش على ماء زمزم وحده، فوصفه النبي ﷺ بالبركة وبأنه يغذي كالطعام.',

@@ -11,8 +11,17 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: ['2:155-157'],
     hadith: [
-      { collection: 'Bukhari', number: 5641, keyPhrase: 'الشوكة يشاكها، إلا كفر الله بها من خطاياه' },
-      { collection: 'Muslim', number: 2573, keyPhrase: 'حتى الهم يهمه إلا كفر به من سيئاته' },
+      {
+        collection: 'Bukhari',
+        number: 5641,
+        keyPhrase:
+          'ما يصيب المسلم من نصب ولا وصب ولا هم ولا حزن ولا أذى ولا غم حتى الشوكة يشاكها، إلا كفر الله بها من خطاياه',
+      },
+      {
+        collection: 'Muslim',
+        number: 2573,
+        keyPhrase: 'ما يصيب المؤمن من وصب ولا نصب ولا سقم ولا حزن حتى الهم يهمه إلا كفر به من سيئاته',
+      },
     ],
     summary: {
       en: "Allah tests people with fear, hunger and loss, and promises the patient His blessings and mercy. Every fatigue, illness, worry or sorrow a Muslim meets, even a thorn's prick, atones for some of his sins.",
@@ -34,12 +43,26 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: ['13:28', '21:87-88'],
     hadith: [
-      { collection: 'Bukhari', number: 6369, keyPhrase: 'اللهم إني أعوذ بك من الهم والحزن' },
-      { collection: 'Bukhari', number: 6346, keyPhrase: 'لا إله إلا الله العظيم الحليم' },
-      { collection: 'Muslim', number: 2730, keyPhrase: 'لا إله إلا الله العظيم الحليم' },
+      {
+        collection: 'Bukhari',
+        number: 6369,
+        keyPhrase: 'اللهم إني أعوذ بك من الهم والحزن، والعجز والكسل، والجبن والبخل، وضلع الدين، وغلبة الرجال',
+      },
+      {
+        collection: 'Bukhari',
+        number: 6346,
+        keyPhrase:
+          'لا إله إلا الله العظيم الحليم، لا إله إلا الله رب العرش العظيم، لا إله إلا الله رب السموات، ورب الأرض، ورب العرش الكريم',
+      },
+      {
+        collection: 'Muslim',
+        number: 2730,
+        keyPhrase:
+          'لا إله إلا الله العظيم الحليم لا إله إلا الله رب العرش العظيم لا إله إلا الله رب السموات ورب الأرض ورب العرش الكريم',
+      },
     ],
     summary: {
-      en: "Hearts find rest in remembering Allah, and Yunus was delivered when he glorified Him and admitted his fault. The Prophet sought refuge from worry, grief and the weight of debt, and in distress he declared Allah's oneness and greatness.",
+      en: "Hearts find rest in remembering Allah, and Yunus was delivered when he declared His oneness, glorified Him and admitted his fault. The Prophet sought refuge from worry, grief and the weight of debt, and in distress he declared Allah's oneness and greatness.",
       ar: 'طمأنينة القلب في ذكر الله، وقد نجا يونس حين وحّد ربه وسبحه واعترف بخطئه. وكان النبي ﷺ يستعيذ من الهم والحزن وثقل الدين، ويهلل الله ويعظمه عند الكرب.',
     },
     schoolsDiffer: false,
@@ -58,12 +81,12 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: ['4:29', '39:53'],
     hadith: [
-      { collection: 'Bukhari', number: 5671, keyPhrase: 'اللهم أحيني ما كانت الحياة خيرا لي' },
+      { collection: 'Bukhari', number: 5671, keyPhrase: 'لا يتمنين أحدكم الموت من ضر أصابه' },
       { collection: 'Muslim', number: 2680, keyPhrase: 'لا يتمنين أحدكم الموت لضر نزل به' },
     ],
     summary: {
-      en: 'The verses forbid killing oneself, recall that Allah is merciful to you, and say never to despair of His mercy. The Prophet told those in pain not to wish for death, and to leave to Allah in prayer what is best for them.',
-      ar: 'تنهى الآيتان عن قتل النفس، وتذكّران برحمة الله بعباده، وتنهيان عن اليأس منها. ونهى النبي ﷺ المتألم عن تمني الموت، وعلّمه أن يفوض إلى الله في دعائه ما هو خير له.',
+      en: 'The verses forbid killing oneself, recall that Allah is merciful to you, and say never to despair of His mercy. The Prophet told those in pain not to wish for death, and to leave to Allah in prayer what is best for them. Apart from these texts: if you are thinking of harming yourself, please call your local emergency number or tell someone you trust now.',
+      ar: 'تنهى الآيتان عن قتل النفس، وتذكّران برحمة الله بعباده، وتنهيان عن اليأس منها. ونهى النبي ﷺ المتألم عن تمني الموت، وعلّمه أن يفوض إلى الله في دعائه ما هو خير له. ونصيحة من خارج هذه النصوص: إن كنت تفكر في إيذاء نفسك فاتصل الآن برقم الطوارئ في بلدك أو أخبر شخصًا تثق به.',
     },
     schoolsDiffer: false,
   },
@@ -81,9 +104,22 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5743, keyPhrase: 'اللهم رب الناس أذهب الباس، اشفه وأنت الشافي' },
-      { collection: 'Muslim', number: 2191, keyPhrase: 'أذهب الباس رب الناس واشف أنت الشافي' },
-      { collection: 'Muslim', number: 2202, keyPhrase: 'أعوذ بالله وقدرته من شر ما أجد وأحاذر' },
+      {
+        collection: 'Bukhari',
+        number: 5743,
+        keyPhrase: 'اللهم رب الناس أذهب الباس، اشفه وأنت الشافي، لا شفاء إلا شفاؤك، شفاء لا يغادر سقما',
+      },
+      {
+        collection: 'Muslim',
+        number: 2191,
+        keyPhrase: 'أذهب الباس رب الناس واشف أنت الشافي لا شفاء إلا شفاؤك شفاء لا يغادر سقما',
+      },
+      {
+        collection: 'Muslim',
+        number: 2202,
+        keyPhrase:
+          'ضع يدك على الذي تألم من جسدك وقل باسم الله . ثلاثا . وقل سبع مرات أعوذ بالله وقدرته من شر ما أجد وأحاذر',
+      },
       { collection: 'Bukhari', number: 5678, keyPhrase: 'ما أنزل الله داء إلا أنزل له شفاء' },
     ],
     summary: {
@@ -106,9 +142,9 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: ['113:1-5'],
     hadith: [
-      { collection: 'Muslim', number: 2188, keyPhrase: 'العين حق ولو كان شىء سابق القدر سبقته' },
-      { collection: 'Bukhari', number: 5740, keyPhrase: 'قال العين حق' },
-      { collection: 'Bukhari', number: 3371, keyPhrase: 'أعوذ بكلمات الله التامة من كل شيطان وهامة' },
+      { collection: 'Muslim', number: 2188, keyPhrase: 'العين حق ولو كان شىء سابق القدر سبقته العين' },
+      { collection: 'Bukhari', number: 5740, keyPhrase: 'عن النبي صلى الله عليه وسلم قال العين حق' },
+      { collection: 'Bukhari', number: 3371, keyPhrase: 'أعوذ بكلمات الله التامة من كل شيطان وهامة، ومن كل عين لامة' },
     ],
     summary: {
       en: "The Prophet affirmed that the evil eye is real. He sought protection for al-Hasan and al-Husayn in Allah's perfect words from devils, harmful creatures and the evil eye. Surat al-Falaq seeks refuge from the envier.",
@@ -130,8 +166,16 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: ['2:102', '113:1-5'],
     hadith: [
-      { collection: 'Bukhari', number: 2766, keyPhrase: 'الشرك بالله، والسحر' },
-      { collection: 'Muslim', number: 89, keyPhrase: 'الشرك بالله والسحر' },
+      {
+        collection: 'Bukhari',
+        number: 2766,
+        keyPhrase: 'اجتنبوا السبع الموبقات . قالوا يا رسول الله، وما هن قال الشرك بالله، والسحر',
+      },
+      {
+        collection: 'Muslim',
+        number: 89,
+        keyPhrase: 'اجتنبوا السبع الموبقات . قيل يا رسول الله وما هن قال الشرك بالله والسحر',
+      },
     ],
     summary: {
       en: "The verse says that devils taught magic, that it harms nobody without Allah's leave, and that whoever takes it up has no share in the Hereafter. The Prophet counted it among the seven ruinous sins. Surat al-Falaq seeks refuge from those who blow on knots.",
@@ -153,8 +197,17 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 6985, keyPhrase: 'فليستعذ من شرها، ولا يذكرها لأحد' },
-      { collection: 'Muslim', number: 2261, keyPhrase: 'الرؤيا من الله والحلم من الشيطان' },
+      {
+        collection: 'Bukhari',
+        number: 6985,
+        keyPhrase: 'وإذا رأى غير ذلك مما يكره، فإنما هي من الشيطان، فليستعذ من شرها، ولا يذكرها لأحد، فإنها لا تضره',
+      },
+      {
+        collection: 'Muslim',
+        number: 2261,
+        keyPhrase:
+          'الرؤيا من الله والحلم من الشيطان فإذا حلم أحدكم حلما يكرهه فلينفث عن يساره ثلاثا وليتعوذ بالله من شرها فإنها لن تضره',
+      },
       { collection: 'Bukhari', number: 5747, keyPhrase: 'الرؤيا من الله، والحلم من الشيطان' },
     ],
     summary: {
@@ -182,11 +235,31 @@ export const HARDSHIP_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5269, keyPhrase: 'تجاوز عن أمتي ما حدثت به أنفسها' },
-      { collection: 'Muslim', number: 127, keyPhrase: 'إن الله تجاوز لأمتي ما حدثت به أنفسها' },
-      { collection: 'Bukhari', number: 3276, keyPhrase: 'فإذا بلغه فليستعذ بالله، ولينته' },
-      { collection: 'Muslim', number: 134, keyPhrase: 'فإذا بلغ ذلك فليستعذ بالله ولينته' },
-      { collection: 'Muslim', number: 132, keyPhrase: 'ذاك صريح الإيمان' },
+      {
+        collection: 'Bukhari',
+        number: 5269,
+        keyPhrase: 'إن الله تجاوز عن أمتي ما حدثت به أنفسها، ما لم تعمل أو تتكلم',
+      },
+      {
+        collection: 'Muslim',
+        number: 127,
+        keyPhrase: 'إن الله تجاوز لأمتي ما حدثت به أنفسها ما لم يتكلموا أو يعملوا به',
+      },
+      {
+        collection: 'Bukhari',
+        number: 3276,
+        keyPhrase: 'يأتي الشيطان أحدكم فيقول من خلق كذا من خلق كذا حتى يقول من خلق ربك فإذا بلغه فليستعذ بالله، ولينته',
+      },
+      {
+        collection: 'Muslim',
+        number: 134,
+        keyPhrase: 'يأتي الشيطان أحدكم فيقول من خلق كذا وكذا حتى يقول له من خلق ربك فإذا بلغ ذلك فليستعذ بالله ولينته',
+      },
+      {
+        collection: 'Muslim',
+        number: 132,
+        keyPhrase: 'إنا نجد في أنفسنا ما يتعاظم أحدنا أن يتكلم به . قال وقد وجدتموه . قالوا نعم . قال ذاك صريح الإيمان',
+      },
     ],
     summary: {
       en: 'Allah overlooks thoughts that are neither acted on nor spoken. When Satan whispers about who created the Creator, one seeks refuge in Allah and stops. To Companions appalled by thoughts they could not utter, the Prophet said that this was pure faith.',

@@ -16,12 +16,25 @@ export const IHRAM_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1524, keyPhrase: 'هن لهن ولمن أتى عليهن من غيرهن' },
-      { collection: 'Muslim', number: 1181, keyPhrase: 'فهن لهن ولمن أتى عليهن من غير أهلهن' },
+      {
+        collection: 'Bukhari',
+        number: 1524,
+        keyPhrase: 'وقت لأهل المدينة ذا الحليفة، ولأهل الشأم الجحفة، ولأهل نجد قرن المنازل، ولأهل اليمن يلملم',
+      },
+      {
+        collection: 'Muslim',
+        number: 1181,
+        keyPhrase: 'فهن لهن ولمن أتى عليهن من غير أهلهن ممن أراد الحج والعمرة فمن كان دونهن فمن أهله',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1651,
+        keyPhrase: 'فأمر عبد الرحمن بن أبي بكر أن يخرج معها إلى التنعيم، فاعتمرت بعد الحج',
+      },
     ],
     summary: {
-      en: 'The Prophet set Dhul-Hulayfah for Madinah, al-Juhfah for the Levant, Qarn al-Manazil for Najd and Yalamlam for Yemen. They also apply to anyone passing through them for hajj or umrah, and someone living nearer starts from where he is.',
-      ar: 'حدد النبي ﷺ ذا الحليفة للمدينة، والجحفة للشام، وقرن المنازل لنجد، ويلملم لليمن. وهي أيضًا لكل من يمر بها قاصدًا الحج أو العمرة، ومن سكن أقرب منها أحرم من مكانه.',
+      en: 'The Prophet set Dhul-Hulayfah for Madinah, al-Juhfah for the Levant, Qarn al-Manazil for Najd and Yalamlam for Yemen. They also apply to anyone passing through them for hajj or umrah, and someone living nearer starts from where he is. For an umrah after her hajj, the Prophet had Aishah taken out to al-Tanim.',
+      ar: 'حدد النبي ﷺ ذا الحليفة للمدينة، والجحفة للشام، وقرن المنازل لنجد، ويلملم لليمن. وهي أيضًا لكل من يمر بها قاصدًا الحج أو العمرة، ومن سكن أقرب منها أحرم من مكانه. ولما أرادت عائشة العمرة بعد حجها أمر النبي ﷺ بالخروج بها إلى التنعيم.',
     },
     schoolsDiffer: false,
   },
@@ -37,16 +50,28 @@ export const IHRAM_TOPICS: GuideTopic[] = [
       ],
       ar: ['ما محظورات الإحرام', 'ماذا يلبس المحرم', 'ينفع البس النقاب وانا محرمة', 'حكم التطيب قبل الإحرام'],
     },
-    verses: ['2:197', '5:96'],
+    verses: ['2:197', '5:96', '2:196'],
     hadith: [
       { collection: 'Bukhari', number: 1838, keyPhrase: 'ولا تنتقب المرأة المحرمة ولا تلبس القفازين' },
-      { collection: 'Muslim', number: 1177, keyPhrase: 'لا تلبسوا القمص ولا العمائم ولا السراويلات' },
-      { collection: 'Muslim', number: 1189, keyPhrase: 'لحرمه حين أحرم ولحله قبل أن يطوف بالبيت' },
-      { collection: 'Bukhari', number: 1539, keyPhrase: 'لإحرامه حين يحرم، ولحله قبل أن يطوف بالبيت' },
+      {
+        collection: 'Muslim',
+        number: 1177,
+        keyPhrase: 'لا يلبس المحرم القميص ولا العمامة ولا البرنس ولا السراويل ولا ثوبا مسه ورس ولا زعفران',
+      },
+      {
+        collection: 'Muslim',
+        number: 1189,
+        keyPhrase: 'كنت أطيب رسول الله صلى الله عليه وسلم لإحرامه قبل أن يحرم ولحله قبل أن يطوف بالبيت',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1539,
+        keyPhrase: 'كنت أطيب رسول الله صلى الله عليه وسلم لإحرامه حين يحرم، ولحله قبل أن يطوف بالبيت',
+      },
     ],
     summary: {
-      en: 'The verses forbid sexual conduct, sin and quarrelling in hajj, and hunting on land in ihram. The Prophet ruled out shirts, turbans, trousers, hooded cloaks, leather socks (unless sandals are lacking) and cloth touched by saffron or the dye plant called wars; for a woman he named the face veil and gloves. Aishah perfumed him as he was about to enter ihram.',
-      ar: 'تنهى الآيتان عن الرفث والمعصية والجدال في الحج، وعن الصيد البري للمحرم. ومنع النبي ﷺ المحرم من القميص والعمامة والسراويل والبرنس والخف إلا لفاقد النعل، ومما أصابه زعفران أو ورس، وذكر للمرأة النقاب والقفازين. وطيّبته عائشة عند دخوله في الإحرام.',
+      en: 'The verses forbid sexual conduct, sin and quarrelling in hajj, and shaving the head and hunting on land in ihram. Asked by a man what to wear, the Prophet ruled out shirts, turbans, trousers, hooded cloaks, leather socks (unless sandals are lacking) and cloth touched by saffron or the dye plant called wars; for a woman he named the face veil and gloves. Aishah perfumed him as he was about to enter ihram; these texts do not list every restriction.',
+      ar: 'تنهى الآيات عن الرفث والمعصية والجدال في الحج، وعن حلق الرأس والصيد البري للمحرم. وسأل رجل عما يلبسه فمنع النبي ﷺ من القميص والعمامة والسراويل والبرنس والخف إلا لفاقد النعل، ومما أصابه زعفران أو ورس، وذكر للمرأة النقاب والقفازين. وطيّبته عائشة قبيل دخوله في الإحرام، ولا تحصر هذه النصوص المحظورات كلها.',
     },
     schoolsDiffer: true,
   },
@@ -69,8 +94,8 @@ export const IHRAM_TOPICS: GuideTopic[] = [
     },
     verses: ['2:196'],
     hadith: [
-      { collection: 'Bukhari', number: 1814, keyPhrase: 'أو أطعم ستة مساكين، أو انسك بشاة' },
-      { collection: 'Muslim', number: 1201, keyPhrase: 'فاحلق وصم ثلاثة أيام أو أطعم ستة مساكين' },
+      { collection: 'Bukhari', number: 1814, keyPhrase: 'احلق رأسك وصم ثلاثة أيام، أو أطعم ستة مساكين، أو انسك بشاة' },
+      { collection: 'Muslim', number: 1201, keyPhrase: 'فاحلق وصم ثلاثة أيام أو أطعم ستة مساكين أو انسك نسيكة' },
     ],
     summary: {
       en: 'A pilgrim who must shave because of illness or a scalp ailment gives a ransom. The Prophet set it as fasting three days, feeding six poor people, or sacrificing a sheep.',
@@ -92,8 +117,16 @@ export const IHRAM_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1549, keyPhrase: 'لبيك اللهم لبيك، لبيك لا شريك لك لبيك' },
-      { collection: 'Muslim', number: 1184, keyPhrase: 'إن الحمد والنعمة لك والملك لا شريك لك' },
+      {
+        collection: 'Bukhari',
+        number: 1549,
+        keyPhrase: 'لبيك اللهم لبيك، لبيك لا شريك لك لبيك، إن الحمد والنعمة لك والملك، لا شريك لك',
+      },
+      {
+        collection: 'Muslim',
+        number: 1184,
+        keyPhrase: 'لبيك اللهم لبيك لبيك لا شريك لك لبيك إن الحمد والنعمة لك والملك لا شريك لك',
+      },
     ],
     summary: {
       en: "In the Prophet's talbiyah the pilgrim answers Allah's call, denies that He has any partner, and affirms that praise, favour and dominion are His.",
@@ -120,12 +153,21 @@ export const IHRAM_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1727, keyPhrase: 'اللهم ارحم المحلقين' },
-      { collection: 'Muslim', number: 1301, keyPhrase: 'وحلق طائفة من أصحابه وقصر بعضهم' },
+      {
+        collection: 'Bukhari',
+        number: 1727,
+        keyPhrase:
+          'اللهم ارحم المحلقين . قالوا والمقصرين يا رسول الله قال اللهم ارحم المحلقين . قالوا والمقصرين يا رسول الله قال والمقصرين',
+      },
+      {
+        collection: 'Muslim',
+        number: 1301,
+        keyPhrase: 'حلق رسول الله صلى الله عليه وسلم وحلق طائفة من أصحابه وقصر بعضهم',
+      },
     ],
     summary: {
-      en: 'The Prophet shaved, as did some Companions, while others trimmed. He prayed repeatedly for mercy on those who shave and then included those who trim.',
-      ar: 'حلق النبي ﷺ وبعض أصحابه واكتفى آخرون بالتقصير. وكرر الدعاء بالرحمة لمن حلق ثم ضم إليهم من قصّر.',
+      en: 'The Prophet shaved, as did some Companions, while others trimmed. He prayed repeatedly for mercy on those who shave and then included those who trim. These texts do not say what a woman does.',
+      ar: 'حلق النبي ﷺ وبعض أصحابه واكتفى آخرون بالتقصير. وكرر الدعاء بالرحمة لمن حلق ثم ضم إليهم من قصّر. ولا تبيّن هذه النصوص ما تفعله المرأة.',
     },
     schoolsDiffer: false,
   },
@@ -143,10 +185,14 @@ export const IHRAM_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 305, keyPhrase: 'غير أن لا تطوفي بالبيت حتى تطهري' },
-      { collection: 'Muslim', number: 1211, keyPhrase: 'غير أن لا تطوفي بالبيت حتى تطهري' },
-      { collection: 'Bukhari', number: 1755, keyPhrase: 'إلا أنه خفف عن الحائض' },
-      { collection: 'Muslim', number: 1328, keyPhrase: 'خفف عن المرأة الحائض' },
+      { collection: 'Bukhari', number: 305, keyPhrase: 'فافعلي ما يفعل الحاج، غير أن لا تطوفي بالبيت حتى تطهري' },
+      { collection: 'Muslim', number: 1211, keyPhrase: 'افعلي ما يفعل الحاج غير أن لا تطوفي بالبيت حتى تطهري' },
+      { collection: 'Bukhari', number: 1755, keyPhrase: 'أمر الناس أن يكون آخر عهدهم بالبيت، إلا أنه خفف عن الحائض' },
+      {
+        collection: 'Muslim',
+        number: 1328,
+        keyPhrase: 'أمر الناس أن يكون، آخر عهدهم بالبيت إلا أنه خفف عن المرأة الحائض',
+      },
     ],
     summary: {
       en: "When Aishah's period began on the way to hajj, the Prophet told her to do all that pilgrims do except tawaf, until she was pure. A menstruating woman is excused from the farewell tawaf.",

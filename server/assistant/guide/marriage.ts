@@ -44,11 +44,23 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5090, keyPhrase: 'فاظفر بذات الدين تربت يداك' },
-      { collection: 'Muslim', number: 1466, keyPhrase: 'فاظفر بذات الدين تربت يداك' },
-      { collection: 'Muslim', number: 1424, keyPhrase: 'فاذهب فانظر إليها' },
-      { collection: 'Bukhari', number: 5142, keyPhrase: 'ولا يخطب الرجل على خطبة أخيه' },
-      { collection: 'Muslim', number: 1412, keyPhrase: 'ولا يخطب على خطبة أخيه' },
+      {
+        collection: 'Bukhari',
+        number: 5090,
+        keyPhrase: 'تنكح المرأة لأربع لمالها ولحسبها وجمالها ولدينها، فاظفر بذات الدين تربت يداك',
+      },
+      {
+        collection: 'Muslim',
+        number: 1466,
+        keyPhrase: 'تنكح المرأة لأربع لمالها ولحسبها ولجمالها ولدينها فاظفر بذات الدين تربت يداك',
+      },
+      { collection: 'Muslim', number: 1424, keyPhrase: 'أنظرت إليها . قال لا . قال فاذهب فانظر إليها' },
+      {
+        collection: 'Bukhari',
+        number: 5142,
+        keyPhrase: 'ولا يخطب الرجل على خطبة أخيه، حتى يترك الخاطب قبله، أو يأذن له الخاطب',
+      },
+      { collection: 'Muslim', number: 1412, keyPhrase: 'ولا يخطب على خطبة أخيه إلا أن يأذن له' },
     ],
     summary: {
       en: "Women are sought for wealth, lineage, beauty and religion, and the Prophet urged choosing for religion. He told a man to look at the woman he was marrying. He forbade proposing over another's proposal until that suitor withdraws or permits it.",
@@ -77,7 +89,11 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5136, keyPhrase: 'ولا تنكح البكر حتى تستأذن' },
       { collection: 'Muslim', number: 1419, keyPhrase: 'لا تنكح الأيم حتى تستأمر' },
-      { collection: 'Bukhari', number: 5138, keyPhrase: 'أن أباها، زوجها وهى ثيب، فكرهت ذلك' },
+      {
+        collection: 'Bukhari',
+        number: 5138,
+        keyPhrase: 'أن أباها، زوجها وهى ثيب، فكرهت ذلك فأتت رسول الله صلى الله عليه وسلم فرد نكاحه',
+      },
     ],
     summary: {
       en: 'The Prophet said a previously married woman is not married off without her instruction, nor a virgin without her permission, which her silence can express. He annulled the marriage of a previously married woman whose father had arranged it against her wish.',
@@ -134,19 +150,17 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
     id: 'unmarriageable-relatives',
     title: { en: 'Whom one may not marry', ar: 'المحرمات من النساء' },
     phrasings: {
-      en: [
-        'Who is my mahram',
-        'Which relatives can I not marry',
-        'Can I marry my cousin',
-        'Can a man marry two sisters',
-      ],
-      ar: ['من هن المحرمات من النساء', 'من هم المحارم', 'ينفع اتجوز بنت عمي', 'حكم الجمع بين الأختين'],
+      en: ['Which relatives can I not marry', 'Can I marry my cousin', 'Can a man marry two sisters'],
+      ar: ['من هن المحرمات من النساء', 'ينفع اتجوز بنت عمي', 'حكم الجمع بين الأختين'],
     },
     verses: ['4:22-24'],
-    hadith: [],
+    hadith: [
+      { collection: 'Bukhari', number: 2645, keyPhrase: 'يحرم من الرضاع ما يحرم من النسب' },
+      { collection: 'Bukhari', number: 5109, keyPhrase: 'لا يجمع بين المرأة وعمتها، ولا بين المرأة وخالتها' },
+    ],
     summary: {
-      en: "The verses forbid marrying a father's wife, mothers, daughters, sisters, aunts, nieces, milk mothers and milk sisters, mothers-in-law, stepdaughters from a consummated marriage, sons' wives, married women, and two sisters at once. Cousins are not in this list.",
-      ar: 'تحرّم الآيات زوجة الأب، والأم والبنت والأخت والعمة والخالة وابنة الأخ أو الأخت، والأم والأخت بالرضاع، وأم الزوجة، وبنت الزوجة المدخول بها، وزوجة الابن، والمتزوجة، والجمع بين أختين. وليست بنات العم والخال ضمن هذه القائمة.',
+      en: "The verses forbid marrying a father's wife, mothers, daughters, sisters, aunts, nieces, milk mothers and milk sisters, mothers-in-law, stepdaughters from a consummated marriage, sons' wives, married women, and two sisters at once. Cousins are not in this list. One hadith adds that nursing prohibits what blood kinship does, and another forbids being married to a woman and her aunt at once.",
+      ar: 'تحرّم الآيات زوجة الأب، والأم والبنت والأخت والعمة والخالة وابنة الأخ أو الأخت، والأم والأخت بالرضاع، وأم الزوجة، وبنت الزوجة المدخول بها، وزوجة الابن، والمتزوجة، والجمع بين أختين. وليست بنات العم والخال ضمن هذه القائمة. ويضيف حديث أن الرضاع كالنسب في التحريم، وينهى آخر عن الجمع بين الزوجة وعمتها أو خالتها.',
     },
     schoolsDiffer: false,
   },
@@ -205,7 +219,11 @@ export const MARRIAGE_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 1407, keyPhrase: 'نهى عن متعة النساء يوم خيبر' },
-      { collection: 'Bukhari', number: 5115, keyPhrase: 'نهى عن المتعة' },
+      {
+        collection: 'Bukhari',
+        number: 5115,
+        keyPhrase: 'إن النبي صلى الله عليه وسلم نهى عن المتعة وعن لحوم الحمر الأهلية زمن خيبر',
+      },
     ],
     summary: {
       en: 'Ali reports that the Prophet forbade temporary marriage at the time of Khaybar.',

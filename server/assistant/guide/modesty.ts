@@ -17,8 +17,8 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     verses: ['17:32', '23:5-7', '5:5'],
     hadith: [],
     summary: {
-      en: 'The verses forbid even approaching fornication, calling it an indecency and an evil way, and praise those who guard their chastity. Marriage is contrasted with fornication and with taking secret lovers.',
-      ar: 'تنهى الآيات عن مجرد الاقتراب من الزنا وتصفه بالفحش وسوء الطريق، وتثني على أهل العفة. وتجعل الزواج في مقابل السفاح واتخاذ العشيقات.',
+      en: 'The verses forbid even approaching fornication, calling it an indecency and an evil way, and call those who go beyond lawful relations transgressors. Marriage is contrasted with fornication and with taking secret lovers.',
+      ar: 'تنهى الآيات عن مجرد الاقتراب من الزنا وتصفه بالفحش وسوء الطريق، وتصف من تجاوز الحلال بالعدوان. وتجعل الزواج في مقابل السفاح واتخاذ العشيقات.',
     },
     schoolsDiffer: false,
   },
@@ -84,8 +84,16 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5288, keyPhrase: 'غير أنه بايعهن بالكلام' },
-      { collection: 'Muslim', number: 1866, keyPhrase: 'غير أنه يبايعهن بالكلام' },
+      {
+        collection: 'Bukhari',
+        number: 5288,
+        keyPhrase: 'والله ما مست يد رسول الله صلى الله عليه وسلم يد امرأة قط، غير أنه بايعهن بالكلام',
+      },
+      {
+        collection: 'Muslim',
+        number: 1866,
+        keyPhrase: 'والله ما مست يد رسول الله صلى الله عليه وسلم يد امرأة قط . غير أنه يبايعهن بالكلام',
+      },
     ],
     summary: {
       en: "Describing the women's pledge of allegiance, Aishah says the Prophet took it by words alone and that his hand never touched a woman's hand.",
@@ -107,9 +115,9 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 5590, keyPhrase: 'من أمتي أقوام يستحلون الحر والحرير والخمر والمعازف' },
-      { collection: 'Bukhari', number: 952, keyPhrase: 'إن لكل قوم عيدا، وهذا عيدنا' },
-      { collection: 'Muslim', number: 892, keyPhrase: 'إن لكل قوم عيدا وهذا عيدنا' },
+      { collection: 'Bukhari', number: 5590, keyPhrase: 'ليكونن من أمتي أقوام يستحلون الحر والحرير والخمر والمعازف' },
+      { collection: 'Bukhari', number: 952, keyPhrase: 'يا أبا بكر إن لكل قوم عيدا، وهذا عيدنا' },
+      { collection: 'Muslim', number: 892, keyPhrase: 'دعهما يا أبا بكر فإنها أيام عيد' },
     ],
     summary: {
       en: "One hadith warns of people who will treat fornication, silk, wine and musical instruments as lawful. In another, Abu Bakr objected to two girls singing in the Prophet's home on Eid, and the Prophet answered that it was their festival.",
@@ -131,8 +139,8 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2225, keyPhrase: 'فعليك بهذا الشجر، كل شىء ليس فيه روح' },
-      { collection: 'Muslim', number: 2110, keyPhrase: 'فاصنع الشجر وما لا نفس له' },
+      { collection: 'Bukhari', number: 2225, keyPhrase: 'إن أبيت إلا أن تصنع، فعليك بهذا الشجر، كل شىء ليس فيه روح' },
+      { collection: 'Muslim', number: 2110, keyPhrase: 'إن كنت لا بد فاعلا فاصنع الشجر وما لا نفس له' },
       { collection: 'Bukhari', number: 5950, keyPhrase: 'أشد الناس عذابا عند الله يوم القيامة المصورون' },
       { collection: 'Muslim', number: 2109, keyPhrase: 'إن أشد الناس عذابا يوم القيامة المصورون' },
     ],
@@ -156,12 +164,20 @@ export const MODESTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2322, keyPhrase: 'إلا كلب حرث أو ماشية' },
-      { collection: 'Muslim', number: 1575, keyPhrase: 'فإنه ينقص من أجره قيراطان كل يوم' },
+      {
+        collection: 'Bukhari',
+        number: 2322,
+        keyPhrase: 'من أمسك كلبا فإنه ينقص كل يوم من عمله قيراط، إلا كلب حرث أو ماشية',
+      },
+      {
+        collection: 'Muslim',
+        number: 1575,
+        keyPhrase: 'من اتخذ كلبا إلا كلب ماشية أو صيد أو زرع انتقص من أجره كل يوم قيراط',
+      },
     ],
     summary: {
-      en: "Keeping a dog reduces a person's reward each day, unless it is for hunting, livestock or farmland.",
-      ar: 'اقتناء الكلب يُنقص من ثواب صاحبه يوميًا، إلا ما كان للصيد أو الماشية أو الزرع.',
+      en: "The Prophet said that keeping a dog reduces a person's reward each day, unless it is for hunting, livestock or farmland.",
+      ar: 'أخبر النبي ﷺ أن اقتناء الكلب يُنقص من ثواب صاحبه يوميًا، إلا ما كان للصيد أو الماشية أو الزرع.',
     },
     schoolsDiffer: true,
   },
@@ -182,7 +198,11 @@ export const MODESTY_TOPICS: GuideTopic[] = [
       { collection: 'Bukhari', number: 2363, keyPhrase: 'في كل كبد رطبة أجر' },
       { collection: 'Muslim', number: 2244, keyPhrase: 'في كل كبد رطبة أجر' },
       { collection: 'Bukhari', number: 3318, keyPhrase: 'دخلت امرأة النار في هرة ربطتها، فلم تطعمها' },
-      { collection: 'Muslim', number: 2619, keyPhrase: 'دخلت امرأة النار في هرة ربطتها' },
+      {
+        collection: 'Muslim',
+        number: 2619,
+        keyPhrase: 'دخلت امرأة النار في هرة ربطتها فلا هي أطعمتها ولا هي أرسلتها تأكل من خشاش الأرض حتى ماتت هزلا',
+      },
     ],
     summary: {
       en: 'A man was forgiven for giving water to a thirsty dog, and there is reward in serving any living creature. A woman entered the Fire over a cat she tied up and starved.',

@@ -15,7 +15,13 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
       ar: ['ما حكم صلاة الجمعة', 'عقوبة ترك الجمعة', 'ما رحت صلاة الجمعة كم مرة', 'حكم البيع والعمل وقت الجمعة'],
     },
     verses: ['62:9-10'],
-    hadith: [{ collection: 'Muslim', number: 865, keyPhrase: 'عن ودعهم الجمعات أو ليختمن الله على قلوبهم' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 865,
+        keyPhrase: 'لينتهين أقوام عن ودعهم الجمعات أو ليختمن الله على قلوبهم ثم ليكونن من الغافلين',
+      },
+    ],
     summary: {
       en: 'The verses command believers to leave trade and go when the Friday call is made, and to seek their livelihood once the prayer ends. The Prophet warned that those who keep abandoning it will have their hearts sealed.',
       ar: 'تأمر الآيتان المؤمنين بترك البيع والتوجه إلى الصلاة عند نداء الجمعة، ثم بطلب الرزق بعد انقضائها. وحذّر النبي ﷺ المستمرين على تركها من الختم على القلوب.',
@@ -38,9 +44,9 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 877, keyPhrase: 'إذا جاء أحدكم الجمعة فليغتسل' },
       { collection: 'Muslim', number: 844, keyPhrase: 'إذا أراد أحدكم أن يأتي الجمعة فليغتسل' },
-      { collection: 'Bukhari', number: 883, keyPhrase: 'غفر له ما بينه وبين الجمعة الأخرى' },
-      { collection: 'Bukhari', number: 934, keyPhrase: 'لصاحبك يوم الجمعة أنصت. والإمام يخطب فقد لغوت' },
-      { collection: 'Muslim', number: 851, keyPhrase: 'أنصت . يوم الجمعة والإمام يخطب فقد لغوت' },
+      { collection: 'Bukhari', number: 883, keyPhrase: 'ثم ينصت إذا تكلم الإمام' },
+      { collection: 'Bukhari', number: 934, keyPhrase: 'إذا قلت لصاحبك يوم الجمعة أنصت. والإمام يخطب فقد لغوت' },
+      { collection: 'Muslim', number: 851, keyPhrase: 'إذا قلت لصاحبك أنصت . يوم الجمعة والإمام يخطب فقد لغوت' },
     ],
     summary: {
       en: 'The Prophet told those coming to Friday prayer to bathe. Whoever bathes, uses oil or perfume, does not push between people, prays and listens to the imam is forgiven from one Friday to the other. Even hushing a neighbour during the sermon counts as idle talk.',
@@ -67,9 +73,17 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 935, keyPhrase: 'يسأل الله تعالى شيئا إلا أعطاه إياه' },
-      { collection: 'Muslim', number: 852, keyPhrase: 'يسأل الله شيئا إلا أعطاه إياه' },
-      { collection: 'Muslim', number: 853, keyPhrase: 'بين أن يجلس الإمام إلى أن تقضى الصلاة' },
+      {
+        collection: 'Bukhari',
+        number: 935,
+        keyPhrase: 'فيه ساعة لا يوافقها عبد مسلم، وهو قائم يصلي، يسأل الله تعالى شيئا إلا أعطاه إياه',
+      },
+      {
+        collection: 'Muslim',
+        number: 852,
+        keyPhrase: 'إن في الجمعة لساعة لا يوافقها مسلم قائم يصلي يسأل الله خيرا إلا أعطاه إياه',
+      },
+      { collection: 'Muslim', number: 853, keyPhrase: 'هي ما بين أن يجلس الإمام إلى أن تقضى الصلاة' },
     ],
     summary: {
       en: "Friday has a short period in which a Muslim who is praying is given what he asks of Allah. A narration in Muslim puts it between the imam's sitting down and the end of the prayer.",
@@ -96,9 +110,13 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 444, keyPhrase: 'فليركع ركعتين قبل أن يجلس' },
-      { collection: 'Muslim', number: 714, keyPhrase: 'فليركع ركعتين قبل أن يجلس' },
-      { collection: 'Muslim', number: 713, keyPhrase: 'اللهم افتح لي أبواب رحمتك' },
+      { collection: 'Bukhari', number: 444, keyPhrase: 'إذا دخل أحدكم المسجد فليركع ركعتين قبل أن يجلس' },
+      { collection: 'Muslim', number: 714, keyPhrase: 'إذا دخل أحدكم المسجد فليركع ركعتين قبل أن يجلس' },
+      {
+        collection: 'Muslim',
+        number: 713,
+        keyPhrase: 'إذا دخل أحدكم المسجد فليقل اللهم افتح لي أبواب رحمتك . وإذا خرج فليقل اللهم إني أسألك من فضلك',
+      },
     ],
     summary: {
       en: "Someone entering the mosque is told to ask Allah for His mercy and to pray two rakahs before sitting. On leaving he asks for Allah's bounty.",
@@ -153,8 +171,16 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 855, keyPhrase: 'من أكل ثوما أو بصلا فليعتزلنا' },
-      { collection: 'Muslim', number: 564, keyPhrase: 'فإن الملائكة تأذى مما يتأذى منه الإنس' },
+      {
+        collection: 'Bukhari',
+        number: 855,
+        keyPhrase: 'من أكل ثوما أو بصلا فليعتزلنا أو قال فليعتزل مسجدنا، وليقعد في بيته',
+      },
+      {
+        collection: 'Muslim',
+        number: 564,
+        keyPhrase: 'من أكل البصل والثوم والكراث - فلا يقربن مسجدنا فإن الملائكة تتأذى مما يتأذى منه بنو آدم',
+      },
     ],
     summary: {
       en: 'The Prophet told anyone who had eaten garlic or onion to stay away from the mosque, since what offends people also offends the angels.',
@@ -181,10 +207,26 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1189, keyPhrase: 'لا تشد الرحال إلا إلى ثلاثة مساجد' },
-      { collection: 'Muslim', number: 1397, keyPhrase: 'لا تشد الرحال إلا إلى ثلاثة مساجد' },
-      { collection: 'Bukhari', number: 1190, keyPhrase: 'صلاة في مسجدي هذا خير من ألف صلاة' },
-      { collection: 'Muslim', number: 1394, keyPhrase: 'صلاة في مسجدي هذا أفضل من ألف صلاة' },
+      {
+        collection: 'Bukhari',
+        number: 1189,
+        keyPhrase: 'لا تشد الرحال إلا إلى ثلاثة مساجد المسجد الحرام، ومسجد الرسول صلى الله عليه وسلم ومسجد الأقصى',
+      },
+      {
+        collection: 'Muslim',
+        number: 1397,
+        keyPhrase: 'لا تشد الرحال إلا إلى ثلاثة مساجد مسجدي هذا ومسجد الحرام ومسجد الأقصى',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1190,
+        keyPhrase: 'صلاة في مسجدي هذا خير من ألف صلاة فيما سواه إلا المسجد الحرام',
+      },
+      {
+        collection: 'Muslim',
+        number: 1394,
+        keyPhrase: 'صلاة في مسجدي هذا أفضل من ألف صلاة فيما سواه إلا المسجد الحرام',
+      },
     ],
     summary: {
       en: 'The Prophet singled out three mosques for journeys: the Sacred Mosque, his own mosque and al-Aqsa. A prayer in his mosque is better than a thousand elsewhere, apart from the Sacred Mosque.',
@@ -206,8 +248,12 @@ export const MOSQUES_AND_FRIDAY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 450, keyPhrase: 'بنى الله له مثله في الجنة' },
-      { collection: 'Muslim', number: 533, keyPhrase: 'بنى الله له بيتا في الجنة' },
+      {
+        collection: 'Bukhari',
+        number: 450,
+        keyPhrase: 'من بنى مسجدا قال بكير حسبت أنه قال يبتغي به وجه الله، بنى الله له مثله في الجنة',
+      },
+      { collection: 'Muslim', number: 533, keyPhrase: 'من بنى مسجدا لله بنى الله له في الجنة مثله' },
     ],
     summary: {
       en: "Whoever builds a mosque for Allah's sake is promised that Allah will build him a house in Paradise.",

@@ -67,10 +67,14 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     verses: ['4:103'],
     hadith: [
       { collection: 'Muslim', number: 612, keyPhrase: 'فإذا صليتم العشاء فإنه وقت إلى نصف الليل' },
-      { collection: 'Bukhari', number: 579, keyPhrase: 'ركعة قبل أن تطلع الشمس فقد أدرك الصبح' },
-      { collection: 'Muslim', number: 608, keyPhrase: 'قبل أن تغرب الشمس فقد أدرك العصر' },
-      { collection: 'Bukhari', number: 527, keyPhrase: 'العمل أحب إلى الله قال الصلاة على وقتها' },
-      { collection: 'Muslim', number: 85, keyPhrase: 'الأعمال أحب إلى الله قال الصلاة على وقتها' },
+      { collection: 'Bukhari', number: 579, keyPhrase: 'من أدرك من الصبح ركعة قبل أن تطلع الشمس فقد أدرك الصبح' },
+      { collection: 'Muslim', number: 608, keyPhrase: 'ومن أدرك ركعة من العصر قبل أن تغرب الشمس فقد أدرك العصر' },
+      {
+        collection: 'Bukhari',
+        number: 527,
+        keyPhrase: 'سألت النبي صلى الله عليه وسلم أى العمل أحب إلى الله قال الصلاة على وقتها',
+      },
+      { collection: 'Muslim', number: 85, keyPhrase: 'أى الأعمال أحب إلى الله قال الصلاة على وقتها' },
     ],
     summary: {
       en: 'The hadith gives Fajr until sunrise, Dhuhr until Asr, Asr until the sun yellows, Maghrib until twilight fades and Isha until the middle of the night. One rakah before sunrise catches Fajr, and one before sunset catches Asr. Praying on time was named the deed Allah loves most.',
@@ -99,7 +103,7 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 597, keyPhrase: 'من نسي صلاة فليصل إذا ذكرها' },
-      { collection: 'Muslim', number: 684, keyPhrase: 'أو نام عنها فكفارتها أن يصليها إذا ذكرها' },
+      { collection: 'Muslim', number: 684, keyPhrase: 'من نسي صلاة أو نام عنها فكفارتها أن يصليها إذا ذكرها' },
     ],
     summary: {
       en: 'Whoever forgets a prayer or sleeps through it prays it on remembering. No other expiation is due.',
@@ -126,13 +130,23 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 586, keyPhrase: 'ولا صلاة بعد العصر حتى تغيب الشمس' },
+      {
+        collection: 'Bukhari',
+        number: 586,
+        keyPhrase: 'لا صلاة بعد الصبح حتى ترتفع الشمس، ولا صلاة بعد العصر حتى تغيب الشمس',
+      },
       { collection: 'Muslim', number: 827, keyPhrase: 'لا صلاة بعد صلاة العصر حتى تغرب الشمس' },
-      { collection: 'Muslim', number: 831, keyPhrase: 'ينهانا أن نصلي فيهن' },
+      {
+        collection: 'Muslim',
+        number: 831,
+        keyPhrase: 'ثلاث ساعات كان رسول الله صلى الله عليه وسلم ينهانا أن نصلي فيهن أو أن نقبر فيهن موتانا',
+      },
+      { collection: 'Bukhari', number: 597, keyPhrase: 'من نسي صلاة فليصل إذا ذكرها، لا كفارة لها إلا ذلك' },
+      { collection: 'Bukhari', number: 579, keyPhrase: 'ومن أدرك ركعة من العصر قبل أن تغرب الشمس فقد أدرك العصر' },
     ],
     summary: {
-      en: 'The Prophet forbade praying after Fajr until the sun is up and after Asr until it sets. He also forbade it while the sun is rising, at its highest point, and setting.',
-      ar: 'ورد النهي عن الصلاة من بعد الفجر إلى ارتفاع الشمس، ومن بعد العصر إلى غروبها، وكذلك عند طلوعها واستوائها وميلها للغروب.',
+      en: 'The Prophet forbade praying after the Fajr prayer until the sun is up and after the Asr prayer until it sets, and while the sun is rising, at its highest point, and setting. He also said that a forgotten prayer is prayed on remembering it, and that one rakah before sunrise catches Fajr and one before sunset catches Asr.',
+      ar: 'نهى النبي ﷺ عن الصلاة عقب صلاة الفجر إلى ارتفاع الشمس، وعقب صلاة العصر إلى غروبها، وعند طلوعها واستوائها وميلها للغروب. وأخبر أيضًا أن الصلاة المنسية تؤدّى عند تذكرها، وأن الفجر يُدرَك بركعة قبل الشروق والعصر بركعة قبل الغروب.',
     },
     schoolsDiffer: true,
   },
@@ -150,9 +164,21 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 657, keyPhrase: 'ولو يعلمون ما فيهما لأتوهما ولو حبوا' },
-      { collection: 'Muslim', number: 651, keyPhrase: 'ولو يعلمون ما فيهما لأتوهما ولو حبوا' },
-      { collection: 'Muslim', number: 656, keyPhrase: 'صلى الصبح في جماعة فكأنما صلى الليل كله' },
+      {
+        collection: 'Bukhari',
+        number: 657,
+        keyPhrase: 'ليس صلاة أثقل على المنافقين من الفجر والعشاء، ولو يعلمون ما فيهما لأتوهما ولو حبوا',
+      },
+      {
+        collection: 'Muslim',
+        number: 651,
+        keyPhrase: 'إن أثقل صلاة على المنافقين صلاة العشاء وصلاة الفجر ولو يعلمون ما فيهما لأتوهما ولو حبوا',
+      },
+      {
+        collection: 'Muslim',
+        number: 656,
+        keyPhrase: 'من صلى العشاء في جماعة فكأنما قام نصف الليل ومن صلى الصبح في جماعة فكأنما صلى الليل كله',
+      },
     ],
     summary: {
       en: 'Fajr and Isha weigh most on the hypocrites, who would crawl to them if they knew their worth. Isha in congregation is like praying half the night, and Fajr in congregation like praying all of it.',
@@ -179,12 +205,21 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: ['2:144'],
     hadith: [
-      { collection: 'Bukhari', number: 400, keyPhrase: 'فإذا أراد الفريضة نزل فاستقبل القبلة' },
-      { collection: 'Muslim', number: 700, keyPhrase: 'غير أنه لا يصلي عليها المكتوبة' },
+      {
+        collection: 'Bukhari',
+        number: 400,
+        keyPhrase: 'كان رسول الله صلى الله عليه وسلم يصلي على راحلته حيث توجهت، فإذا أراد الفريضة نزل فاستقبل القبلة',
+      },
+      {
+        collection: 'Muslim',
+        number: 700,
+        keyPhrase:
+          'كان رسول الله صلى الله عليه وسلم يسبح على الراحلة قبل أى وجه توجه ويوتر عليها غير أنه لا يصلي عليها المكتوبة',
+      },
     ],
     summary: {
-      en: 'The verse commands turning towards the Sacred Mosque wherever one is. The Prophet prayed on his mount whichever way it went, but for an obligatory prayer he got down and faced the qibla. These texts do not address being unable to get down, as on a plane.',
-      ar: 'تأمر الآية بالتوجه نحو المسجد الحرام من أي مكان. وكان النبي ﷺ يصلي راكبًا إلى أي جهة سارت دابته، أما الفريضة فكان ينزل لها ويتجه إلى القبلة. ولا تتناول هذه النصوص من يتعذر عليه النزول كراكب الطائرة.',
+      en: 'The verse commands turning towards the Sacred Mosque wherever one is. The Prophet prayed voluntary prayers on his mount whichever way it went, but for an obligatory prayer he got down and faced the qibla. These texts do not address being unable to get down, as on a plane.',
+      ar: 'تأمر الآية بالتوجه نحو المسجد الحرام من أي مكان. وكان النبي ﷺ يصلي النافلة راكبًا إلى أي جهة سارت دابته، أما الفريضة فكان ينزل لها ويتجه إلى القبلة. ولا تتناول هذه النصوص من يتعذر عليه النزول كراكب الطائرة.',
     },
     schoolsDiffer: true,
   },
@@ -207,14 +242,14 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
     },
     verses: ['7:31'],
     hadith: [
-      { collection: 'Bukhari', number: 359, keyPhrase: 'في الثوب الواحد، ليس على عاتقيه شىء' },
-      { collection: 'Muslim', number: 516, keyPhrase: 'في الثوب الواحد ليس على عاتقيه منه شىء' },
-      { collection: 'Bukhari', number: 386, keyPhrase: 'يصلي في نعليه قال نعم' },
-      { collection: 'Muslim', number: 555, keyPhrase: 'يصلي في النعلين قال نعم' },
+      { collection: 'Bukhari', number: 359, keyPhrase: 'لا يصلي أحدكم في الثوب الواحد، ليس على عاتقيه شىء' },
+      { collection: 'Muslim', number: 516, keyPhrase: 'لا يصلي أحدكم في الثوب الواحد ليس على عاتقيه منه شىء' },
+      { collection: 'Bukhari', number: 386, keyPhrase: 'أكان النبي صلى الله عليه وسلم يصلي في نعليه قال نعم' },
+      { collection: 'Muslim', number: 555, keyPhrase: 'أكان رسول الله صلى الله عليه وسلم يصلي في النعلين قال نعم' },
     ],
     summary: {
-      en: 'The verse tells people to dress well at every place of prayer. The Prophet forbade praying in a single garment with none of it on the shoulders, and Anas confirms that he prayed in his sandals.',
-      ar: 'تأمر الآية بأخذ الزينة عند المساجد. ونهى النبي ﷺ عن الصلاة بثوب واحد لا يستر شيئًا من الكتفين، وأكد أنس أنه ﷺ صلى منتعلًا.',
+      en: 'The verse tells people to dress well at every place of prayer. The Prophet forbade praying in a single garment with none of it on the shoulders, and Anas confirms that he prayed in his sandals. These texts do not set out all that must be covered in prayer.',
+      ar: 'تأمر الآية بأخذ الزينة عند المساجد. ونهى النبي ﷺ عن الصلاة بثوب واحد لا يستر شيئًا من الكتفين، وأكد أنس أنه ﷺ صلى منتعلًا. ولا تبيّن هذه النصوص كل ما يجب ستره في الصلاة.',
     },
     schoolsDiffer: true,
   },
@@ -260,7 +295,9 @@ export const PRAYER_BASICS_TOPICS: GuideTopic[] = [
       ar: ['كيف يصلي المريض', 'حكم الصلاة جالسا على الكرسي', 'ما اقدر اوقف في الصلاة', 'هل أصلي وأنا مستلق على السرير'],
     },
     verses: [],
-    hadith: [{ collection: 'Bukhari', number: 1117, keyPhrase: 'صل قائما، فإن لم تستطع فقاعدا' }],
+    hadith: [
+      { collection: 'Bukhari', number: 1117, keyPhrase: 'صل قائما، فإن لم تستطع فقاعدا، فإن لم تستطع فعلى جنب' },
+    ],
     summary: {
       en: 'The Prophet told a Companion who was ill to pray standing, or sitting if he could not stand, or on his side if he could not sit.',
       ar: 'أرشد النبي ﷺ صحابيًا مريضًا إلى الصلاة واقفًا، وعند العجز جالسًا، وعند العجز عن الجلوس مضطجعًا على جنبه.',

@@ -16,14 +16,33 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 571, keyPhrase: 'فليطرح الشك وليبن على ما استيقن' },
-      { collection: 'Bukhari', number: 1224, keyPhrase: 'كبر قبل التسليم فسجد سجدتين' },
-      { collection: 'Muslim', number: 570, keyPhrase: 'فسجد سجدتين وهو جالس قبل التسليم' },
-      { collection: 'Bukhari', number: 1226, keyPhrase: 'فسجد سجدتين بعد ما سلم' },
+      {
+        collection: 'Muslim',
+        number: 571,
+        keyPhrase:
+          'إذا شك أحدكم في صلاته فلم يدر كم صلى ثلاثا أم أربعا فليطرح الشك وليبن على ما استيقن ثم يسجد سجدتين قبل أن يسلم',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1224,
+        keyPhrase: 'فلما قضى صلاته ونظرنا تسليمه كبر قبل التسليم فسجد سجدتين وهو جالس ثم سلم',
+      },
+      {
+        collection: 'Muslim',
+        number: 570,
+        keyPhrase:
+          'فلما أتم صلاته سجد سجدتين يكبر في كل سجدة وهو جالس قبل أن يسلم وسجدهما الناس معه مكان ما نسي من الجلوس',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1226,
+        keyPhrase: 'صلى الظهر خمسا فقيل له أزيد في الصلاة فقال وما ذاك . قال صليت خمسا. فسجد سجدتين بعد ما سلم',
+      },
+      { collection: 'Bukhari', number: 1227, keyPhrase: 'فصلى ركعتين أخريين ثم سجد سجدتين' },
     ],
     summary: {
-      en: 'The Prophet told someone unsure whether he has prayed three or four rakahs to continue from what he is sure of and prostrate twice before the salam. When he himself rose after two rakahs without sitting, he finished the prayer and prostrated twice before the salam. Told once that he had prayed five rakahs, he prostrated twice after the salam.',
-      ar: 'أرشد النبي ﷺ من تردد بين ثلاث ركعات وأربع إلى الأخذ بالمتيقن ثم السجود مرتين قبل السلام. ولما قام هو بعد ركعتين دون جلوس أتم صلاته وسجد مرتين قبل السلام. ولما أُخبر مرة أنه صلى خمسًا سجدهما بعد السلام.',
+      en: 'The Prophet told someone unsure whether he has prayed three or four rakahs to continue from what he is sure of and prostrate twice before the salam. When he himself rose after two rakahs without sitting, he finished the prayer and prostrated twice before the salam. Told once that he had prayed five rakahs, he prostrated twice after the salam; when he had ended a prayer two rakahs early, he prayed them and then prostrated twice.',
+      ar: 'أرشد النبي ﷺ من تردد بين ثلاث ركعات وأربع إلى الأخذ بالمتيقن ثم السجود مرتين قبل السلام. ولما قام هو بعد ركعتين دون جلوس أتم صلاته وسجد مرتين قبل السلام. ولما أُخبر مرة أنه صلى خمسًا سجدهما بعد السلام، ولما سلّم وقد بقيت ركعتان صلاهما ثم سجد مرتين.',
     },
     schoolsDiffer: true,
   },
@@ -42,8 +61,17 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: ['23:1-2'],
     hadith: [
-      { collection: 'Muslim', number: 2203, keyPhrase: 'فإذا أحسسته فتعوذ بالله منه' },
-      { collection: 'Bukhari', number: 751, keyPhrase: 'هو اختلاس يختلسه الشيطان من صلاة العبد' },
+      {
+        collection: 'Muslim',
+        number: 2203,
+        keyPhrase: 'ذاك شيطان يقال له خنزب فإذا أحسسته فتعوذ بالله منه واتفل على يسارك ثلاثا',
+      },
+      {
+        collection: 'Bukhari',
+        number: 751,
+        keyPhrase:
+          'سألت رسول الله صلى الله عليه وسلم عن الالتفات في الصلاة فقال هو اختلاس يختلسه الشيطان من صلاة العبد',
+      },
     ],
     summary: {
       en: "The verses declare successful the believers who are humble in prayer. The Prophet told a man whose prayer Satan was confusing to seek refuge in Allah and spit lightly to his left three times. He described looking around as Satan's theft from a person's prayer.",
@@ -71,7 +99,12 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Muslim', number: 539, keyPhrase: 'فأمرنا بالسكوت ونهينا عن الكلام' },
-      { collection: 'Bukhari', number: 4534, keyPhrase: 'أخاه في حاجته حتى نزلت هذه الآية' },
+      {
+        collection: 'Bukhari',
+        number: 4534,
+        keyPhrase:
+          'كنا نتكلم في الصلاة يكلم أحدنا أخاه في حاجته حتى نزلت هذه الآية {حافظوا على الصلوات والصلاة الوسطى وقوموا لله قانتين} فأمرنا بالسكوت',
+      },
     ],
     summary: {
       en: 'Zayd ibn Arqam says the Companions used to speak to one another during prayer until a verse was revealed. They were then ordered to be silent and forbidden to talk.',
@@ -98,8 +131,12 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 516, keyPhrase: 'كان يصلي وهو حامل أمامة' },
-      { collection: 'Muslim', number: 543, keyPhrase: 'فإذا قام حملها وإذا سجد وضعها' },
+      { collection: 'Bukhari', number: 516, keyPhrase: 'كان يصلي وهو حامل أمامة بنت زينب' },
+      {
+        collection: 'Muslim',
+        number: 543,
+        keyPhrase: 'رأيت رسول الله صلى الله عليه وسلم يصلي للناس وأمامة بنت أبي العاص على عنقه فإذا سجد وضعها',
+      },
     ],
     summary: {
       en: 'The Prophet prayed carrying his granddaughter Umamah, putting her down to prostrate and picking her up when he stood.',
@@ -124,12 +161,12 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 560, keyPhrase: 'لا صلاة بحضرة الطعام ولا وهو يدافعه الأخبثان' },
       { collection: 'Bukhari', number: 673, keyPhrase: 'إذا وضع عشاء أحدكم وأقيمت الصلاة فابدءوا بالعشاء' },
       { collection: 'Muslim', number: 559, keyPhrase: 'إذا وضع عشاء أحدكم وأقيمت الصلاة فابدءوا بالعشاء' },
-      { collection: 'Bukhari', number: 212, keyPhrase: 'إذا نعس أحدكم وهو يصلي فليرقد' },
-      { collection: 'Muslim', number: 786, keyPhrase: 'إذا نعس أحدكم في الصلاة فليرقد' },
+      { collection: 'Bukhari', number: 212, keyPhrase: 'إذا نعس أحدكم وهو يصلي فليرقد حتى يذهب عنه النوم' },
+      { collection: 'Muslim', number: 786, keyPhrase: 'إذا نعس أحدكم في الصلاة فليرقد حتى يذهب عنه النوم' },
     ],
     summary: {
-      en: 'The Prophet said to begin with supper when it is served as prayer starts, and not to pray with food waiting or while resisting the need for the toilet. Someone who grows drowsy in prayer is told to sleep it off, since he may not know what he is saying.',
-      ar: 'أرشد النبي ﷺ إلى تقديم العَشاء إذا قُدّم عند الإقامة، وإلى عدم الصلاة مع حضور الأكل أو مدافعة البول والغائط. ومن غلبه النعاس في صلاته أُمر بالنوم إلى أن يزول عنه، لأنه قد لا يعي ما يقول.',
+      en: 'The Prophet said to begin with supper when it is served as prayer starts, and not to pray with food waiting or while resisting the need for the toilet. Someone who grows drowsy in prayer is told to sleep it off, since he may not know what he is saying. These texts do not address a prayer whose time is about to end.',
+      ar: 'أرشد النبي ﷺ إلى تقديم العَشاء إذا قُدّم عند الإقامة، وإلى عدم الصلاة مع حضور الأكل أو مدافعة البول والغائط. ومن غلبه النعاس في صلاته أُمر بالنوم إلى أن يزول عنه، لأنه قد لا يعي ما يقول. ولا تتناول هذه النصوص الصلاة التي يوشك وقتها أن يخرج.',
     },
     schoolsDiffer: false,
   },
@@ -147,8 +184,16 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 510, keyPhrase: 'لو يعلم المار بين يدى المصلي ماذا عليه' },
-      { collection: 'Muslim', number: 507, keyPhrase: 'لو يعلم المار بين يدى المصلي ماذا عليه' },
+      {
+        collection: 'Bukhari',
+        number: 510,
+        keyPhrase: 'لو يعلم المار بين يدى المصلي ماذا عليه لكان أن يقف أربعين خيرا له من أن يمر بين يديه',
+      },
+      {
+        collection: 'Muslim',
+        number: 507,
+        keyPhrase: 'لو يعلم المار بين يدى المصلي ماذا عليه لكان أن يقف أربعين خيرا له من أن يمر بين يديه',
+      },
     ],
     summary: {
       en: 'If a person knew the burden of crossing in front of someone praying, waiting for forty would be better for him. The narrator did not know whether days, months or years were meant.',
@@ -172,10 +217,15 @@ export const PRAYER_MISTAKES_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1203, keyPhrase: 'التسبيح للرجال والتصفيق للنساء' },
       { collection: 'Muslim', number: 422, keyPhrase: 'التسبيح للرجال والتصفيق للنساء' },
+      {
+        collection: 'Muslim',
+        number: 421,
+        keyPhrase: 'من نابه شىء في صلاته فليسبح فإنه إذا سبح التفت إليه وإنما التصفيح للنساء',
+      },
     ],
     summary: {
-      en: 'The Prophet assigned saying the tasbih to men and clapping to women.',
-      ar: 'جعل النبي ﷺ للرجال أن يسبحوا وللنساء أن يصفقن.',
+      en: 'When something arises during prayer, the Prophet assigned saying the tasbih to men and clapping to women.',
+      ar: 'جعل النبي ﷺ للرجال أن يسبحوا وللنساء أن يصفقن إذا عرض أمر في الصلاة.',
     },
     schoolsDiffer: true,
   },

@@ -16,12 +16,24 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 757, keyPhrase: 'ثم اركع حتى تطمئن راكعا' },
-      { collection: 'Muslim', number: 397, keyPhrase: 'إذا قمت إلى الصلاة فكبر' },
+      {
+        collection: 'Bukhari',
+        number: 757,
+        keyPhrase:
+          'إذا قمت إلى الصلاة فكبر، ثم اقرأ ما تيسر معك من القرآن، ثم اركع حتى تطمئن راكعا، ثم ارفع حتى تعتدل قائما',
+      },
+      { collection: 'Muslim', number: 397, keyPhrase: 'إذا قمت إلى الصلاة فأسبغ الوضوء ثم استقبل القبلة فكبر' },
+      {
+        collection: 'Bukhari',
+        number: 6251,
+        keyPhrase: 'ثم اسجد حتى تطمئن ساجدا، ثم ارفع حتى تطمئن جالسا، ثم اسجد حتى تطمئن ساجدا',
+      },
+      { collection: 'Bukhari', number: 756, keyPhrase: 'لا صلاة لمن لم يقرأ بفاتحة الكتاب' },
+      { collection: 'Muslim', number: 498, keyPhrase: 'وكان يختم الصلاة بالتسليم' },
     ],
     summary: {
-      en: 'The Prophet had a man repeat his prayer and then taught him: say the takbir, recite what Quran you can, bow, stand upright, prostrate and sit, settling in each position. He told him to do so throughout the prayer.',
-      ar: 'أمر النبي ﷺ رجلًا بإعادة صلاته ثم علّمه: التكبير، وقراءة المتيسر من القرآن، والركوع، والاعتدال، والسجود، والجلوس، مع الطمأنينة، وأن يلتزم ذلك في الصلاة جميعها.',
+      en: 'The Prophet had a man repeat his prayer and then taught him: make wudu, face the qibla, say the takbir, recite what Quran you can, bow, stand upright, prostrate, sit and prostrate again, settling in each position, and do so throughout the prayer. Another hadith denies the prayer of someone who omits al-Fatihah. Aishah adds that he said the tashahhud after every two rakahs and ended the prayer with the salam.',
+      ar: 'أمر النبي ﷺ رجلًا بإعادة صلاته ثم علّمه: الوضوء، واستقبال القبلة، والتكبير، وقراءة المتيسر من القرآن، والركوع، والاعتدال، والسجود، والجلوس، والسجود ثانية، مع الطمأنينة، وأن يلتزم ذلك في الصلاة جميعها. وينفي حديث آخر صلاة من ترك الفاتحة. وذكرت عائشة أنه كان يتشهد بعد كل ركعتين وينهي صلاته بالسلام.',
     },
     schoolsDiffer: true,
   },
@@ -39,8 +51,18 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 744, keyPhrase: 'اللهم باعد بيني وبين خطاياى' },
-      { collection: 'Muslim', number: 598, keyPhrase: 'اللهم باعد بيني وبين خطاياى' },
+      {
+        collection: 'Bukhari',
+        number: 744,
+        keyPhrase:
+          'اللهم باعد بيني وبين خطاياى كما باعدت بين المشرق والمغرب، اللهم نقني من الخطايا كما ينقى الثوب الأبيض من الدنس، اللهم اغسل خطاياى بالماء والثلج والبرد',
+      },
+      {
+        collection: 'Muslim',
+        number: 598,
+        keyPhrase:
+          'اللهم باعد بيني وبين خطاياى كما باعدت بين المشرق والمغرب اللهم نقني من خطاياى كما ينقى الثوب الأبيض من الدنس اللهم اغسلني من خطاياى بالثلج والماء والبرد',
+      },
     ],
     summary: {
       en: 'Between the takbir and the recitation the Prophet paused briefly, asking Allah to put his sins far from him and to cleanse and wash him of them.',
@@ -62,9 +84,23 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 735, keyPhrase: 'كان يرفع يديه حذو منكبيه' },
-      { collection: 'Muslim', number: 390, keyPhrase: 'رفع يديه حتى يحاذي منكبيه' },
-      { collection: 'Bukhari', number: 740, keyPhrase: 'اليد اليمنى على ذراعه اليسرى في الصلاة' },
+      {
+        collection: 'Bukhari',
+        number: 735,
+        keyPhrase:
+          'كان يرفع يديه حذو منكبيه إذا افتتح الصلاة، وإذا كبر للركوع، وإذا رفع رأسه من الركوع رفعهما كذلك أيضا',
+      },
+      {
+        collection: 'Muslim',
+        number: 390,
+        keyPhrase:
+          'إذا افتتح الصلاة رفع يديه حتى يحاذي منكبيه وقبل أن يركع وإذا رفع من الركوع ولا يرفعهما بين السجدتين',
+      },
+      {
+        collection: 'Bukhari',
+        number: 740,
+        keyPhrase: 'كان الناس يؤمرون أن يضع الرجل اليد اليمنى على ذراعه اليسرى في الصلاة',
+      },
       { collection: 'Muslim', number: 401, keyPhrase: 'ثم وضع يده اليمنى على اليسرى' },
     ],
     summary: {
@@ -123,10 +159,15 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 772, keyPhrase: 'ثم سجد فقال سبحان ربي الأعلى' },
+      {
+        collection: 'Muslim',
+        number: 772,
+        keyPhrase:
+          'ثم ركع فجعل يقول سبحان ربي العظيم . فكان ركوعه نحوا من قيامه ثم قال سمع الله لمن حمده . ثم قام طويلا قريبا مما ركع ثم سجد فقال سبحان ربي الأعلى',
+      },
       { collection: 'Bukhari', number: 794, keyPhrase: 'سبحانك اللهم ربنا وبحمدك، اللهم اغفر لي' },
       { collection: 'Muslim', number: 484, keyPhrase: 'سبحانك اللهم ربنا وبحمدك اللهم اغفر لي' },
-      { collection: 'Muslim', number: 482, keyPhrase: 'أقرب ما يكون العبد من ربه وهو ساجد' },
+      { collection: 'Muslim', number: 482, keyPhrase: 'أقرب ما يكون العبد من ربه وهو ساجد فأكثروا الدعاء' },
     ],
     summary: {
       en: 'The Prophet glorified his Lord as the Magnificent when bowing and as the Most High when prostrating, and in both he also praised Allah and asked forgiveness. On rising he declared that Allah hears those who praise Him. He urged much supplication in prostration, when a servant is nearest to his Lord.',
@@ -148,8 +189,17 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 812, keyPhrase: 'أمرت أن أسجد على سبعة أعظم' },
-      { collection: 'Muslim', number: 490, keyPhrase: 'الكفين والركبتين والقدمين والجبهة' },
+      {
+        collection: 'Bukhari',
+        number: 812,
+        keyPhrase:
+          'أمرت أن أسجد على سبعة أعظم على الجبهة وأشار بيده على أنفه واليدين، والركبتين وأطراف القدمين، ولا نكفت الثياب والشعر',
+      },
+      {
+        collection: 'Muslim',
+        number: 490,
+        keyPhrase: 'أمرت أن أسجد على سبع ولا أكفت الشعر ولا الثياب الجبهة والأنف واليدين والركبتين والقدمين',
+      },
     ],
     summary: {
       en: 'The Prophet was commanded to prostrate on seven parts: the forehead (he pointed to his nose as he said it), both hands, both knees and the toes of both feet, and not to tuck up clothes or hair.',
@@ -171,9 +221,19 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 831, keyPhrase: 'فليقل التحيات لله، والصلوات والطيبات' },
+      {
+        collection: 'Bukhari',
+        number: 6265,
+        keyPhrase:
+          'التحيات لله والصلوات والطيبات، السلام عليك أيها النبي ورحمة الله وبركاته، السلام علينا وعلى عباد الله الصالحين، أشهد أن لا إله إلا الله وأشهد أن محمدا عبده ورسوله',
+      },
       { collection: 'Muslim', number: 402, keyPhrase: 'ثم يتخير من المسألة ما شاء' },
-      { collection: 'Muslim', number: 588, keyPhrase: 'إذا تشهد أحدكم فليستعذ بالله من أربع' },
+      {
+        collection: 'Muslim',
+        number: 588,
+        keyPhrase:
+          'إذا تشهد أحدكم فليستعذ بالله من أربع يقول اللهم إني أعوذ بك من عذاب جهنم ومن عذاب القبر ومن فتنة المحيا والممات ومن شر فتنة المسيح الدجال',
+      },
     ],
     summary: {
       en: 'The Prophet taught words for the sitting that honour Allah, send peace on the Prophet, the worshippers and all righteous servants, and end with the two testimonies. One then asks for what one wishes, and seeks refuge from Hell, the punishment of the grave, the trials of life and death, and the Dajjal.',
@@ -195,10 +255,30 @@ export const PRAYER_STEPS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 591, keyPhrase: 'إذا انصرف من صلاته استغفر ثلاثا' },
-      { collection: 'Muslim', number: 597, keyPhrase: 'سبح الله في دبر كل صلاة ثلاثا وثلاثين' },
-      { collection: 'Bukhari', number: 844, keyPhrase: 'لا إله إلا الله وحده لا شريك له' },
-      { collection: 'Muslim', number: 593, keyPhrase: 'لا إله إلا الله وحده لا شريك له' },
+      {
+        collection: 'Muslim',
+        number: 591,
+        keyPhrase:
+          'كان رسول الله صلى الله عليه وسلم إذا انصرف من صلاته استغفر ثلاثا وقال اللهم أنت السلام ومنك السلام تباركت ذا الجلال والإكرام',
+      },
+      {
+        collection: 'Muslim',
+        number: 597,
+        keyPhrase:
+          'من سبح الله في دبر كل صلاة ثلاثا وثلاثين وحمد الله ثلاثا وثلاثين وكبر الله ثلاثا وثلاثين فتلك تسعة وتسعون وقال تمام المائة لا إله إلا الله وحده لا شريك له له الملك وله الحمد وهو على كل شىء قدير غفرت خطاياه',
+      },
+      {
+        collection: 'Bukhari',
+        number: 844,
+        keyPhrase:
+          'لا إله إلا الله وحده لا شريك له، له الملك، وله الحمد، وهو على كل شىء قدير، اللهم لا مانع لما أعطيت، ولا معطي لما منعت، ولا ينفع ذا الجد منك الجد',
+      },
+      {
+        collection: 'Muslim',
+        number: 593,
+        keyPhrase:
+          'لا إله إلا الله وحده لا شريك له له الملك وله الحمد وهو على كل شىء قدير اللهم لا مانع لما أعطيت ولا معطي لما منعت ولا ينفع ذا الجد منك الجد',
+      },
     ],
     summary: {
       en: 'After prayer the Prophet asked forgiveness three times, praised Allah as the source of peace, and declared His oneness. Whoever says tasbih, tahmid and takbir thirty-three times each after every prayer and completes the hundred with the declaration of oneness is promised forgiveness, however many his sins.',

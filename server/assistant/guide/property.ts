@@ -16,12 +16,12 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     },
     verses: ['4:11-12'],
     hadith: [
-      { collection: 'Bukhari', number: 6732, keyPhrase: 'ألحقوا الفرائض بأهلها' },
-      { collection: 'Muslim', number: 1615, keyPhrase: 'ألحقوا الفرائض بأهلها' },
+      { collection: 'Bukhari', number: 6732, keyPhrase: 'ألحقوا الفرائض بأهلها، فما بقي فهو لأولى رجل ذكر' },
+      { collection: 'Muslim', number: 1615, keyPhrase: 'ألحقوا الفرائض بأهلها فما بقي فهو لأولى رجل ذكر' },
     ],
     summary: {
-      en: "After bequests and debts, the verses assign shares: a son takes twice a daughter's, and each parent a sixth when there are children. A husband takes a half and wives a quarter, each halved when the deceased has children. What remains after the fixed shares goes to the nearest male relative.",
-      ar: 'تحدد الآيتان الأنصبة بعد الوصية والدين: للابن ضعف البنت، ولكل من الأبوين سدس مع وجود الولد. وللزوج النصف وللزوجات الربع، ويُنصَّف ذلك إن كان للميت ولد. والباقي بعد الفروض لأقرب الذكور.',
+      en: "After bequests and debts, the verses assign shares: a son takes twice a daughter's, a daughter who is the only child a half, and each parent a sixth when there are children. A husband takes a half and wives a quarter, each halved when the deceased has children. What remains after the fixed shares goes to the nearest male relative; this summary does not cover every heir or case.",
+      ar: 'تحدد الآيتان الأنصبة بعد الوصية والدين: للابن ضعف البنت، وللبنت المنفردة النصف، ولكل من الأبوين سدس مع وجود الولد. وللزوج النصف وللزوجات الربع، ويُنصَّف ذلك إن كان للميت ولد. والباقي بعد الفروض لأقرب الذكور، ولا يستوعب هذا الملخص جميع الورثة والحالات.',
     },
     schoolsDiffer: false,
   },
@@ -39,10 +39,26 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2742, keyPhrase: 'فالثلث، والثلث كثير' },
-      { collection: 'Muslim', number: 1628, keyPhrase: 'الثلث والثلث كثير' },
-      { collection: 'Bukhari', number: 2738, keyPhrase: 'إلا ووصيته مكتوبة عنده' },
-      { collection: 'Muslim', number: 1627, keyPhrase: 'إلا ووصيته مكتوبة عنده' },
+      {
+        collection: 'Bukhari',
+        number: 2742,
+        keyPhrase: 'فالثلث، والثلث كثير، إنك أن تدع ورثتك أغنياء خير من أن تدعهم عالة يتكففون الناس',
+      },
+      {
+        collection: 'Muslim',
+        number: 1628,
+        keyPhrase: 'أوصي بمالي كله . قال لا . قلت فالنصف . قال لا . فقلت أبالثلث فقال نعم والثلث كثير',
+      },
+      {
+        collection: 'Bukhari',
+        number: 2738,
+        keyPhrase: 'ما حق امرئ مسلم له شىء، يوصي فيه يبيت ليلتين، إلا ووصيته مكتوبة عنده',
+      },
+      {
+        collection: 'Muslim',
+        number: 1627,
+        keyPhrase: 'ما حق امرئ مسلم له شىء يريد أن يوصي فيه يبيت ليلتين إلا ووصيته مكتوبة عنده',
+      },
     ],
     summary: {
       en: 'A Muslim with something to bequeath should not let two nights pass without a written will. The Prophet refused a Companion a bequest of all or half his wealth and allowed a third, calling even that much, since it is better to leave heirs provided for.',
@@ -73,7 +89,7 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1623, keyPhrase: 'اتقوا الله واعدلوا في أولادكم' },
       { collection: 'Bukhari', number: 2621, keyPhrase: 'العائد في هبته كالعائد في قيئه' },
       { collection: 'Muslim', number: 1622, keyPhrase: 'العائد في هبته كالعائد في قيئه' },
-      { collection: 'Bukhari', number: 2585, keyPhrase: 'يقبل الهدية ويثيب عليها' },
+      { collection: 'Bukhari', number: 2585, keyPhrase: 'كان رسول الله صلى الله عليه وسلم يقبل الهدية ويثيب عليها' },
     ],
     summary: {
       en: "The Prophet told a father who had given to only one child to be just among his children, and the father withdrew the gift. He himself accepted gifts and gave in return, and he likened taking a gift back to returning to one's vomit.",
@@ -96,11 +112,15 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 2427, keyPhrase: 'عرفها سنة، ثم احفظ عفاصها ووكاءها' },
-      { collection: 'Muslim', number: 1722, keyPhrase: 'اعرف عفاصها ووكاءها ثم عرفها سنة' },
+      {
+        collection: 'Muslim',
+        number: 1722,
+        keyPhrase: 'عرفها سنة ثم اعرف وكاءها وعفاصها ثم استنفق بها فإن جاء ربها فأدها إليه',
+      },
     ],
     summary: {
-      en: 'The Prophet told the finder to announce the item for a year and note its container and tie. If nobody comes and identifies it, he may use it.',
-      ar: 'أمر النبي ﷺ الملتقط بالإعلان عنها عامًا وبحفظ صفة وعائها ورباطها، فإن لم يأتِ من يصفها جاز له الانتفاع بها.',
+      en: 'The Prophet told the finder to announce the item for a year and note its container and tie. If nobody comes and identifies it, he may use it, but must return it if its owner ever comes.',
+      ar: 'أمر النبي ﷺ الملتقط بالإعلان عن اللقطة عامًا وبحفظ صفة وعائها ورباطها، فإن لم يأتِ من يصفها جاز له الانتفاع بها، وعليه ردها متى جاء صاحبها.',
     },
     schoolsDiffer: true,
   },
@@ -118,8 +138,8 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     },
     verses: ['65:2-3', '71:10-12', '11:6'],
     hadith: [
-      { collection: 'Bukhari', number: 5986, keyPhrase: 'في رزقه، وينسأ له في أثره، فليصل رحمه' },
-      { collection: 'Muslim', number: 2557, keyPhrase: 'عليه رزقه أو ينسأ في أثره فليصل رحمه' },
+      { collection: 'Bukhari', number: 5986, keyPhrase: 'من أحب أن يبسط له في رزقه، وينسأ له في أثره، فليصل رحمه' },
+      { collection: 'Muslim', number: 2557, keyPhrase: 'من سره أن يبسط عليه رزقه أو ينسأ في أثره فليصل رحمه' },
     ],
     summary: {
       en: "Every creature's provision rests with Allah, who provides for the God-fearing from unexpected sources and suffices those who rely on Him. Nuh promised his people rain, wealth and children if they sought forgiveness. The Prophet linked wider provision to keeping family ties.",
@@ -140,7 +160,9 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
       ar: ['ما كفارة اليمين', 'حكم الحنث في الحلف', 'حلفت بالله وما نفذت وش علي', 'ما هو لغو اليمين'],
     },
     verses: ['5:89'],
-    hadith: [{ collection: 'Muslim', number: 1650, keyPhrase: 'فرأى غيرها خيرا منها فليأتها وليكفر عن يمينه' }],
+    hadith: [
+      { collection: 'Muslim', number: 1650, keyPhrase: 'من حلف على يمين فرأى غيرها خيرا منها فليأتها وليكفر عن يمينه' },
+    ],
     summary: {
       en: 'Unintended oaths are not held against a person. A deliberate one is expiated by feeding or clothing ten poor people or freeing a slave; whoever cannot fasts three days. Someone who finds a better course than what he swore should take it and expiate.',
       ar: 'لا مؤاخذة في لغو اليمين. وكفارة المنعقدة إطعام عشرة من المساكين أو كسوتهم أو العتق، والعاجز يصوم ثلاثة أيام. ومن وجد الخير في خلاف ما حلف عليه فعله وكفّر.',
@@ -184,13 +206,17 @@ export const PROPERTY_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 6696, keyPhrase: 'من نذر أن يطيع الله فليطعه' },
-      { collection: 'Bukhari', number: 6608, keyPhrase: 'إنه لا يرد شيئا' },
-      { collection: 'Muslim', number: 1639, keyPhrase: 'إنه لا يرد شيئا' },
+      { collection: 'Bukhari', number: 6696, keyPhrase: 'من نذر أن يطيع الله فليطعه، ومن نذر أن يعصيه فلا يعصه' },
+      {
+        collection: 'Bukhari',
+        number: 6608,
+        keyPhrase: 'نهى النبي صلى الله عليه وسلم عن النذر قال إنه لا يرد شيئا، وإنما يستخرج به من البخيل',
+      },
+      { collection: 'Muslim', number: 1639, keyPhrase: 'النذر لا يقدم شيئا ولا يؤخره وإنما يستخرج به من البخيل' },
     ],
     summary: {
-      en: 'A vow to obey Allah is to be fulfilled, and a vow to disobey Him is not. The Prophet told people not to make vows, saying that they avert nothing.',
-      ar: 'نذر الطاعة يُوفى به، ونذر المعصية لا يُنفذ. وقد نهى النبي ﷺ عن إنشاء النذور مبينًا أنها لا تدفع شيئًا.',
+      en: 'The Prophet said that a vow to obey Allah is to be fulfilled, and a vow to disobey Him is not. He told people not to make vows, saying that they avert nothing.',
+      ar: 'بيّن النبي ﷺ أن نذر الطاعة يُوفى به، ونذر المعصية لا يُنفذ. وقد نهى عن إنشاء النذور مبينًا أنها لا تدفع شيئًا.',
     },
     schoolsDiffer: true,
   },

@@ -16,9 +16,13 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: ['2:183-185'],
     hadith: [
-      { collection: 'Bukhari', number: 38, keyPhrase: 'من صام رمضان إيمانا واحتسابا' },
-      { collection: 'Muslim', number: 760, keyPhrase: 'إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
-      { collection: 'Muslim', number: 1079, keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة' },
+      { collection: 'Bukhari', number: 38, keyPhrase: 'من صام رمضان إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
+      { collection: 'Muslim', number: 760, keyPhrase: 'من صام رمضان إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
+      {
+        collection: 'Muslim',
+        number: 1079,
+        keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة وغلقت أبواب النار وصفدت الشياطين',
+      },
       { collection: 'Bukhari', number: 1898, keyPhrase: 'إذا جاء رمضان فتحت أبواب الجنة' },
     ],
     summary: {
@@ -41,10 +45,26 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1909, keyPhrase: 'صوموا لرؤيته، وأفطروا لرؤيته' },
-      { collection: 'Muslim', number: 1081, keyPhrase: 'إذا رأيتم الهلال فصوموا' },
-      { collection: 'Bukhari', number: 1914, keyPhrase: 'لا يتقدمن أحدكم رمضان بصوم يوم أو يومين' },
-      { collection: 'Muslim', number: 1082, keyPhrase: 'لا تقدموا رمضان بصوم يوم ولا يومين' },
+      {
+        collection: 'Bukhari',
+        number: 1909,
+        keyPhrase: 'صوموا لرؤيته، وأفطروا لرؤيته، فإن غبي عليكم فأكملوا عدة شعبان ثلاثين',
+      },
+      {
+        collection: 'Muslim',
+        number: 1081,
+        keyPhrase: 'إذا رأيتم الهلال فصوموا وإذا رأيتموه فأفطروا فإن غم عليكم فصوموا ثلاثين يوما',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1914,
+        keyPhrase: 'لا يتقدمن أحدكم رمضان بصوم يوم أو يومين، إلا أن يكون رجل كان يصوم صومه فليصم ذلك اليوم',
+      },
+      {
+        collection: 'Muslim',
+        number: 1082,
+        keyPhrase: 'لا تقدموا رمضان بصوم يوم ولا يومين إلا رجل كان يصوم صوما فليصمه',
+      },
     ],
     summary: {
       en: 'The Prophet tied beginning and ending the fast to seeing the crescent, and said to complete thirty days when it is hidden. He forbade fasting a day or two just before Ramadan, except as part of a habitual fast.',
@@ -68,8 +88,16 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1923, keyPhrase: 'تسحروا فإن في السحور بركة' },
       { collection: 'Muslim', number: 1095, keyPhrase: 'تسحروا فإن في السحور بركة' },
-      { collection: 'Bukhari', number: 1919, keyPhrase: 'فإنه لا يؤذن حتى يطلع الفجر' },
-      { collection: 'Muslim', number: 1092, keyPhrase: 'فكلوا واشربوا حتى تسمعوا تأذين ابن أم مكتوم' },
+      {
+        collection: 'Bukhari',
+        number: 1919,
+        keyPhrase: 'كلوا واشربوا حتى يؤذن ابن أم مكتوم، فإنه لا يؤذن حتى يطلع الفجر',
+      },
+      {
+        collection: 'Muslim',
+        number: 1092,
+        keyPhrase: 'إن بلالا يؤذن بليل فكلوا واشربوا حتى تسمعوا تأذين ابن أم مكتوم',
+      },
     ],
     summary: {
       en: 'The verse allows eating and drinking until dawn becomes distinct. The Prophet urged the pre-dawn meal for its blessing, and told people to eat until the call of the muezzin who called only at dawn.',
@@ -91,8 +119,12 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: ['2:187'],
     hadith: [
-      { collection: 'Bukhari', number: 1954, keyPhrase: 'وغربت الشمس، فقد أفطر الصائم' },
-      { collection: 'Muslim', number: 1100, keyPhrase: 'وغابت الشمس فقد أفطر الصائم' },
+      {
+        collection: 'Bukhari',
+        number: 1954,
+        keyPhrase: 'إذا أقبل الليل من ها هنا، وأدبر النهار من ها هنا، وغربت الشمس، فقد أفطر الصائم',
+      },
+      { collection: 'Muslim', number: 1100, keyPhrase: 'إذا أقبل الليل وأدبر النهار وغابت الشمس فقد أفطر الصائم' },
       { collection: 'Bukhari', number: 1957, keyPhrase: 'لا يزال الناس بخير ما عجلوا الفطر' },
       { collection: 'Muslim', number: 1098, keyPhrase: 'لا يزال الناس بخير ما عجلوا الفطر' },
     ],
@@ -116,9 +148,21 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1903, keyPhrase: 'فليس لله حاجة في أن يدع طعامه وشرابه' },
-      { collection: 'Bukhari', number: 1904, keyPhrase: 'فليقل إني امرؤ صائم' },
-      { collection: 'Muslim', number: 1151, keyPhrase: 'فليقل إني امرؤ صائم' },
+      {
+        collection: 'Bukhari',
+        number: 1903,
+        keyPhrase: 'من لم يدع قول الزور والعمل به فليس لله حاجة في أن يدع طعامه وشرابه',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1904,
+        keyPhrase: 'وإذا كان يوم صوم أحدكم، فلا يرفث ولا يصخب، فإن سابه أحد، أو قاتله فليقل إني امرؤ صائم',
+      },
+      {
+        collection: 'Muslim',
+        number: 1151,
+        keyPhrase: 'إذا أصبح أحدكم يوما صائما فلا يرفث ولا يجهل فإن امرؤ شاتمه أو قاتله فليقل إني صائم إني صائم',
+      },
     ],
     summary: {
       en: 'Allah has no need of the hunger and thirst of someone who does not give up false speech and conduct. A fasting person is told to avoid obscenity and shouting, and to answer abuse by saying that he is fasting.',
@@ -140,10 +184,10 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: ['97:1-5'],
     hadith: [
-      { collection: 'Bukhari', number: 2017, keyPhrase: 'تحروا ليلة القدر في الوتر من العشر الأواخر' },
-      { collection: 'Muslim', number: 1169, keyPhrase: 'تحروا ليلة القدر في العشر الأواخر' },
-      { collection: 'Bukhari', number: 2014, keyPhrase: 'ومن قام ليلة القدر إيمانا واحتسابا' },
-      { collection: 'Muslim', number: 760, keyPhrase: 'ومن قام ليلة القدر إيمانا واحتسابا' },
+      { collection: 'Bukhari', number: 2017, keyPhrase: 'تحروا ليلة القدر في الوتر من العشر الأواخر من رمضان' },
+      { collection: 'Muslim', number: 1169, keyPhrase: 'تحروا ليلة القدر في العشر الأواخر من رمضان' },
+      { collection: 'Bukhari', number: 2014, keyPhrase: 'ومن قام ليلة القدر إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
+      { collection: 'Muslim', number: 760, keyPhrase: 'ومن قام ليلة القدر إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
     ],
     summary: {
       en: "The Quran was sent down on this night, which surpasses a thousand months. The Prophet said to seek it in the odd nights of Ramadan's last ten, and promised forgiveness of past sins to whoever prays in it with faith and hope of reward.",
@@ -165,8 +209,16 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: ['2:187'],
     hadith: [
-      { collection: 'Bukhari', number: 2026, keyPhrase: 'ثم اعتكف أزواجه من بعده' },
-      { collection: 'Muslim', number: 1172, keyPhrase: 'يعتكف العشر الأواخر من رمضان' },
+      {
+        collection: 'Bukhari',
+        number: 2026,
+        keyPhrase: 'كان يعتكف العشر الأواخر من رمضان حتى توفاه الله، ثم اعتكف أزواجه من بعده',
+      },
+      {
+        collection: 'Muslim',
+        number: 1172,
+        keyPhrase: 'كان رسول الله صلى الله عليه وسلم يعتكف العشر الأواخر من رمضان',
+      },
     ],
     summary: {
       en: "The Prophet kept a retreat in Ramadan's last ten days until his death, and his wives did so after him. The verse forbids marital relations while on retreat in the mosques.",
@@ -188,16 +240,25 @@ export const RAMADAN_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 964, keyPhrase: 'صلى يوم الفطر ركعتين' },
-      { collection: 'Muslim', number: 884, keyPhrase: 'فصلى ركعتين لم يصل قبلها ولا بعدها' },
+      { collection: 'Bukhari', number: 964, keyPhrase: 'صلى يوم الفطر ركعتين، لم يصل قبلها ولا بعدها' },
+      { collection: 'Muslim', number: 884, keyPhrase: 'خرج يوم أضحى أو فطر فصلى ركعتين لم يصل قبلها ولا بعدها' },
       { collection: 'Muslim', number: 885, keyPhrase: 'فبدأ بالصلاة قبل الخطبة بغير أذان ولا إقامة' },
-      { collection: 'Bukhari', number: 958, keyPhrase: 'فبدأ بالصلاة قبل الخطبة' },
-      { collection: 'Muslim', number: 890, keyPhrase: 'أن نخرج في العيدين العواتق' },
+      {
+        collection: 'Bukhari',
+        number: 958,
+        keyPhrase: 'إن النبي صلى الله عليه وسلم خرج يوم الفطر، فبدأ بالصلاة قبل الخطبة',
+      },
+      {
+        collection: 'Muslim',
+        number: 890,
+        keyPhrase:
+          'أمرنا رسول الله صلى الله عليه وسلم أن نخرجهن في الفطر والأضحى العواتق والحيض وذوات الخدور فأما الحيض فيعتزلن الصلاة ويشهدن الخير ودعوة المسلمين',
+      },
       { collection: 'Bukhari', number: 974, keyPhrase: 'أمرنا أن نخرج، العواتق وذوات الخدور' },
     ],
     summary: {
-      en: 'The Prophet prayed two rakahs for Eid with no prayer before or after, and prayed before the sermon, without adhan or iqamah. He ordered that women be brought out to both Eids, with those menstruating keeping apart from the prayer area.',
-      ar: 'صلى النبي ﷺ العيد ركعتين دون نافلة قبلهما أو بعدهما، وقدّمهما على الخطبة، ولم يؤذَّن لهما ولم يُقَم. وأمر بخروج النساء في العيدين، على أن تتنحى الحائض عن موضع الصلاة.',
+      en: 'The Prophet prayed two rakahs for Eid with no prayer before or after, and prayed before the sermon, without adhan or iqamah. He ordered that women be brought out to both Eids, with those menstruating keeping apart from the prayer area. These texts do not describe the takbirs of the Eid prayer.',
+      ar: 'صلى النبي ﷺ العيد ركعتين دون نافلة قبلهما أو بعدهما، وقدّمهما على الخطبة، ولم يؤذَّن لهما ولم يُقَم. وأمر بخروج النساء في العيدين، على أن تتنحى الحائض عن موضع الصلاة. ولا تصف هذه النصوص تكبيرات صلاة العيد.',
     },
     schoolsDiffer: true,
   },

@@ -16,14 +16,32 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     },
     verses: ['33:41-42', '13:28'],
     hadith: [
-      { collection: 'Bukhari', number: 6406, keyPhrase: 'كلمتان خفيفتان على اللسان، ثقيلتان في الميزان' },
-      { collection: 'Muslim', number: 2694, keyPhrase: 'كلمتان خفيفتان على اللسان ثقيلتان في الميزان' },
-      { collection: 'Bukhari', number: 6405, keyPhrase: 'حطت خطاياه، وإن كانت مثل زبد البحر' },
-      { collection: 'Muslim', number: 2691, keyPhrase: 'حطت خطاياه ولو كانت مثل زبد البحر' },
+      {
+        collection: 'Bukhari',
+        number: 6406,
+        keyPhrase:
+          'كلمتان خفيفتان على اللسان، ثقيلتان في الميزان، حبيبتان إلى الرحمن، سبحان الله العظيم، سبحان الله وبحمده',
+      },
+      {
+        collection: 'Muslim',
+        number: 2694,
+        keyPhrase:
+          'كلمتان خفيفتان على اللسان ثقيلتان في الميزان حبيبتان إلى الرحمن سبحان الله وبحمده سبحان الله العظيم',
+      },
+      {
+        collection: 'Bukhari',
+        number: 6405,
+        keyPhrase: 'من قال سبحان الله وبحمده. في يوم مائة مرة حطت خطاياه، وإن كانت مثل زبد البحر',
+      },
+      {
+        collection: 'Muslim',
+        number: 2691,
+        keyPhrase: 'ومن قال سبحان الله وبحمده في يوم مائة مرة حطت خطاياه ولو كانت مثل زبد البحر',
+      },
     ],
     summary: {
       en: 'The verses command abundant remembrance and say hearts find rest in it. Two short phrases glorifying and praising Allah are easy to say, heavy on the scale and dear to Him. Glorifying Him with praise a hundred times in a day removes sins, however many.',
-      ar: 'تأمر الآيات بالإكثار من الذكر وتجعله طمأنينة للقلب. وفي التسبيح جملتان يسيرتان في النطق عظيمتان في الوزن يحبهما الله. ومن سبّح بحمده مائة في يومه مُحيت ذنوبه وإن كثرت.',
+      ar: 'تأمر الآيات بالإكثار من الذكر وتجعله طمأنينة للقلب. وفي التسبيح جملتان يسيرتان في النطق عظيمتان في الوزن يحبهما الله. ومن سبّح بحمده في يومه مائة مرة مُحيت ذنوبه وإن كثرت.',
     },
     schoolsDiffer: false,
   },
@@ -41,12 +59,21 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     },
     verses: ['33:41-42'],
     hadith: [
-      { collection: 'Muslim', number: 2692, keyPhrase: 'حين يصبح وحين يمسي سبحان الله وبحمده' },
-      { collection: 'Muslim', number: 2709, keyPhrase: 'أعوذ بكلمات الله التامات من شر ما خلق' },
+      {
+        collection: 'Muslim',
+        number: 2692,
+        keyPhrase:
+          'من قال حين يصبح وحين يمسي سبحان الله وبحمده مائة مرة . لم يأت أحد يوم القيامة بأفضل مما جاء به إلا أحد قال مثل ما قال أو زاد عليه',
+      },
+      {
+        collection: 'Muslim',
+        number: 2709,
+        keyPhrase: 'أما لو قلت حين أمسيت أعوذ بكلمات الله التامات من شر ما خلق لم تضرك',
+      },
     ],
     summary: {
       en: "The verses command glorifying Allah morning and evening, and whoever does so with praise a hundred times at each is surpassed only by one who does as much or more. The Prophet told a man stung by a scorpion that seeking refuge in Allah's perfect words that evening would have kept him from harm.",
-      ar: 'تأمر الآيتان بالتسبيح أول النهار وآخره، ومن سبّح بحمد الله مائة صباحًا ومساءً لم يفضله إلا من فعل مثله أو أكثر. وأخبر النبي ﷺ لديغ عقرب أن الاستعاذة مساءً بكلمات الله كانت ستحفظه من ضررها.',
+      ar: 'تأمر الآيتان بالتسبيح أول النهار وآخره، ومن سبّح بحمد الله مائة مرة صباحًا ومثلها مساءً لم يفضله إلا من فعل مثله أو أكثر. وأخبر النبي ﷺ لديغ عقرب أن الاستعاذة مساءً بكلمات الله كانت ستحفظه من ضررها.',
     },
     schoolsDiffer: false,
   },
@@ -59,9 +86,24 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 6324, keyPhrase: 'باسمك اللهم أموت وأحيا' },
-      { collection: 'Muslim', number: 2711, keyPhrase: 'اللهم باسمك أحيا وباسمك أموت' },
-      { collection: 'Bukhari', number: 5017, keyPhrase: 'جمع كفيه ثم نفث فيهما فقرأ فيهما' },
+      {
+        collection: 'Bukhari',
+        number: 6324,
+        keyPhrase:
+          'كان النبي صلى الله عليه وسلم إذا أراد أن ينام قال باسمك اللهم أموت وأحيا . وإذا استيقظ من منامه قال الحمد لله الذي أحيانا بعد ما أماتنا، وإليه النشور',
+      },
+      {
+        collection: 'Muslim',
+        number: 2711,
+        keyPhrase:
+          'كان إذا أخذ مضجعه قال اللهم باسمك أحيا وباسمك أموت . وإذا استيقظ قال الحمد لله الذي أحيانا بعد ما أماتنا وإليه النشور',
+      },
+      {
+        collection: 'Bukhari',
+        number: 5017,
+        keyPhrase:
+          'جمع كفيه ثم نفث فيهما فقرأ فيهما {قل هو الله أحد} و {قل أعوذ برب الفلق} و {قل أعوذ برب الناس} ثم يمسح بهما ما استطاع من جسده',
+      },
       { collection: 'Bukhari', number: 2311, keyPhrase: 'إذا أويت إلى فراشك فاقرأ آية الكرسي' },
     ],
     summary: {
@@ -85,8 +127,18 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     verses: ['33:56'],
     hadith: [
       { collection: 'Muslim', number: 408, keyPhrase: 'من صلى على واحدة صلى الله عليه عشرا' },
-      { collection: 'Bukhari', number: 3370, keyPhrase: 'اللهم صل على محمد، وعلى آل محمد' },
-      { collection: 'Muslim', number: 406, keyPhrase: 'اللهم بارك على محمد وعلى آل محمد' },
+      {
+        collection: 'Bukhari',
+        number: 3370,
+        keyPhrase:
+          'اللهم صل على محمد، وعلى آل محمد، كما صليت على إبراهيم وعلى آل إبراهيم، إنك حميد مجيد، اللهم بارك على محمد، وعلى آل محمد، كما باركت على إبراهيم، وعلى آل إبراهيم، إنك حميد مجيد',
+      },
+      {
+        collection: 'Muslim',
+        number: 406,
+        keyPhrase:
+          'اللهم صل على محمد وعلى آل محمد كما صليت على آل إبراهيم إنك حميد مجيد اللهم بارك على محمد وعلى آل محمد كما باركت على آل إبراهيم إنك حميد مجيد',
+      },
     ],
     summary: {
       en: 'The verse commands believers to send blessings and peace on the Prophet, and Allah repays each blessing tenfold. The form he taught asks Allah to honour and bless Muhammad and his family as He did Ibrahim and his family.',
@@ -110,14 +162,27 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5027, keyPhrase: 'خيركم من تعلم القرآن وعلمه' },
       { collection: 'Muslim', number: 804, keyPhrase: 'اقرءوا القرآن فإنه يأتي يوم القيامة شفيعا لأصحابه' },
-      { collection: 'Bukhari', number: 4937, keyPhrase: 'وهو يتعاهده وهو عليه شديد، فله أجران' },
-      { collection: 'Muslim', number: 798, keyPhrase: 'ويتتعتع فيه وهو عليه شاق له أجران' },
-      { collection: 'Bukhari', number: 5033, keyPhrase: 'لهو أشد تفصيا من الإبل في عقلها' },
+      {
+        collection: 'Bukhari',
+        number: 4937,
+        keyPhrase:
+          'مثل الذي يقرأ القرآن وهو حافظ له مع السفرة الكرام البررة، ومثل الذي يقرأ القرآن وهو يتعاهده وهو عليه شديد، فله أجران',
+      },
+      {
+        collection: 'Muslim',
+        number: 798,
+        keyPhrase: 'الماهر بالقرآن مع السفرة الكرام البررة والذي يقرأ القرآن ويتتعتع فيه وهو عليه شاق له أجران',
+      },
+      {
+        collection: 'Bukhari',
+        number: 5033,
+        keyPhrase: 'تعاهدوا القرآن فوالذي نفسي بيده لهو أشد تفصيا من الإبل في عقلها',
+      },
       { collection: 'Muslim', number: 791, keyPhrase: 'تعاهدوا هذا القرآن' },
     ],
     summary: {
       en: 'The best people learn and teach the Quran, and it will intercede for its companions. One who has mastered it is with the noble angels, and one who finds it hard has two rewards. It needs regular review, as it slips away faster than tethered camels.',
-      ar: 'أفضل الناس متعلم القرآن ومعلمه، وهو يشفع لأهله في الآخرة. والحافظ له مع الملائكة الكرام، ومن يشق عليه يؤجر مرتين. ويحتاج إلى مراجعة دائمة لأنه أسرع تفلتًا من الإبل المربوطة.',
+      ar: 'أفضل الناس متعلم القرآن ومعلمه، وهو يشفع لأهله في الآخرة. والمتقن له مع الملائكة الكرام، ومن يشق عليه يؤجر مرتين. ويحتاج إلى مراجعة دائمة لأنه أسرع تفلتًا من الإبل المربوطة.',
     },
     schoolsDiffer: false,
   },
@@ -135,7 +200,11 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     },
     verses: ['2:255'],
     hadith: [
-      { collection: 'Muslim', number: 810, keyPhrase: 'أتدري أى آية من كتاب الله معك أعظم' },
+      {
+        collection: 'Muslim',
+        number: 810,
+        keyPhrase: 'أى آية من كتاب الله معك أعظم . قال قلت الله لا إله إلا هو الحى القيوم',
+      },
       { collection: 'Bukhari', number: 2311, keyPhrase: 'إذا أويت إلى فراشك فاقرأ آية الكرسي' },
     ],
     summary: {
@@ -158,9 +227,13 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     },
     verses: ['2:285-286'],
     hadith: [
-      { collection: 'Muslim', number: 780, keyPhrase: 'ينفر من البيت الذي تقرأ فيه سورة البقرة' },
-      { collection: 'Bukhari', number: 5009, keyPhrase: 'بالآيتين من آخر سورة البقرة في ليلة كفتاه' },
-      { collection: 'Muslim', number: 808, keyPhrase: 'الآيتين من آخر سورة البقرة في ليلة كفتاه' },
+      {
+        collection: 'Muslim',
+        number: 780,
+        keyPhrase: 'لا تجعلوا بيوتكم مقابر إن الشيطان ينفر من البيت الذي تقرأ فيه سورة البقرة',
+      },
+      { collection: 'Bukhari', number: 5009, keyPhrase: 'من قرأ بالآيتين من آخر سورة البقرة في ليلة كفتاه' },
+      { collection: 'Muslim', number: 808, keyPhrase: 'من قرأ هاتين الآيتين من آخر سورة البقرة في ليلة كفتاه' },
       { collection: 'Muslim', number: 804, keyPhrase: 'اقرءوا سورة البقرة فإن أخذها بركة' },
     ],
     summary: {
@@ -182,7 +255,7 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
       ar: ['ما فضل سورة الكهف', 'ما يعصم من فتنة الدجال', 'ليش نقرا سورة الكهف', 'حفظ أول عشر آيات من الكهف'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 809, keyPhrase: 'آيات من أول سورة الكهف عصم من الدجال' }],
+    hadith: [{ collection: 'Muslim', number: 809, keyPhrase: 'من حفظ عشر آيات من أول سورة الكهف عصم من الدجال' }],
     summary: {
       en: 'Whoever memorizes the first ten verses of al-Kahf is protected from the Dajjal. This hadith does not mention Friday.',
       ar: 'حفظ الآيات العشر الأولى من الكهف عصمة من الدجال. ولا يذكر هذا الحديث يوم الجمعة.',
@@ -203,9 +276,14 @@ export const REMEMBRANCE_TOPICS: GuideTopic[] = [
     },
     verses: ['112:1-4'],
     hadith: [
-      { collection: 'Bukhari', number: 5013, keyPhrase: 'إنها لتعدل ثلث القرآن' },
+      { collection: 'Bukhari', number: 5013, keyPhrase: 'والذي نفسي بيده إنها لتعدل ثلث القرآن' },
       { collection: 'Muslim', number: 811, keyPhrase: 'قل هو الله أحد تعدل ثلث القرآن' },
-      { collection: 'Bukhari', number: 4474, keyPhrase: 'هي السبع المثاني والقرآن العظيم الذي أوتيته' },
+      {
+        collection: 'Bukhari',
+        number: 4474,
+        keyPhrase:
+          'لأعلمنك سورة هي أعظم سورة في القرآن . قال {الحمد لله رب العالمين} هي السبع المثاني والقرآن العظيم الذي أوتيته',
+      },
     ],
     summary: {
       en: 'The Prophet called al-Fatihah the greatest surah of the Quran, and said that al-Ikhlas equals a third of it.',

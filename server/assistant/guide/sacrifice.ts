@@ -6,20 +6,27 @@ export const SACRIFICE_TOPICS: GuideTopic[] = [
     id: 'udhiyah',
     title: { en: 'The Eid sacrifice', ar: 'الأضحية' },
     phrasings: {
-      en: [
-        'How is qurbani done',
-        'When do I slaughter the udhiyah',
-        'Is the Eid al-Adha sacrifice obligatory',
-        'How do I distribute qurban meat',
-      ],
+      en: ['How is qurbani done', 'When do I slaughter the udhiyah', 'How do I distribute qurban meat'],
       ar: ['ما حكم الأضحية', 'متى وقت ذبح الأضحية', 'ذبحت قبل صلاة العيد تنفع ضحية', 'كيف أوزع لحم الأضحية'],
     },
     verses: ['22:36'],
     hadith: [
-      { collection: 'Bukhari', number: 5565, keyPhrase: 'ذبحهما بيده، وسمى وكبر' },
-      { collection: 'Muslim', number: 1966, keyPhrase: 'ذبحهما بيده وسمى وكبر' },
+      {
+        collection: 'Bukhari',
+        number: 5565,
+        keyPhrase: 'ضحى النبي صلى الله عليه وسلم بكبشين أملحين أقرنين، ذبحهما بيده، وسمى وكبر',
+      },
+      {
+        collection: 'Muslim',
+        number: 1966,
+        keyPhrase: 'ضحى النبي صلى الله عليه وسلم بكبشين أملحين أقرنين ذبحهما بيده وسمى وكبر',
+      },
       { collection: 'Bukhari', number: 5545, keyPhrase: 'من ذبح بعد الصلاة تم نسكه' },
-      { collection: 'Muslim', number: 1961, keyPhrase: 'نصلي ثم نرجع فننحر' },
+      {
+        collection: 'Muslim',
+        number: 1961,
+        keyPhrase: 'إن أول ما نبدأ به في يومنا هذا نصلي ثم نرجع فننحر فمن فعل ذلك فقد أصاب سنتنا',
+      },
     ],
     summary: {
       en: "The Prophet sacrificed two rams with his own hand, saying Allah's name and the takbir. An animal slaughtered before the Eid prayer is ordinary meat and not a sacrifice. The verse, speaking of sacrificial camels, says to eat from them and feed the needy.",
@@ -41,8 +48,12 @@ export const SACRIFICE_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 1318, keyPhrase: 'البدنة عن سبعة والبقرة عن سبعة' },
-      { collection: 'Muslim', number: 1963, keyPhrase: 'لا تذبحوا إلا مسنة إلا أن يعسر عليكم' },
+      {
+        collection: 'Muslim',
+        number: 1318,
+        keyPhrase: 'نحرنا مع رسول الله صلى الله عليه وسلم عام الحديبية البدنة عن سبعة والبقرة عن سبعة',
+      },
+      { collection: 'Muslim', number: 1963, keyPhrase: 'لا تذبحوا إلا مسنة إلا أن يعسر عليكم فتذبحوا جذعة من الضأن' },
     ],
     summary: {
       en: 'At al-Hudaybiyah the Companions sacrificed one camel or one cow for seven people. The Prophet said to slaughter a mature animal or, when that is difficult, a younger sheep (a jadhaah).',
@@ -68,10 +79,16 @@ export const SACRIFICE_TOPICS: GuideTopic[] = [
       ],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 1977, keyPhrase: 'أن يضحي فلا يمس من شعره وبشره شيئا' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 1977,
+        keyPhrase: 'إذا رأيتم هلال ذي الحجة وأراد أحدكم أن يضحي فليمسك عن شعره وأظفاره',
+      },
+    ],
     summary: {
-      en: 'The Prophet said that once the ten days begin, someone who intends to sacrifice should remove nothing from his hair or skin.',
-      ar: 'نهى النبي ﷺ من ينوي الأضحية عن إزالة شيء من شعره أو بشرته بعد دخول العشر.',
+      en: 'The Prophet said that once Dhul Hijjah begins, someone who intends to sacrifice should cut none of his hair or nails until he has sacrificed.',
+      ar: 'نهى النبي ﷺ من ينوي الأضحية عن قص شعره وأظفاره من دخول ذي الحجة إلى أن يذبح أضحيته.',
     },
     schoolsDiffer: true,
   },
@@ -88,10 +105,13 @@ export const SACRIFICE_TOPICS: GuideTopic[] = [
       ar: ['ما طريقة الذبح الشرعي', 'حكم التسمية على الذبيحة', 'ازاي ادبح حلال', 'الإحسان إلى الذبيحة'],
     },
     verses: ['6:121'],
-    hadith: [{ collection: 'Muslim', number: 1955, keyPhrase: 'وليحد أحدكم شفرته فليرح ذبيحته' }],
+    hadith: [
+      { collection: 'Muslim', number: 1955, keyPhrase: 'وإذا ذبحتم فأحسنوا الذبح وليحد أحدكم شفرته فليرح ذبيحته' },
+      { collection: 'Bukhari', number: 5503, keyPhrase: 'ما أنهر الدم وذكر اسم الله فكل، ليس الظفر والسن' },
+    ],
     summary: {
-      en: "The verse forbids eating what Allah's name was not pronounced over. The Prophet commanded slaughtering well, with a sharpened blade, to spare the animal suffering.",
-      ar: 'تنهى الآية عن أكل ما تُركت عليه التسمية. وأمر النبي ﷺ بإحسان الذبح وشحذ السكين وإراحة الحيوان.',
+      en: "The verse forbids eating what Allah's name was not pronounced over. The Prophet commanded slaughtering well, with a sharpened blade, to spare the animal suffering. He allowed eating an animal whose blood was made to flow, with Allah's name pronounced, by anything other than a tooth or a nail.",
+      ar: 'تنهى الآية عن أكل ما تُركت عليه التسمية. وأمر النبي ﷺ بإحسان الذبح وشحذ السكين وإراحة الحيوان. وأباح أكل ما أُسيل دمه مع التسمية بغير السن والظفر.',
     },
     schoolsDiffer: true,
   },

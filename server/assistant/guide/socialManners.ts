@@ -18,11 +18,11 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Muslim', number: 54, keyPhrase: 'أفشوا السلام بينكم' },
       { collection: 'Bukhari', number: 6231, keyPhrase: 'يسلم الصغير على الكبير، والمار على القاعد' },
-      { collection: 'Muslim', number: 2160, keyPhrase: 'والماشي على القاعد والقليل على الكثير' },
+      { collection: 'Muslim', number: 2160, keyPhrase: 'يسلم الراكب على الماشي والماشي على القاعد والقليل على الكثير' },
     ],
     summary: {
       en: 'A greeting is to be returned in kind or better, and spreading salam brings mutual love. The young greet the old, the passer-by the seated, and the few the many.',
-      ar: 'تُرد التحية بمثلها أو بأفضل منها، ونشر السلام سبب للمحبة. ويبدأ به الأصغر والماشي والعدد الأقل.',
+      ar: 'تُرد التحية بمثلها أو بأفضل منها، ونشر السلام سبب للمحبة. ويبدأ به الصغيرُ الكبيرَ، والمارُّ الجالسَ، والقلةُ الكثرةَ.',
     },
     schoolsDiffer: false,
   },
@@ -40,7 +40,12 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 6224, keyPhrase: 'إذا عطس أحدكم فليقل الحمد لله' },
+      {
+        collection: 'Bukhari',
+        number: 6224,
+        keyPhrase:
+          'إذا عطس أحدكم فليقل الحمد لله. وليقل له أخوه أو صاحبه يرحمك الله. فإذا قال له يرحمك الله. فليقل يهديكم الله ويصلح بالكم',
+      },
       { collection: 'Bukhari', number: 6226, keyPhrase: 'فإذا تثاوب أحدكم فليرده ما استطاع' },
       { collection: 'Muslim', number: 2994, keyPhrase: 'فإذا تثاءب أحدكم فليكظم ما استطاع' },
     ],
@@ -87,8 +92,8 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 6014, keyPhrase: 'يوصيني جبريل بالجار حتى ظننت أنه سيورثه' },
-      { collection: 'Muslim', number: 2625, keyPhrase: 'جبريل يوصيني بالجار حتى ظننت أنه سيورثه' },
+      { collection: 'Bukhari', number: 6014, keyPhrase: 'ما زال يوصيني جبريل بالجار حتى ظننت أنه سيورثه' },
+      { collection: 'Muslim', number: 2625, keyPhrase: 'ما زال جبريل يوصيني بالجار حتى ظننت أنه سيورثه' },
       { collection: 'Bukhari', number: 6018, keyPhrase: 'ومن كان يؤمن بالله واليوم الآخر فليكرم ضيفه' },
       { collection: 'Muslim', number: 47, keyPhrase: 'ومن كان يؤمن بالله واليوم الآخر فليكرم ضيفه' },
     ],
@@ -117,8 +122,12 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 6077, keyPhrase: 'وخيرهما الذي يبدأ بالسلام' },
-      { collection: 'Muslim', number: 2560, keyPhrase: 'لا يحل لمسلم أن يهجر أخاه فوق ثلاث' },
+      {
+        collection: 'Bukhari',
+        number: 6077,
+        keyPhrase: 'لا يحل لرجل أن يهجر أخاه فوق ثلاث ليال، يلتقيان فيعرض هذا ويعرض هذا، وخيرهما الذي يبدأ بالسلام',
+      },
+      { collection: 'Muslim', number: 2560, keyPhrase: 'لا يحل لمسلم أن يهجر أخاه فوق ثلاث ليال' },
       { collection: 'Bukhari', number: 6065, keyPhrase: 'لا تباغضوا، ولا تحاسدوا، ولا تدابروا' },
       { collection: 'Muslim', number: 2558, keyPhrase: 'لا تباغضوا ولا تحاسدوا ولا تدابروا' },
     ],
@@ -142,8 +151,16 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1240, keyPhrase: 'حق المسلم على المسلم خمس' },
-      { collection: 'Muslim', number: 2162, keyPhrase: 'حق المسلم على المسلم خمس' },
+      {
+        collection: 'Bukhari',
+        number: 1240,
+        keyPhrase: 'حق المسلم على المسلم خمس رد السلام، وعيادة المريض، واتباع الجنائز، وإجابة الدعوة، وتشميت العاطس',
+      },
+      {
+        collection: 'Muslim',
+        number: 2162,
+        keyPhrase: 'خمس تجب للمسلم على أخيه رد السلام وتشميت العاطس وإجابة الدعوة وعيادة المريض واتباع الجنائز',
+      },
       { collection: 'Muslim', number: 2699, keyPhrase: 'ومن ستر مسلما ستره الله في الدنيا والآخرة' },
       { collection: 'Bukhari', number: 2442, keyPhrase: 'ومن ستر مسلما ستره الله يوم القيامة' },
     ],
@@ -168,7 +185,7 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 5534, keyPhrase: 'مثل الجليس الصالح والسوء كحامل المسك ونافخ الكير' },
-      { collection: 'Muslim', number: 2628, keyPhrase: 'الجليس الصالح والجليس السوء كحامل المسك ونافخ الكير' },
+      { collection: 'Muslim', number: 2628, keyPhrase: 'إنما مثل الجليس الصالح والجليس السوء كحامل المسك ونافخ الكير' },
     ],
     summary: {
       en: "A good companion is like a musk seller, from whom one gains at least a pleasant scent. A bad one is like a man at the bellows, who burns one's clothes or leaves a foul smell.",
@@ -242,10 +259,16 @@ export const SOCIAL_MANNERS_TOPICS: GuideTopic[] = [
       ar: ['ما مراتب تغيير المنكر', 'النهي عن المنكر', 'شفت غلط وما اقدر اغيره', 'الإنكار بالقلب'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 49, keyPhrase: 'فإن لم يستطع فبلسانه فإن لم يستطع فبقلبه' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 49,
+        keyPhrase: 'من رأى منكم منكرا فليغيره بيده فإن لم يستطع فبلسانه فإن لم يستطع فبقلبه وذلك أضعف الإيمان',
+      },
+    ],
     summary: {
-      en: 'Whoever sees a wrong is told to change it by action, or by speech if unable, or in his heart if unable to speak, which is the weakest degree of faith.',
-      ar: 'من شاهد منكرًا أُمر بتغييره بالفعل، وعند العجز بالقول، وعند العجز بالقلب، وهذا أدنى مراتب الإيمان.',
+      en: 'Whoever sees a wrong is told to change it by action, or by speech if unable, or in his heart if unable to speak, which is the weakest degree of faith. The hadith does not say which actions are open to whom.',
+      ar: 'من شاهد منكرًا أُمر بتغييره بالفعل، وعند العجز بالقول، وعند العجز بالقلب، وهذا أدنى مراتب الإيمان. ولا يفصّل الحديث ما يجوز من الفعل ولا من يجوز له.',
     },
     schoolsDiffer: false,
   },

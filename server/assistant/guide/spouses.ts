@@ -18,8 +18,16 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 5186, keyPhrase: 'فاستوصوا بالنساء خيرا' },
       { collection: 'Muslim', number: 1468, keyPhrase: 'استوصوا بالنساء خيرا' },
-      { collection: 'Bukhari', number: 676, keyPhrase: 'كان يكون في مهنة أهله' },
-      { collection: 'Muslim', number: 2328, keyPhrase: 'شيئا قط بيده ولا امرأة ولا خادما' },
+      {
+        collection: 'Bukhari',
+        number: 676,
+        keyPhrase: 'كان يكون في مهنة أهله تعني خدمة أهله فإذا حضرت الصلاة خرج إلى الصلاة',
+      },
+      {
+        collection: 'Muslim',
+        number: 2328,
+        keyPhrase: 'ما ضرب رسول الله صلى الله عليه وسلم شيئا قط بيده ولا امرأة ولا خادما إلا أن يجاهد في سبيل الله',
+      },
     ],
     summary: {
       en: 'The verses command living with wives honourably, and give wives rights like their duties while giving men a degree over them. The Prophet enjoined good treatment of women. He served his family at home and never struck a woman.',
@@ -89,8 +97,8 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 141, keyPhrase: 'اللهم جنبنا الشيطان وجنب الشيطان ما رزقتنا' },
-      { collection: 'Muslim', number: 1434, keyPhrase: 'اللهم جنبنا الشيطان وجنب الشيطان ما رزقتنا' },
+      { collection: 'Bukhari', number: 141, keyPhrase: 'بسم الله اللهم جنبنا الشيطان وجنب الشيطان ما رزقتنا' },
+      { collection: 'Muslim', number: 1434, keyPhrase: 'باسم الله اللهم جنبنا الشيطان وجنب الشيطان ما رزقتنا' },
     ],
     summary: {
       en: "The Prophet taught saying Allah's name before intimacy and asking Him to keep Satan from the couple and their offspring. A child then conceived will not be harmed by Satan.",
@@ -133,14 +141,22 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
       ],
       ar: ['ما أحكام الطلاق', 'كم عدد الطلقات وما حكم الرجعة', 'طلقت مراتي تلات مرات', 'حكم الطلاق في الحيض'],
     },
-    verses: ['2:229-230', '65:1'],
+    verses: ['2:229-230', '65:1', '2:228'],
     hadith: [
-      { collection: 'Bukhari', number: 5251, keyPhrase: 'مره فليراجعها، ثم ليمسكها حتى تطهر' },
-      { collection: 'Muslim', number: 1471, keyPhrase: 'مره فليراجعها ثم ليتركها حتى تطهر' },
+      {
+        collection: 'Bukhari',
+        number: 5251,
+        keyPhrase: 'مره فليراجعها، ثم ليمسكها حتى تطهر ثم تحيض، ثم تطهر، ثم إن شاء أمسك بعد وإن شاء طلق قبل أن يمس',
+      },
+      {
+        collection: 'Muslim',
+        number: 1471,
+        keyPhrase: 'مره فليراجعها ثم ليتركها حتى تطهر ثم تحيض ثم تطهر ثم إن شاء أمسك بعد وإن شاء طلق قبل أن يمس',
+      },
     ],
     summary: {
-      en: 'Divorce may be given twice, followed by honourable retention or kind release; after a third she is not lawful to him until she has married another. She is not to be turned out of her home in the waiting period, except for flagrant indecency. The Prophet had Ibn Umar take back a wife divorced during her period, and decide once she was pure after a further period.',
-      ar: 'الطلاق طلقتان يعقبهما إبقاء بالحسنى أو فراق بالحسنى، وبعد الثالثة تحرم عليه إلى أن تتزوج آخر. ولا تُخرج المعتدة من بيتها إلا لفاحشة ظاهرة. وأمر النبي ﷺ ابن عمر بمراجعة زوجة طلقها حائضًا، وأن يقرر بعد طهرها من حيضة أخرى.',
+      en: 'Divorce may be given twice, followed by honourable retention, within the waiting period, or kind release; after a third she is not lawful to him until she has married another. She is not to be turned out of her home in the waiting period, except for flagrant indecency. The Prophet had Ibn Umar take back a wife divorced during her period, and decide once she was pure after a further period.',
+      ar: 'الطلاق طلقتان يعقبهما إبقاء بالحسنى في أثناء العدة أو فراق بالحسنى، وبعد الثالثة تحرم عليه إلى أن تتزوج آخر. ولا تُخرج المعتدة من بيتها إلا لفاحشة ظاهرة. وأمر النبي ﷺ ابن عمر بمراجعة زوجة طلقها حائضًا، وأن يقرر بعد طهرها من حيضة أخرى.',
     },
     schoolsDiffer: true,
   },
@@ -179,8 +195,8 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
     verses: ['2:228', '65:4'],
     hadith: [],
     summary: {
-      en: 'A divorced woman waits three cycles (quru). The period is three months for one who does not menstruate, and until delivery for one who is pregnant.',
-      ar: 'عدة المطلقة ثلاثة قروء، ولمن لا تحيض ثلاثة أشهر، وللحامل إلى الولادة.',
+      en: 'A divorced woman waits three quru, a term that the verse does not define. The period is three months for one who does not menstruate, and until delivery for one who is pregnant.',
+      ar: 'عدة المطلقة ثلاثة قروء، ولا تفسر الآية معنى القرء. وهي لمن لا تحيض ثلاثة أشهر، وللحامل إلى الولادة.',
     },
     schoolsDiffer: true,
   },
@@ -198,8 +214,16 @@ export const SPOUSES_TOPICS: GuideTopic[] = [
     },
     verses: ['2:234', '65:4'],
     hadith: [
-      { collection: 'Bukhari', number: 5334, keyPhrase: 'إلا على زوج أربعة أشهر وعشرا' },
-      { collection: 'Muslim', number: 1486, keyPhrase: 'إلا على زوج أربعة أشهر وعشرا' },
+      {
+        collection: 'Bukhari',
+        number: 5334,
+        keyPhrase: 'لا يحل لامرأة تؤمن بالله واليوم الآخر أن تحد على ميت فوق ثلاث ليال، إلا على زوج أربعة أشهر وعشرا',
+      },
+      {
+        collection: 'Muslim',
+        number: 1486,
+        keyPhrase: 'لا يحل لامرأة تؤمن بالله واليوم الآخر تحد على ميت فوق ثلاث إلا على زوج أربعة أشهر وعشرا',
+      },
     ],
     summary: {
       en: "A widow waits four months and ten days; another verse sets a pregnant woman's term at delivery. A woman may not observe mourning beyond three nights for anyone except her husband.",

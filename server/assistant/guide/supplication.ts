@@ -17,8 +17,16 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     verses: ['2:186', '40:60'],
     hadith: [
       { collection: 'Bukhari', number: 6340, keyPhrase: 'يستجاب لأحدكم ما لم يعجل' },
-      { collection: 'Muslim', number: 2735, keyPhrase: 'ما لم يدع بإثم أو قطيعة رحم' },
-      { collection: 'Muslim', number: 1015, keyPhrase: 'وغذي بالحرام فأنى يستجاب لذلك' },
+      {
+        collection: 'Muslim',
+        number: 2735,
+        keyPhrase: 'لا يزال يستجاب للعبد ما لم يدع بإثم أو قطيعة رحم ما لم يستعجل',
+      },
+      {
+        collection: 'Muslim',
+        number: 1015,
+        keyPhrase: 'يمد يديه إلى السماء يا رب يا رب ومطعمه حرام ومشربه حرام وملبسه حرام وغذي بالحرام فأنى يستجاب لذلك',
+      },
     ],
     summary: {
       en: 'Allah is near and promises to answer those who call on Him. A person is answered so long as he asks for nothing sinful or severing kinship, and does not give up in impatience. Living on unlawful food and clothing stands in the way.',
@@ -40,9 +48,14 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     },
     verses: ['39:53', '66:8'],
     hadith: [
-      { collection: 'Bukhari', number: 7507, keyPhrase: 'ربا يغفر الذنب ويأخذ به غفرت لعبدي' },
-      { collection: 'Muslim', number: 2758, keyPhrase: 'فعلم أن له ربا يغفر الذنب' },
-      { collection: 'Muslim', number: 2703, keyPhrase: 'أن تطلع الشمس من مغربها تاب الله عليه' },
+      { collection: 'Bukhari', number: 7507, keyPhrase: 'أعلم عبدي أن له ربا يغفر الذنب ويأخذ به غفرت لعبدي' },
+      {
+        collection: 'Muslim',
+        number: 2758,
+        keyPhrase:
+          'أذنب عبد ذنبا فقال اللهم اغفر لي ذنبي . فقال تبارك وتعالى أذنب عبدي ذنبا فعلم أن له ربا يغفر الذنب ويأخذ بالذنب',
+      },
+      { collection: 'Muslim', number: 2703, keyPhrase: 'من تاب قبل أن تطلع الشمس من مغربها تاب الله عليه' },
     ],
     summary: {
       en: 'The verses call for sincere repentance and forbid despair, since Allah forgives all sins. A servant who sinned repeatedly and asked forgiveness each time was forgiven each time. Repentance is accepted until the sun rises from the west.',
@@ -64,8 +77,17 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     },
     verses: ['71:10-12'],
     hadith: [
-      { collection: 'Bukhari', number: 6306, keyPhrase: 'سيد الاستغفار أن تقول اللهم أنت ربي' },
-      { collection: 'Bukhari', number: 6307, keyPhrase: 'وأتوب إليه في اليوم أكثر من سبعين مرة' },
+      {
+        collection: 'Bukhari',
+        number: 6306,
+        keyPhrase:
+          'سيد الاستغفار أن تقول اللهم أنت ربي، لا إله إلا أنت، خلقتني وأنا عبدك، وأنا على عهدك ووعدك ما استطعت، أعوذ بك من شر ما صنعت، أبوء لك بنعمتك على وأبوء لك بذنبي، فاغفر لي، فإنه لا يغفر الذنوب إلا أنت',
+      },
+      {
+        collection: 'Bukhari',
+        number: 6307,
+        keyPhrase: 'والله إني لأستغفر الله وأتوب إليه في اليوم أكثر من سبعين مرة',
+      },
     ],
     summary: {
       en: "The Prophet sought forgiveness over seventy times a day. The foremost form acknowledges Allah's lordship, His favours and one's sin; whoever says it with certainty and dies that day or night is promised Paradise. Nuh promised his people rain, wealth and children for seeking forgiveness.",
@@ -86,7 +108,9 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
       ar: ['ما فضل الدعاء بظهر الغيب', 'الدعاء للآخرين', 'لو دعيت لصاحبي لي اجر', 'الدعاء لعموم المسلمين'],
     },
     verses: ['59:10'],
-    hadith: [{ collection: 'Muslim', number: 2732, keyPhrase: 'لأخيه بظهر الغيب إلا قال الملك ولك بمثل' }],
+    hadith: [
+      { collection: 'Muslim', number: 2732, keyPhrase: 'ما من عبد مسلم يدعو لأخيه بظهر الغيب إلا قال الملك ولك بمثل' },
+    ],
     summary: {
       en: 'When a Muslim prays for another in his absence, an angel asks the same for him. The verse shows believers asking forgiveness for themselves and for those who believed before them.',
       ar: 'إذا دعا المسلم لأخيه في غيابه دعا له الملك بالمثل. وفي الآية استغفار المؤمنين لأنفسهم ولمن آمن قبلهم.',
@@ -112,8 +136,12 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     },
     verses: ['2:201'],
     hadith: [
-      { collection: 'Bukhari', number: 6389, keyPhrase: 'ربنا آتنا في الدنيا حسنة، وفي الآخرة حسنة' },
-      { collection: 'Muslim', number: 2690, keyPhrase: 'ربنا آتنا في الدنيا حسنة وفي الآخرة حسنة' },
+      {
+        collection: 'Bukhari',
+        number: 6389,
+        keyPhrase: 'اللهم ربنا آتنا في الدنيا حسنة، وفي الآخرة حسنة، وقنا عذاب النار',
+      },
+      { collection: 'Muslim', number: 2690, keyPhrase: 'اللهم آتنا في الدنيا حسنة وفي الآخرة حسنة وقنا عذاب النار' },
     ],
     summary: {
       en: "The Prophet's most frequent supplication, also found in the verse, asks for good in this world and the next and for protection from the Fire.",
@@ -133,11 +161,18 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
       ],
       ar: ['ما دعاء السفر', 'ماذا أقول عند ركوب السيارة أو الطائرة', 'مسافر بكرة اقول ايه', 'دعاء الرجوع من السفر'],
     },
-    verses: [],
-    hadith: [{ collection: 'Muslim', number: 1342, keyPhrase: 'اللهم هون علينا سفرنا هذا واطو عنا بعده' }],
+    verses: ['43:13-14'],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 1342,
+        keyPhrase:
+          'اللهم إنا نسألك في سفرنا هذا البر والتقوى ومن العمل ما ترضى اللهم هون علينا سفرنا هذا واطو عنا بعده اللهم أنت الصاحب في السفر والخليفة في الأهل اللهم إني أعوذ بك من وعثاء السفر وكآبة المنظر وسوء المنقلب في المال والأهل',
+      },
+    ],
     summary: {
-      en: 'Once mounted for a journey, the Prophet said the takbir three times, glorified Allah for the means of travel, and asked for piety, an easy journey and protection for family and property. On returning he added words of repentance and praise.',
-      ar: 'كان النبي ﷺ إذا ركب مسافرًا يكبر ثلاث مرات، ويسبح الله على تسخير المركوب، ويسأله التقوى وتيسير الطريق وحفظ الأهل والمال. وعند العودة يزيد كلمات التوبة والحمد.',
+      en: 'Once mounted for a journey, the Prophet said the takbir three times, glorified Allah for the means of travel in the words of the two verses, and asked for piety, an easy journey and protection for family and property. On returning he added words of repentance and praise.',
+      ar: 'كان النبي ﷺ إذا ركب مسافرًا يكبر ثلاث مرات، ويسبح الله على تسخير المركوب بما في الآيتين، ويسأله التقوى وتيسير الطريق وحفظ الأهل والمال. وعند العودة يزيد كلمات التوبة والحمد.',
     },
     schoolsDiffer: false,
   },
@@ -156,9 +191,21 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1032, keyPhrase: 'كان إذا رأى المطر قال صيبا نافعا' },
-      { collection: 'Muslim', number: 899, keyPhrase: 'اللهم إني أسألك خيرها وخير ما فيها' },
-      { collection: 'Bukhari', number: 1012, keyPhrase: 'فاستسقى، فاستقبل القبلة، وقلب رداءه، وصلى ركعتين' },
-      { collection: 'Muslim', number: 894, keyPhrase: 'فاستسقى واستقبل القبلة وقلب رداءه وصلى ركعتين' },
+      {
+        collection: 'Muslim',
+        number: 899,
+        keyPhrase: 'اللهم إني أسألك خيرها وخير ما فيها وخير ما أرسلت به وأعوذ بك من شرها وشر ما فيها وشر ما أرسلت به',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1012,
+        keyPhrase: 'أن النبي صلى الله عليه وسلم خرج إلى المصلى فاستسقى، فاستقبل القبلة، وقلب رداءه، وصلى ركعتين',
+      },
+      {
+        collection: 'Muslim',
+        number: 894,
+        keyPhrase: 'خرج النبي صلى الله عليه وسلم إلى المصلى فاستسقى واستقبل القبلة وقلب رداءه وصلى ركعتين',
+      },
     ],
     summary: {
       en: 'On seeing rain the Prophet asked that it be beneficial, and in strong wind he asked for its good and sought refuge from its harm. To ask for rain he went out to the prayer ground, faced the qibla, reversed his cloak and prayed two rakahs.',
@@ -182,7 +229,7 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 71, keyPhrase: 'من يرد الله به خيرا يفقهه في الدين' },
       { collection: 'Muslim', number: 1037, keyPhrase: 'من يرد الله به خيرا يفقهه في الدين' },
-      { collection: 'Muslim', number: 2699, keyPhrase: 'سهل الله له به طريقا إلى الجنة' },
+      { collection: 'Muslim', number: 2699, keyPhrase: 'ومن سلك طريقا يلتمس فيه علما سهل الله له به طريقا إلى الجنة' },
     ],
     summary: {
       en: 'The verses give a prayer for more knowledge and a prayer for an open heart, an eased task and clear speech. Understanding of religion is a sign that Allah wills a person good, and pursuing knowledge eases the way to Paradise.',
@@ -204,8 +251,16 @@ export const SUPPLICATION_TOPICS: GuideTopic[] = [
     },
     verses: ['14:7'],
     hadith: [
-      { collection: 'Muslim', number: 2963, keyPhrase: 'فلينظر إلى من هو أسفل منه' },
-      { collection: 'Bukhari', number: 6490, keyPhrase: 'فلينظر إلى من هو أسفل منه' },
+      {
+        collection: 'Muslim',
+        number: 2963,
+        keyPhrase: 'إذا نظر أحدكم إلى من فضل عليه في المال والخلق فلينظر إلى من هو أسفل منه ممن فضل عليه',
+      },
+      {
+        collection: 'Bukhari',
+        number: 6490,
+        keyPhrase: 'إذا نظر أحدكم إلى من فضل عليه في المال والخلق، فلينظر إلى من هو أسفل منه',
+      },
     ],
     summary: {
       en: 'Allah promises increase to the grateful and warns the ungrateful. The Prophet told anyone who sees someone with more wealth or better looks to look at those who have less.',

@@ -16,7 +16,11 @@ export const TRADE_TOPICS: GuideTopic[] = [
     },
     verses: ['2:275', '2:278-279'],
     hadith: [
-      { collection: 'Muslim', number: 1598, keyPhrase: 'آكل الربا وموكله وكاتبه وشاهديه وقال هم سواء' },
+      {
+        collection: 'Muslim',
+        number: 1598,
+        keyPhrase: 'لعن رسول الله صلى الله عليه وسلم آكل الربا وموكله وكاتبه وشاهديه وقال هم سواء',
+      },
       { collection: 'Bukhari', number: 5962, keyPhrase: 'ولعن آكل الربا وموكله' },
     ],
     summary: {
@@ -46,11 +50,11 @@ export const TRADE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 2177, keyPhrase: 'لا تبيعوا الذهب بالذهب إلا مثلا بمثل' },
       { collection: 'Muslim', number: 1584, keyPhrase: 'لا تبيعوا الذهب بالذهب إلا مثلا بمثل' },
-      { collection: 'Muslim', number: 1587, keyPhrase: 'مثلا بمثل سواء بسواء يدا بيد' },
+      { collection: 'Muslim', number: 1587, keyPhrase: 'فإذا اختلفت هذه الأصناف فبيعوا كيف شئتم إذا كان يدا بيد' },
     ],
     summary: {
-      en: 'Gold for gold, or silver for silver, is exchanged only in equal amounts and on the spot. When the kinds differ the amounts may differ, provided the exchange is immediate. These texts do not mention paper money.',
-      ar: 'لا يُبادل الذهب بجنسه ولا الفضة بجنسها إلا مع التساوي والتقابض. فإن اختلف الصنفان جاز التفاضل بشرط التقابض. ولا تذكر هذه النصوص النقود الورقية.',
+      en: 'The Prophet said that gold for gold, or silver for silver, is exchanged only in equal amounts and on the spot. When the kinds differ the amounts may differ, provided the exchange is immediate. These texts do not mention paper money.',
+      ar: 'بيّن النبي ﷺ أنه لا يُبادل الذهب بجنسه ولا الفضة بجنسها إلا مع التساوي والتقابض. فإن اختلف الصنفان جاز التفاضل بشرط التقابض. ولا تذكر هذه النصوص النقود الورقية.',
     },
     schoolsDiffer: true,
   },
@@ -70,7 +74,11 @@ export const TRADE_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 2400, keyPhrase: 'مطل الغني ظلم' },
       { collection: 'Muslim', number: 1564, keyPhrase: 'مطل الغني ظلم' },
-      { collection: 'Bukhari', number: 2387, keyPhrase: 'أخذ أموال الناس يريد أداءها أدى الله عنه' },
+      {
+        collection: 'Bukhari',
+        number: 2387,
+        keyPhrase: 'من أخذ أموال الناس يريد أداءها أدى الله عنه، ومن أخذ يريد إتلافها أتلفه الله',
+      },
       { collection: 'Muslim', number: 1886, keyPhrase: 'يغفر للشهيد كل ذنب إلا الدين' },
     ],
     summary: {
@@ -92,7 +100,7 @@ export const TRADE_TOPICS: GuideTopic[] = [
       ar: ['هل يكتب الدين ويشهد عليه', 'ما فضل إنظار المعسر', 'سلفت واحد وما يقدر يسدد', 'إسقاط الدين عن المدين'],
     },
     verses: ['2:282', '2:280'],
-    hadith: [{ collection: 'Muslim', number: 2699, keyPhrase: 'ومن يسر على معسر يسر الله عليه' }],
+    hadith: [{ collection: 'Muslim', number: 2699, keyPhrase: 'ومن يسر على معسر يسر الله عليه في الدنيا والآخرة' }],
     summary: {
       en: 'The verses say to record and witness a debt with a fixed term, to give a debtor in hardship time, and that remitting it is better. Allah eases this life and the next for one who is lenient with a struggling debtor.',
       ar: 'تأمر الآيتان بتوثيق الدين المؤجل كتابة وإشهادًا، وبإمهال المعسر، وتجعلان التصدق عليه به أفضل. ومن خفف عن معسر خفف الله عنه في الدارين.',
@@ -137,9 +145,9 @@ export const TRADE_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2236, keyPhrase: 'حرم بيع الخمر والميتة والخنزير والأصنام' },
-      { collection: 'Muslim', number: 1581, keyPhrase: 'حرم بيع الخمر والميتة والخنزير والأصنام' },
-      { collection: 'Muslim', number: 1513, keyPhrase: 'عن بيع الحصاة وعن بيع الغرر' },
+      { collection: 'Bukhari', number: 2236, keyPhrase: 'إن الله ورسوله حرم بيع الخمر والميتة والخنزير والأصنام' },
+      { collection: 'Muslim', number: 1581, keyPhrase: 'إن الله ورسوله حرم بيع الخمر والميتة والخنزير والأصنام' },
+      { collection: 'Muslim', number: 1513, keyPhrase: 'نهى رسول الله صلى الله عليه وسلم عن بيع الحصاة وعن بيع الغرر' },
     ],
     summary: {
       en: 'Selling wine, carrion, pigs and idols is forbidden. The Prophet also forbade sales involving gharar (uncertainty) and those settled by throwing a pebble.',
@@ -176,8 +184,12 @@ export const TRADE_TOPICS: GuideTopic[] = [
     },
     verses: ['2:188'],
     hadith: [
-      { collection: 'Bukhari', number: 7174, keyPhrase: 'فهلا جلس في بيت أبيه وأمه' },
-      { collection: 'Muslim', number: 1832, keyPhrase: 'ما بال عامل أبعثه فيقول هذا لكم' },
+      {
+        collection: 'Bukhari',
+        number: 7174,
+        keyPhrase: 'ما بال العامل نبعثه، فيأتي يقول هذا لك وهذا لي. فهلا جلس في بيت أبيه وأمه فينظر أيهدى له أم لا',
+      },
+      { collection: 'Muslim', number: 1832, keyPhrase: 'ما بال عامل أبعثه فيقول هذا لكم وهذا أهدي لي' },
     ],
     summary: {
       en: "The verse forbids consuming one another's wealth wrongfully and offering it to judges to seize what is others'. The Prophet rebuked a collector who claimed gifts received in office, warning that he would carry them on the Day of Resurrection.",
@@ -199,8 +211,13 @@ export const TRADE_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2227, keyPhrase: 'ورجل استأجر أجيرا فاستوفى منه، ولم يعط أجره' },
-      { collection: 'Bukhari', number: 2072, keyPhrase: 'داود عليه السلام كان يأكل من عمل يده' },
+      {
+        collection: 'Bukhari',
+        number: 2227,
+        keyPhrase:
+          'قال الله ثلاثة أنا خصمهم يوم القيامة، رجل أعطى بي ثم غدر، ورجل باع حرا فأكل ثمنه، ورجل استأجر أجيرا فاستوفى منه، ولم يعط أجره',
+      },
+      { collection: 'Bukhari', number: 2072, keyPhrase: 'ما أكل أحد طعاما قط خيرا من أن يأكل من عمل يده' },
     ],
     summary: {
       en: "No food is better than what one earns by one's own work, as Dawud did. Allah will be the opponent, on the Day of Resurrection, of someone who takes a worker's full labour and does not pay him.",

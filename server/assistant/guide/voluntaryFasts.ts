@@ -15,7 +15,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
       ar: ['ما فضل صيام ست من شوال', 'صيام الست بعد العيد', 'ابغى اصوم الست من شوال', 'أجر ستة أيام بعد رمضان'],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 1164, keyPhrase: 'ثم أتبعه ستا من شوال كان كصيام الدهر' }],
+    hadith: [{ collection: 'Muslim', number: 1164, keyPhrase: 'من صام رمضان ثم أتبعه ستا من شوال كان كصيام الدهر' }],
     summary: {
       en: 'Fasting Ramadan and following it with six days of Shawwal is likened to fasting all the time.',
       ar: 'صيام رمضان مع ستة أيام بعده من شوال يعدل صوم الدهر.',
@@ -36,9 +36,13 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 1162, keyPhrase: 'صوم يوم عرفة فقال يكفر السنة الماضية والباقية' },
-      { collection: 'Bukhari', number: 1988, keyPhrase: 'بقدح لبن وهو واقف على بعيره فشربه' },
-      { collection: 'Muslim', number: 1123, keyPhrase: 'بقدح لبن وهو واقف على بعيره بعرفة فشربه' },
+      {
+        collection: 'Muslim',
+        number: 1162,
+        keyPhrase: 'صيام يوم عرفة أحتسب على الله أن يكفر السنة التي قبله والسنة التي بعده',
+      },
+      { collection: 'Bukhari', number: 1988, keyPhrase: 'فأرسلت إليه بقدح لبن وهو واقف على بعيره فشربه' },
+      { collection: 'Muslim', number: 1123, keyPhrase: 'فأرسلت إليه بقدح لبن وهو واقف على بعيره بعرفة فشربه' },
     ],
     summary: {
       en: 'The Prophet hoped that fasting the day of Arafah would atone for the year before and the year after. While himself standing at Arafah, he drank milk that was sent to him.',
@@ -60,15 +64,25 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2004, keyPhrase: 'فصامه وأمر بصيامه' },
-      { collection: 'Muslim', number: 1130, keyPhrase: 'فنحن أحق وأولى بموسى منكم' },
-      { collection: 'Muslim', number: 1162, keyPhrase: 'عن صوم يوم عاشوراء فقال يكفر السنة الماضية' },
-      { collection: 'Muslim', number: 1134, keyPhrase: 'صمنا اليوم التاسع' },
+      {
+        collection: 'Bukhari',
+        number: 2004,
+        keyPhrase:
+          'هذا يوم صالح، هذا يوم نجى الله بني إسرائيل من عدوهم، فصامه موسى. قال فأنا أحق بموسى منكم . فصامه وأمر بصيامه',
+      },
+      {
+        collection: 'Muslim',
+        number: 1130,
+        keyPhrase: 'فنحن أحق وأولى بموسى منكم . فصامه رسول الله صلى الله عليه وسلم وأمر بصيامه',
+      },
+      { collection: 'Muslim', number: 1162, keyPhrase: 'وصيام يوم عاشوراء أحتسب على الله أن يكفر السنة التي قبله' },
+      { collection: 'Muslim', number: 1134, keyPhrase: 'لئن بقيت إلى قابل لأصومن التاسع' },
       { collection: 'Muslim', number: 1163, keyPhrase: 'أفضل الصيام بعد رمضان شهر الله المحرم' },
+      { collection: 'Bukhari', number: 2002, keyPhrase: 'فلما فرض رمضان ترك يوم عاشوراء، فمن شاء صامه، ومن شاء تركه' },
     ],
     summary: {
-      en: 'Told that Musa fasted Ashura as the day Allah saved the Israelites, the Prophet fasted it and told others to; he hoped it would atone for the previous year. He intended to fast the ninth the next year but died first. He called Muharram the best month for fasting after Ramadan.',
-      ar: 'لما ذُكر للنبي ﷺ أن موسى صام عاشوراء لنجاة بني إسرائيل فيه صامه وأمر به، ورجا أن يكفّر العام السابق. وعزم على صوم التاسع فتوفي قبل ذلك. وصوم المحرم هو الأفضل بعد رمضان.',
+      en: 'Told that Musa fasted Ashura as the day Allah saved the Israelites, the Prophet fasted it and told others to; it became optional once Ramadan was prescribed, and he hoped it would atone for the previous year. He intended to fast the ninth the next year but died first. He called Muharram the best month for fasting after Ramadan.',
+      ar: 'لما ذُكر للنبي ﷺ أن موسى صام عاشوراء لنجاة بني إسرائيل فيه صامه وأمر به، ثم صار اختياريًا بعد فرض رمضان، ورجا أن يكفّر العام السابق. وعزم على صوم التاسع فتوفي قبل ذلك. وصوم المحرم هو الأفضل بعد رمضان.',
     },
     schoolsDiffer: false,
   },
@@ -91,7 +105,11 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 1162, keyPhrase: 'صوم يوم الاثنين قال ذاك يوم ولدت فيه' },
+      {
+        collection: 'Muslim',
+        number: 1162,
+        keyPhrase: 'وسئل عن صوم يوم الاثنين قال ذاك يوم ولدت فيه ويوم بعثت أو أنزل على فيه',
+      },
       { collection: 'Muslim', number: 2565, keyPhrase: 'تعرض الأعمال في كل يوم خميس واثنين' },
     ],
     summary: {
@@ -104,18 +122,21 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     id: 'monthly-fasts',
     title: { en: 'Three days a month and the fast of Dawud', ar: 'صيام ثلاثة أيام وصيام داود' },
     phrasings: {
-      en: [
-        'Fasting three days every month',
-        'What are the white days fasts',
-        'What is the fast of Dawud',
-        'What is the best voluntary fast',
-      ],
-      ar: ['فضل صيام ثلاثة أيام من كل شهر', 'صيام الأيام البيض', 'ما هو صيام داود', 'وش افضل صيام تطوع'],
+      en: ['Fasting three days every month', 'What is the fast of Dawud', 'What is the best voluntary fast'],
+      ar: ['فضل صيام ثلاثة أيام من كل شهر', 'ما هو صيام داود', 'وش افضل صيام تطوع'],
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1976, keyPhrase: 'وصم من الشهر ثلاثة أيام' },
-      { collection: 'Muslim', number: 1159, keyPhrase: 'وصم من الشهر ثلاثة أيام' },
+      {
+        collection: 'Bukhari',
+        number: 1976,
+        keyPhrase: 'وصم من الشهر ثلاثة أيام، فإن الحسنة بعشر أمثالها، وذلك مثل صيام الدهر',
+      },
+      {
+        collection: 'Muslim',
+        number: 1159,
+        keyPhrase: 'صم يوما وأفطر يوما وذلك صيام داود - عليه السلام - وهو أعدل الصيام',
+      },
       { collection: 'Muslim', number: 1160, keyPhrase: 'لم يكن يبالي من أى أيام الشهر يصوم' },
     ],
     summary: {
@@ -139,7 +160,7 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     verses: [],
     hadith: [
       { collection: 'Bukhari', number: 1969, keyPhrase: 'وما رأيته أكثر صياما منه في شعبان' },
-      { collection: 'Muslim', number: 1156, keyPhrase: 'أكثر منه صياما في شعبان' },
+      { collection: 'Muslim', number: 1156, keyPhrase: 'وما رأيته في شهر أكثر منه صياما في شعبان' },
     ],
     summary: {
       en: 'Aishah never saw the Prophet fast a whole month except Ramadan, nor fast more in any other month than in Shaban.',
@@ -165,10 +186,16 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
       ],
     },
     verses: [],
-    hadith: [{ collection: 'Muslim', number: 1154, keyPhrase: 'فقلنا لا . قال فإني إذا صائم' }],
+    hadith: [
+      {
+        collection: 'Muslim',
+        number: 1154,
+        keyPhrase: 'دخل على النبي صلى الله عليه وسلم ذات يوم فقال هل عندكم شىء . فقلنا لا . قال فإني إذا صائم',
+      },
+    ],
     summary: {
-      en: 'Finding no food at home one day, the Prophet said that he would then fast. On another day he ate a dish they had been given, although he had begun the morning fasting.',
-      ar: 'لم يجد النبي ﷺ طعامًا في بيته يومًا فأخبر أنه سيصوم. وفي يوم آخر أكل من طعام أُهدي لهم وكان قد بدأ نهاره صائمًا.',
+      en: 'Finding no food at home one day, the Prophet said that he would then fast. On another day he ate a dish they had been given, although he had begun the morning fasting. This report does not address obligatory fasts such as Ramadan.',
+      ar: 'لم يجد النبي ﷺ طعامًا في بيته يومًا فأخبر أنه سيصوم. وفي يوم آخر أكل من طعام أُهدي لهم وكان قد بدأ نهاره صائمًا. ولا تتناول هذه الرواية الصوم الواجب كصوم رمضان.',
     },
     schoolsDiffer: true,
   },
@@ -191,8 +218,12 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1985, keyPhrase: 'لا يصومن أحدكم يوم الجمعة، إلا يوما قبله' },
-      { collection: 'Muslim', number: 1144, keyPhrase: 'ولا تخصوا يوم الجمعة بصيام من بين الأيام' },
+      { collection: 'Bukhari', number: 1985, keyPhrase: 'لا يصومن أحدكم يوم الجمعة، إلا يوما قبله أو بعده' },
+      {
+        collection: 'Muslim',
+        number: 1144,
+        keyPhrase: 'ولا تخصوا يوم الجمعة بصيام من بين الأيام إلا أن يكون في صوم يصومه أحدكم',
+      },
     ],
     summary: {
       en: 'The Prophet forbade singling out Friday for fasting, unless one adds the day before or after it, or it falls within a fast one usually keeps.',
@@ -214,8 +245,13 @@ export const VOLUNTARY_FASTS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1991, keyPhrase: 'عن صوم يوم الفطر والنحر' },
-      { collection: 'Muslim', number: 1137, keyPhrase: 'يوم فطركم من صيامكم' },
+      { collection: 'Bukhari', number: 1991, keyPhrase: 'نهى النبي صلى الله عليه وسلم عن صوم يوم الفطر والنحر' },
+      {
+        collection: 'Muslim',
+        number: 1137,
+        keyPhrase:
+          'إن هذين يومان نهى رسول الله صلى الله عليه وسلم عن صيامهما يوم فطركم من صيامكم والآخر يوم تأكلون فيه من نسككم',
+      },
       { collection: 'Muslim', number: 1141, keyPhrase: 'أيام التشريق أيام أكل وشرب' },
     ],
     summary: {

@@ -21,8 +21,13 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Muslim', number: 728, keyPhrase: 'من صلى اثنتى عشرة ركعة في يوم وليلة' },
-      { collection: 'Bukhari', number: 1180, keyPhrase: 'عشر ركعات ركعتين قبل الظهر، وركعتين بعدها' },
+      { collection: 'Muslim', number: 728, keyPhrase: 'من صلى اثنتى عشرة ركعة في يوم وليلة بني له بهن بيت في الجنة' },
+      {
+        collection: 'Bukhari',
+        number: 1180,
+        keyPhrase:
+          'عشر ركعات ركعتين قبل الظهر، وركعتين بعدها، وركعتين بعد المغرب في بيته، وركعتين بعد العشاء في بيته، وركعتين قبل صلاة الصبح',
+      },
       { collection: 'Muslim', number: 725, keyPhrase: 'ركعتا الفجر خير من الدنيا وما فيها' },
     ],
     summary: {
@@ -70,11 +75,23 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 990, keyPhrase: 'فإذا خشي أحدكم الصبح صلى ركعة واحدة' },
-      { collection: 'Muslim', number: 749, keyPhrase: 'فإذا خشي أحدكم الصبح صلى ركعة واحدة' },
+      {
+        collection: 'Bukhari',
+        number: 990,
+        keyPhrase: 'صلاة الليل مثنى مثنى، فإذا خشي أحدكم الصبح صلى ركعة واحدة، توتر له ما قد صلى',
+      },
+      {
+        collection: 'Muslim',
+        number: 749,
+        keyPhrase: 'صلاة الليل مثنى مثنى فإذا خشي أحدكم الصبح صلى ركعة واحدة توتر له ما قد صلى',
+      },
       { collection: 'Bukhari', number: 998, keyPhrase: 'اجعلوا آخر صلاتكم بالليل وترا' },
       { collection: 'Muslim', number: 751, keyPhrase: 'اجعلوا آخر صلاتكم بالليل وترا' },
-      { collection: 'Muslim', number: 755, keyPhrase: 'ومن طمع أن يقوم آخره فليوتر آخر الليل' },
+      {
+        collection: 'Muslim',
+        number: 755,
+        keyPhrase: 'من خاف أن لا يقوم من آخر الليل فليوتر أوله ومن طمع أن يقوم آخره فليوتر آخر الليل',
+      },
     ],
     summary: {
       en: "The Prophet described night prayer as pairs of rakahs closed by a single one, and said to end the night's prayer with witr. Someone who fears not waking prays it early; the end of the night is better for one who expects to rise.",
@@ -99,8 +116,17 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
       { collection: 'Muslim', number: 1163, keyPhrase: 'وأفضل الصلاة بعد الفريضة صلاة الليل' },
       { collection: 'Bukhari', number: 990, keyPhrase: 'صلاة الليل مثنى مثنى' },
       { collection: 'Muslim', number: 749, keyPhrase: 'صلاة الليل مثنى مثنى' },
-      { collection: 'Bukhari', number: 1145, keyPhrase: 'حين يبقى ثلث الليل الآخر' },
-      { collection: 'Muslim', number: 758, keyPhrase: 'من يدعوني فأستجيب له' },
+      {
+        collection: 'Bukhari',
+        number: 1145,
+        keyPhrase: 'يقول من يدعوني فأستجيب له من يسألني فأعطيه من يستغفرني فأغفر له',
+      },
+      {
+        collection: 'Muslim',
+        number: 758,
+        keyPhrase:
+          'ينزل ربنا تبارك وتعالى كل ليلة إلى السماء الدنيا حين يبقى ثلث الليل الآخر فيقول من يدعوني فأستجيب له',
+      },
     ],
     summary: {
       en: 'The verse tells the Prophet to pray at night as an extra devotion. Night prayer is the best after the obligatory ones and is prayed two rakahs at a time. In the last third of each night Allah offers to answer, give to and forgive those who ask.',
@@ -122,11 +148,19 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 2009, keyPhrase: 'من قام رمضان إيمانا واحتسابا' },
-      { collection: 'Muslim', number: 759, keyPhrase: 'إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
-      { collection: 'Bukhari', number: 2013, keyPhrase: 'ولا في غيرها على إحدى عشرة ركعة' },
-      { collection: 'Muslim', number: 738, keyPhrase: 'ولا في غيره على إحدى عشرة ركعة' },
-      { collection: 'Bukhari', number: 2010, keyPhrase: 'لو جمعت هؤلاء على قارئ واحد' },
+      { collection: 'Bukhari', number: 2009, keyPhrase: 'من قام رمضان إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
+      { collection: 'Muslim', number: 759, keyPhrase: 'من قام رمضان إيمانا واحتسابا غفر له ما تقدم من ذنبه' },
+      { collection: 'Bukhari', number: 2013, keyPhrase: 'ما كان يزيد في رمضان، ولا في غيرها على إحدى عشرة ركعة' },
+      {
+        collection: 'Muslim',
+        number: 738,
+        keyPhrase: 'ما كان رسول الله صلى الله عليه وسلم يزيد في رمضان ولا في غيره على إحدى عشرة ركعة',
+      },
+      {
+        collection: 'Bukhari',
+        number: 2010,
+        keyPhrase: 'فقال عمر إني أرى لو جمعت هؤلاء على قارئ واحد لكان أمثل. ثم عزم فجمعهم على أبى بن كعب',
+      },
     ],
     summary: {
       en: "Past sins are forgiven for praying Ramadan's nights with faith and hope of reward. Aishah says the Prophet did not exceed eleven rakahs in Ramadan or outside it. Umar later gathered people who were praying separately behind one reciter.",
@@ -148,8 +182,17 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1981, keyPhrase: 'وركعتى الضحى، وأن أوتر قبل أن أنام' },
-      { collection: 'Muslim', number: 721, keyPhrase: 'وركعتى الضحى وأن أوتر قبل أن أرقد' },
+      {
+        collection: 'Bukhari',
+        number: 1981,
+        keyPhrase:
+          'أوصاني خليلي صلى الله عليه وسلم بثلاث صيام ثلاثة أيام من كل شهر، وركعتى الضحى، وأن أوتر قبل أن أنام',
+      },
+      {
+        collection: 'Muslim',
+        number: 721,
+        keyPhrase: 'أوصاني خليلي صلى الله عليه وسلم بثلاث بصيام ثلاثة أيام من كل شهر وركعتى الضحى وأن أوتر قبل أن أرقد',
+      },
       { collection: 'Muslim', number: 720, keyPhrase: 'ويجزئ من ذلك ركعتان يركعهما من الضحى' },
     ],
     summary: {
@@ -172,12 +215,28 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1166, keyPhrase: 'فليركع ركعتين من غير الفريضة' },
-      { collection: 'Bukhari', number: 6382, keyPhrase: 'اللهم إني أستخيرك بعلمك، وأستقدرك بقدرتك' },
+      {
+        collection: 'Bukhari',
+        number: 1166,
+        keyPhrase:
+          'إذا هم أحدكم بالأمر فليركع ركعتين من غير الفريضة ثم ليقل اللهم إني أستخيرك بعلمك وأستقدرك بقدرتك، وأسألك من فضلك العظيم، فإنك تقدر ولا أقدر وتعلم ولا أعلم وأنت علام الغيوب',
+      },
+      {
+        collection: 'Bukhari',
+        number: 7390,
+        keyPhrase:
+          'اللهم فإن كنت تعلم هذا الأمر ثم تسميه بعينه خيرا لي في عاجل أمري وآجله قال أو في ديني ومعاشي وعاقبة أمري فاقدره لي، ويسره لي، ثم بارك لي فيه',
+      },
+      {
+        collection: 'Bukhari',
+        number: 6382,
+        keyPhrase:
+          'وإن كنت تعلم أن هذا الأمر شر لي في ديني ومعاشي وعاقبة أمري أو قال في عاجل أمري وآجله فاصرفه عني واصرفني عنه، واقدر لي الخير حيث كان، ثم رضني به. ويسمي حاجته',
+      },
     ],
     summary: {
-      en: 'Someone considering a matter prays two voluntary rakahs and then supplicates, naming the need. He asks Allah to decree, ease and bless it if it is good for his religion, livelihood and outcome, and otherwise to turn it away and grant him what is good and contentment with it.',
-      ar: 'من عزم على أمر صلى ركعتين نافلة ثم دعا وذكر حاجته. فيسأل الله أن يقدّره وييسره ويبارك فيه إن كان خيرًا لدينه ومعاشه وعاقبته، وإلا أن يصرفه عنه ويكتب له الخير ويرضيه به.',
+      en: 'Someone considering a matter prays two voluntary rakahs and then supplicates, naming the need. He asks Allah to decree, ease and bless it if it is good for his religion, livelihood and outcome, and otherwise to turn it away and grant him what is good and contentment with it. The three excerpts give the parts of the supplication in order.',
+      ar: 'من همّ بأمر صلى ركعتين نافلة ثم دعا وذكر حاجته. فيسأل الله أن يقدّره وييسره ويبارك فيه إن كان خيرًا لدينه ومعاشه وعاقبته، وإلا أن يصرفه عنه ويكتب له الخير ويرضيه به. والمقاطع الثلاثة هي أجزاء الدعاء بالترتيب.',
     },
     schoolsDiffer: false,
   },
@@ -195,9 +254,13 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1075, keyPhrase: 'يقرأ علينا السورة فيها السجدة، فيسجد ونسجد' },
-      { collection: 'Muslim', number: 575, keyPhrase: 'فيقرأ سورة فيها سجدة فيسجد ونسجد معه' },
-      { collection: 'Bukhari', number: 1073, keyPhrase: 'فلم يسجد فيها' },
+      {
+        collection: 'Bukhari',
+        number: 1075,
+        keyPhrase: 'كان النبي صلى الله عليه وسلم يقرأ علينا السورة فيها السجدة، فيسجد ونسجد',
+      },
+      { collection: 'Muslim', number: 575, keyPhrase: 'كان يقرأ القرآن فيقرأ سورة فيها سجدة فيسجد ونسجد معه' },
+      { collection: 'Bukhari', number: 1073, keyPhrase: 'قرأت على النبي صلى الله عليه وسلم {والنجم} فلم يسجد فيها' },
     ],
     summary: {
       en: 'When the Prophet recited a surah containing a prostration, he prostrated and his listeners did too. Zayd ibn Thabit once recited Surat an-Najm to him and he did not prostrate.',
@@ -219,8 +282,18 @@ export const VOLUNTARY_PRAYERS_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1044, keyPhrase: 'لا ينخسفان لموت أحد ولا لحياته' },
-      { collection: 'Muslim', number: 901, keyPhrase: 'فكبروا وادعوا الله وصلوا وتصدقوا' },
+      {
+        collection: 'Bukhari',
+        number: 1044,
+        keyPhrase:
+          'إن الشمس والقمر آيتان من آيات الله، لا ينخسفان لموت أحد ولا لحياته، فإذا رأيتم ذلك فادعوا الله وكبروا، وصلوا وتصدقوا',
+      },
+      {
+        collection: 'Muslim',
+        number: 901,
+        keyPhrase:
+          'إن الشمس والقمر من آيات الله وإنهما لا ينخسفان لموت أحد ولا لحياته فإذا رأيتموهما فكبروا وادعوا الله وصلوا وتصدقوا',
+      },
     ],
     summary: {
       en: "Aishah describes the Prophet leading two long rakahs, each with two bowings, during a solar eclipse. He said eclipses are not caused by anyone's death or life, and urged supplication, takbir, prayer and charity.",

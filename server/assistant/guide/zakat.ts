@@ -11,8 +11,16 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
     },
     verses: ['2:110', '9:103'],
     hadith: [
-      { collection: 'Bukhari', number: 1395, keyPhrase: 'تؤخذ من أغنيائهم وترد على فقرائهم' },
-      { collection: 'Muslim', number: 19, keyPhrase: 'صدقة تؤخذ من أغنيائهم فترد في فقرائهم' },
+      {
+        collection: 'Bukhari',
+        number: 1395,
+        keyPhrase: 'فأعلمهم أن الله افترض عليهم صدقة في أموالهم، تؤخذ من أغنيائهم وترد على فقرائهم',
+      },
+      {
+        collection: 'Muslim',
+        number: 19,
+        keyPhrase: 'فأعلمهم أن الله افترض عليهم صدقة تؤخذ من أغنيائهم فترد في فقرائهم',
+      },
     ],
     summary: {
       en: 'The verses command zakat alongside prayer and say that alms purify those who give. The Prophet taught that Allah made it a duty on wealth, collected from the rich and given to the poor.',
@@ -36,11 +44,11 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
     hadith: [
       { collection: 'Bukhari', number: 1454, keyPhrase: 'وفي الرقة ربع العشر' },
       { collection: 'Bukhari', number: 1447, keyPhrase: 'وليس فيما دون خمس أواق صدقة' },
-      { collection: 'Muslim', number: 979, keyPhrase: 'ولا فيما دون خمس أواق صدقة' },
+      { collection: 'Muslim', number: 979, keyPhrase: 'وليس فيما دون خمس أواق صدقة' },
     ],
     summary: {
-      en: 'The rate on silver is one fortieth (2.5%), and nothing is due on less than five uqiyyahs of it. These texts give no equivalent in grams or modern currency.',
-      ar: 'زكاة الفضة ربع العشر (٢٫٥٪)، ولا تجب في أقل من خمس أواقٍ. ولا تذكر هذه النصوص ما يعادل ذلك بالغرامات أو بالعملات الحديثة.',
+      en: 'The hadith set the rate on silver at one fortieth (2.5%), and say that nothing is due on less than five uqiyyahs of it. These texts give no equivalent in grams or modern currency, and do not say when payment falls due.',
+      ar: 'في الأحاديث أن زكاة الفضة ربع العشر (٢٫٥٪)، وأنها لا تجب في أقل من خمس أواقٍ. ولا تذكر هذه النصوص ما يعادل ذلك بالغرامات أو بالعملات الحديثة، ولا وقت وجوب إخراجها.',
     },
     schoolsDiffer: true,
   },
@@ -77,7 +85,13 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
       ar: ['ما عقوبة مانع الزكاة', 'حكم من لا يخرج زكاة ماله', 'ما طلعت زكاتي وش يصير', 'إثم كنز المال والبخل به'],
     },
     verses: ['3:180', '9:34-35'],
-    hadith: [{ collection: 'Bukhari', number: 1403, keyPhrase: 'من آتاه الله مالا، فلم يؤد زكاته' }],
+    hadith: [
+      {
+        collection: 'Bukhari',
+        number: 1403,
+        keyPhrase: 'من آتاه الله مالا، فلم يؤد زكاته مثل له يوم القيامة شجاعا أقرع، له زبيبتان، يطوقه يوم القيامة',
+      },
+    ],
     summary: {
       en: "The verses warn that hoarded and withheld wealth will become its owner's punishment on the Day of Resurrection. The hadith says wealth whose zakat was unpaid will appear as a serpent coiled around his neck.",
       ar: 'تحذر الآيات من أن المال المكنوز والمبخول به يصير عذابًا لصاحبه في الآخرة. وفي الحديث أن المال الذي لم تُخرج زكاته يُصوَّر ثعبانًا يلتف حول عنقه.',
@@ -98,7 +112,11 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
     },
     verses: ['9:34-35'],
     hadith: [
-      { collection: 'Muslim', number: 987, keyPhrase: 'صاحب ذهب ولا فضة لا يؤدي منها حقها' },
+      {
+        collection: 'Muslim',
+        number: 987,
+        keyPhrase: 'ما من صاحب ذهب ولا فضة لا يؤدي منها حقها إلا إذا كان يوم القيامة صفحت له صفائح من نار',
+      },
       { collection: 'Bukhari', number: 1454, keyPhrase: 'وفي الرقة ربع العشر' },
     ],
     summary: {
@@ -121,13 +139,17 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
     },
     verses: ['6:141'],
     hadith: [
-      { collection: 'Bukhari', number: 1483, keyPhrase: 'فيما سقت السماء والعيون أو كان عثريا العشر' },
+      {
+        collection: 'Bukhari',
+        number: 1483,
+        keyPhrase: 'فيما سقت السماء والعيون أو كان عثريا العشر، وما سقي بالنضح نصف العشر',
+      },
       { collection: 'Muslim', number: 979, keyPhrase: 'ليس فيما دون خمسة أوسق صدقة' },
       { collection: 'Bukhari', number: 1447, keyPhrase: 'وليس فيما دون خمسة أوسق صدقة' },
     ],
     summary: {
-      en: "The verse commands giving the crop's due at harvest. The rate is a tenth for naturally watered crops and a twentieth for irrigated ones, and another hadith exempts amounts below five wasqs.",
-      ar: 'تأمر الآية بأداء حق الزرع عند الحصاد. والواجب العشر فيما يُسقى بالمطر والعيون، ونصفه فيما يُسقى بجلب الماء، ويعفي حديث آخر ما نقص عن خمسة أوسق.',
+      en: "The verse commands giving the crop's due at harvest. One hadith sets the rate at a tenth for naturally watered crops and a twentieth for irrigated ones, and another hadith exempts amounts below five wasqs.",
+      ar: 'تأمر الآية بأداء حق الزرع عند الحصاد. وفي حديث أن الواجب العشر فيما يُسقى بالمطر والعيون، ونصفه فيما يُسقى بجلب الماء، ويعفي حديث آخر ما نقص عن خمسة أوسق.',
     },
     schoolsDiffer: true,
   },
@@ -145,10 +167,22 @@ export const ZAKAT_TOPICS: GuideTopic[] = [
     },
     verses: [],
     hadith: [
-      { collection: 'Bukhari', number: 1503, keyPhrase: 'أن تؤدى قبل خروج الناس إلى الصلاة' },
-      { collection: 'Muslim', number: 984, keyPhrase: 'فرض زكاة الفطر من رمضان على الناس' },
-      { collection: 'Bukhari', number: 1506, keyPhrase: 'كنا نخرج زكاة الفطر صاعا من طعام' },
-      { collection: 'Muslim', number: 985, keyPhrase: 'كنا نخرج زكاة الفطر صاعا من طعام' },
+      { collection: 'Bukhari', number: 1503, keyPhrase: 'وأمر بها أن تؤدى قبل خروج الناس إلى الصلاة' },
+      {
+        collection: 'Muslim',
+        number: 984,
+        keyPhrase: 'فرض رسول الله صلى الله عليه وسلم زكاة الفطر صاعا من تمر أو صاعا من شعير',
+      },
+      {
+        collection: 'Bukhari',
+        number: 1506,
+        keyPhrase: 'كنا نخرج زكاة الفطر صاعا من طعام، أو صاعا من شعير، أو صاعا من تمر، أو صاعا من أقط، أو صاعا من زبيب',
+      },
+      {
+        collection: 'Muslim',
+        number: 985,
+        keyPhrase: 'كنا نخرج زكاة الفطر صاعا من طعام أو صاعا من شعير أو صاعا من تمر أو صاعا من أقط أو صاعا من زبيب',
+      },
     ],
     summary: {
       en: 'The Prophet set it at one sa (a measure of volume) of dates or barley for every Muslim, young or old, paid before people go out to the Eid prayer. Companions also gave it in other foods, such as raisins and dried curd. These texts do not mention cash.',
