@@ -33,10 +33,12 @@ export function createExpoRecorder(): Recorder {
     },
 
     async startRecording() {
-      const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+      // expo-audio has no factory outside its hook, and the constructor takes the platform's options flattened.
+      const platformOptions = Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android;
+      const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
       try {
         await setRecordingAllowed(true);
-        await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+        await recorder.prepareToRecordAsync();
         recorder.record();
       } catch (error) {
         await releaseRecorder(recorder);
@@ -57,7 +59,7 @@ export function createExpoRecorder(): Recorder {
       const file = new File(recorder.uri);
       try {
         await recorder.stop();
-        return { bytes: await file.bytes(), mimeType: 'audio/mp4' };
+        return await file.bytes();
       } finally {
         await releaseRecorder(recorder);
         if (file.exists) file.delete();

@@ -52,7 +52,7 @@ export function createExpoRecorder(): Recorder {
       const blob = await recordedBlob;
       stopTracks(mediaRecorder.stream);
       await audioContext.close();
-      return { bytes: new Uint8Array(await blob.arrayBuffer()), mimeType: blob.type };
+      return new Uint8Array(await blob.arrayBuffer());
     },
 
     async deleteOrphanedFiles() {},

@@ -1,10 +1,8 @@
 // The microphone, for recording a recitation.
 import type { PermissionStatus } from './types';
 
-export interface Recording {
-  bytes: Uint8Array<ArrayBuffer>;
-  mimeType: string;
-}
+/** The bytes of an audio file: m4a on a phone. */
+export type Recording = Uint8Array<ArrayBuffer>;
 
 export interface RecordingProgress {
   /** Length of the audio captured so far. It does not advance while the system interrupts the recording. */

@@ -1,6 +1,6 @@
 // Compares a transcript with the verses that the user set out to recite.
 import { alignWords, type Edit } from './alignment';
-import { listExpectedWords, type VerseText } from './expectedWords';
+import { listExpectedWords, type VerseSpellings } from './expectedWords';
 import { listHeardWords, type HeardWord } from './heardWords';
 import type { WordResult, WordStatus } from './score';
 
@@ -28,7 +28,7 @@ function listAddedWords(inserted: HeardWord[], expectedKeys: string[][], index: 
 }
 
 /** Returns one result for each word of `verses`, or null if `transcript` contains no recitation. */
-export function compareRecitation(verses: VerseText[], transcript: string[]): WordResult[] | null {
+export function compareRecitation(verses: VerseSpellings[], transcript: string[]): WordResult[] | null {
   const expectedWords = verses.flatMap(listExpectedWords);
   const expectedKeys = expectedWords.map(({ acceptedKeys }) => acceptedKeys);
   const heardWords = listHeardWords(transcript, expectedKeys);

@@ -2,7 +2,7 @@
 import { containsArabic } from '../arabic';
 import { listAcceptedKeys, toComparisonKey } from './spelling';
 
-export interface VerseText {
+export interface VerseSpellings {
   number: number;
   uthmani: string;
   /** Modern spelling, with as many U+0020-separated tokens as `uthmani`. */
@@ -21,7 +21,7 @@ export interface ExpectedWord extends VerseWord {
   acceptedKeys: string[];
 }
 
-type WordSpellings = Pick<VerseText, 'uthmani' | 'plain'>;
+type WordSpellings = Pick<VerseSpellings, 'uthmani' | 'plain'>;
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -63,7 +63,7 @@ function splitPlainTokens(plain: string): string[] {
     .split(' ');
 }
 
-function pairSpellings(verse: VerseText): WordSpellings[] {
+function pairSpellings(verse: VerseSpellings): WordSpellings[] {
   const plainTokens = splitPlainTokens(verse.plain);
   return verse.uthmani.split(' ').flatMap((uthmani, tokenIndex) => {
     const plain = plainTokens[tokenIndex] ?? '';
@@ -99,11 +99,11 @@ function listWrittenForms({ uthmani, plain }: WordSpellings, nextWord?: WordSpel
   return forms;
 }
 
-export function listVerseWords(verse: VerseText): VerseWord[] {
+export function listVerseWords(verse: VerseSpellings): VerseWord[] {
   return pairSpellings(verse).map(({ uthmani }, index) => ({ verse: verse.number, index, text: uthmani }));
 }
 
-export function listExpectedWords(verse: VerseText): ExpectedWord[] {
+export function listExpectedWords(verse: VerseSpellings): ExpectedWord[] {
   return pairSpellings(verse).map((word, index, words) => ({
     verse: verse.number,
     index,

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
 import { compareRecitation } from '../../Rules/memorization/compare';
-import { listVerseWords, type VerseText } from '../../Rules/memorization/expectedWords';
+import { listVerseWords, type VerseSpellings } from '../../Rules/memorization/expectedWords';
 import type { RemoteAI } from '../../Services/RemoteAI';
 import { parseSettings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
@@ -17,7 +17,7 @@ interface Clip {
   fileName: string;
   speaker: string;
   durationSeconds: number;
-  verses: VerseText[];
+  verses: VerseSpellings[];
   audio: Uint8Array<ArrayBuffer>;
 }
 

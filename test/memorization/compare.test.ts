@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { readVerseReferences } from '../../Content/Quran/sources';
 import { compareRecitation } from '../../Rules/memorization/compare';
-import { listVerseWords, type VerseText } from '../../Rules/memorization/expectedWords';
+import { listVerseWords, type VerseSpellings } from '../../Rules/memorization/expectedWords';
 import { computeDisplayScore, computeScore } from '../../Rules/memorization/score';
 import { createPerfectTranscript, readVerseTexts } from './verseTexts';
 
@@ -11,16 +11,16 @@ const FATIHAH = readVerseTexts(1, 1, 7);
 const FATIHAH_TRANSCRIPT = createPerfectTranscript(FATIHAH).join(' ');
 const ALL_VERSES = readVerseReferences().flatMap(({ surah, verse }) => readVerseTexts(surah, verse));
 
-function compareText(verses: VerseText[], transcript: string) {
+function compareText(verses: VerseSpellings[], transcript: string) {
   return compareRecitation(verses, transcript.split(' '))!;
 }
 
-function listMistakes(verses: VerseText[], transcript: string) {
+function listMistakes(verses: VerseSpellings[], transcript: string) {
   return compareText(verses, transcript).filter(({ status }) => status !== 'correct');
 }
 
 /** Returns the perfect transcript of `verses` with the first occurrence of `original` replaced. */
-function editTranscript(verses: VerseText[], original: string, replacement: string): string {
+function editTranscript(verses: VerseSpellings[], original: string, replacement: string): string {
   const transcript = ` ${createPerfectTranscript(verses).join(' ')} `;
   expect(transcript).toContain(` ${original} `);
   return transcript.replace(` ${original} `, ` ${replacement} `);

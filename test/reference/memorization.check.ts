@@ -4,12 +4,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { compareRecitation } from '../../Rules/memorization/compare';
-import { listVerseWords, type VerseText } from '../../Rules/memorization/expectedWords';
+import { listVerseWords, type VerseSpellings } from '../../Rules/memorization/expectedWords';
 import { computeDisplayScore } from '../../Rules/memorization/score';
 import { readVerseTexts } from '../memorization/verseTexts';
 
 interface Recitation {
-  verses: VerseText[];
+  verses: VerseSpellings[];
   words: string[];
 }
 

@@ -53,7 +53,7 @@ export function createFakeRecorder(baseRecorder?: Recorder): FakeRecorder {
       const { delegate } = activeRecording;
       activeRecording = null;
       recorder.fileCount -= 1;
-      return delegate?.stopRecording() ?? { bytes: SIMULATED_AUDIO_BYTES, mimeType: 'audio/mp4' };
+      return delegate?.stopRecording() ?? SIMULATED_AUDIO_BYTES;
     },
     async deleteOrphanedFiles() {
       await getDelegate()?.deleteOrphanedFiles();
