@@ -38,7 +38,7 @@ export function findPreset(id: string): PresetPhrase | undefined {
   return PRESETS.find((preset) => preset.id === id);
 }
 
-/** Returns the presets, with any goal that the user has stored for them, followed by the user's own phrases. */
+/** Returns the user's own phrases, followed by the presets with any goal that the user has stored for them. */
 export function listPhrases(storedPhrases: TasbihPhrase[]): TasbihPhrase[] {
   const presets = PRESETS.map(({ id, text, goal }) => ({
     id,
@@ -46,7 +46,7 @@ export function listPhrases(storedPhrases: TasbihPhrase[]): TasbihPhrase[] {
     isPreset: true,
     goal: storedPhrases.find((phrase) => phrase.id === id)?.goal ?? goal,
   }));
-  return [...presets, ...storedPhrases.filter((phrase) => !phrase.isPreset)];
+  return [...storedPhrases.filter((phrase) => !phrase.isPreset), ...presets];
 }
 
 /** Returns the steps of one round. `selectedId` is the id of a phrase or of the after-prayer round. */

@@ -13,7 +13,7 @@ export const adhkar = {
     chip_other: '{{count}}-day streak',
     current: 'Current streak',
     best: 'Best streak',
-    rule: 'Complete any one collection each day to keep your streak.',
+    rule: 'Complete any one collection each day to build a streak.',
   },
   calendar: {
     previousMonth: 'Previous month',
@@ -33,7 +33,7 @@ export const adhkar = {
     overview: 'All cards',
     countingFor: 'Counting for {{date}}',
     virtue: 'Virtue',
-    completeTitle: 'Complete for today',
+    completeTitle: 'Adhkar complete',
     completeMessage: 'May Allah accept it from you.',
     review: 'Read them again',
   },

@@ -1,2 +1,44 @@
 // English text of the tasbih screens.
-export const tasbih = {};
+export const tasbih = {
+  title: 'Tasbih',
+  tabs: { counter: 'Counter', history: 'History' },
+  ofGoal: 'of {{goal}}',
+  goalReached: 'Goal reached',
+  tapHint: 'Tap anywhere here to count',
+  nextRoundHint: 'Saved. Tap to begin another round.',
+  roundTotal: 'Round {{round}} · {{total}} in all',
+  afterPrayer: {
+    title: 'After the prayer',
+    description: 'Tasbih, tahmid and takbir 33 times each, then the tahlil once\nSahih Muslim 597',
+    step: 'After the prayer · {{step}} of {{total}}',
+  },
+  goal: {
+    title: 'Set a goal',
+    label: 'Goal',
+    button: 'Goal {{goal}}',
+    invalid: 'Enter a whole number from {{min}} to {{max}}.',
+  },
+  picker: { title: 'Choose a phrase', add: 'Add your own', edit: 'Edit {{text}}' },
+  editor: {
+    addTitle: 'New phrase',
+    editTitle: 'Edit phrase',
+    textLabel: 'Phrase',
+    empty: 'Write the phrase that you want to count.',
+    tooLong: 'Shorten the phrase to {{max}} characters or fewer.',
+    deleteButton: 'Delete phrase',
+  },
+  delete: { title: 'Delete this phrase?', message: 'Its counts stay in your history.', confirm: 'Delete' },
+  discard: { title: 'Discard your changes?', message: 'What you typed has not been saved.', confirm: 'Discard' },
+  history: {
+    lastSevenDays: 'Last seven days',
+    today: 'Today',
+    yesterday: 'Yesterday',
+    total: 'Total {{total}}',
+    reached: 'Goal of {{goal}} reached',
+    partial: '{{done}} of {{goal}}',
+    inProgress: '{{done}} of {{goal}}, in progress',
+    emptyTitle: 'Nothing counted yet',
+    emptyMessage: 'Each count is kept here, day by day.',
+    start: 'Start counting',
+  },
+};

@@ -1,0 +1,83 @@
+// The large area that counts a tap, with the count inside a ring of beads.
+import { useState } from 'react';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useLocale } from '../../Language/LocaleProvider';
+import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
+import { countTap } from '../../Redux/slices/tasbih';
+import { getPosition } from '../../Rules/tasbih/counter';
+import type { TasbihPhrase } from '../../Rules/tasbih/phrases';
+import { SCREEN_PADDING } from '../../Theme/metrics';
+import { AppText } from '../Components/AppText';
+import { useLiveRegion } from '../Hooks/useLiveRegion';
+import { BeadRing } from './BeadRing';
+
+interface Props {
+  steps: TasbihPhrase[];
+}
+
+const MAX_RING_SIZE = 340;
+
+export function TapArea({ steps }: Props) {
+  const { t, isRtl, formatNumber } = useLocale();
+  const dispatch = useAppDispatch();
+  const [ringSize, setRingSize] = useState(MAX_RING_SIZE);
+  const tapCount = useAppSelector((state) => state.tasbih.counter.tapCount);
+  const { round, phrase, count, isRoundComplete } = getPosition(steps, tapCount);
+  const goalText = isRoundComplete ? t('tasbih.goalReached') : t('tasbih.ofGoal', { goal: phrase.goal });
+  const liveRegionProps = useLiveRegion(`${formatNumber(count)} ${goalText}`);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setRingSize(Math.min(MAX_RING_SIZE, layout.width, layout.height));
+  }
+
+  function getStatusText(): string {
+    if (round > 1) return t('tasbih.roundTotal', { round, total: tapCount });
+    return t(isRoundComplete ? 'tasbih.nextRoundHint' : 'tasbih.tapHint');
+  }
+
+  const countSize = ringSize * (count < 1000 ? 0.25 : 0.19);
+  // Removes the spare line height of the large digits, which is greater in Amiri.
+  const countMargin = -countSize * (isRtl ? 0.3 : 0.12);
+
+  return (
+    <Pressable
+      testID="tasbih-tap"
+      role="button"
+      {...liveRegionProps}
+      accessibilityHint={getStatusText()}
+      onPress={() => dispatch(countTap(steps))}
+      style={styles.area}
+    >
+      {({ pressed }) => (
+        <>
+          <View onLayout={handleLayout} style={styles.ringArea}>
+            <BeadRing count={count} goal={phrase.goal} size={ringSize} isPressed={pressed}>
+              <AppText
+                testID="tasbih-count"
+                isBold
+                align="center"
+                tone={isRoundComplete ? 'accent' : 'text'}
+                size={countSize}
+                allowFontScaling={false}
+                style={{ marginVertical: countMargin }}
+              >
+                {formatNumber(count)}
+              </AppText>
+              <AppText align="center" isBold={isRoundComplete} tone={isRoundComplete ? 'accent' : 'mutedText'}>
+                {goalText}
+              </AppText>
+            </BeadRing>
+          </View>
+          <AppText variant="caption" tone="mutedText" align="center">
+            {getStatusText()}
+          </AppText>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, gap: 6, paddingHorizontal: SCREEN_PADDING, paddingVertical: 14, userSelect: 'none' },
+  ringArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});
