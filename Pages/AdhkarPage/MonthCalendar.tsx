@@ -18,16 +18,8 @@ import { CalendarDay } from './CalendarDay';
 // Saturday in Arabic, Monday in English.
 const FIRST_WEEKDAYS: Record<Language, number> = { ar: 6, en: 1 };
 
-export function MonthCalendar() {
-  const { t, language, formatDate } = useLocale();
+function useMonthCompletions(monthStart: IsoDate) {
   const database = useDatabase();
-  const today = useAppSelector((state) => state.device.today);
-  const [monthOffset, setMonthOffset] = useState(0);
-  const monthStart = getMonthStart(today, monthOffset);
-  const weeks = getMonthWeeks(monthStart, FIRST_WEEKDAYS[language]);
-  // The second week of any month has all seven days.
-  const weekdayDates = weeks[1]?.filter((date) => date !== null);
-
   const completions = useAsync(
     useCallback(() => {
       const monthEnd = addDays(getMonthStart(monthStart, 1), -1);
@@ -35,6 +27,18 @@ export function MonthCalendar() {
     }, [database, monthStart]),
   );
   useActionListener(streakRunsLoaded, completions.reload);
+  return completions;
+}
+
+export function MonthCalendar() {
+  const { t, language, formatDate } = useLocale();
+  const today = useAppSelector((state) => state.device.today);
+  const [monthOffset, setMonthOffset] = useState(0);
+  const monthStart = getMonthStart(today, monthOffset);
+  const weeks = getMonthWeeks(monthStart, FIRST_WEEKDAYS[language]);
+  // The second week of any month has all seven days.
+  const weekdayDates = weeks[1]?.filter((date) => date !== null);
+  const completions = useMonthCompletions(monthStart);
 
   function getCompletedCollections(date: IsoDate) {
     return (completions.data ?? [])
