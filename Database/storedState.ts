@@ -3,8 +3,6 @@ import type { IsoDate } from '../Rules/dates';
 import type { Sql } from '../Services/Sql';
 import { loadAdhkarState } from './queries/adhkar';
 import { loadAlertsState } from './queries/alerts';
-import { loadAssistantState } from './queries/assistant';
-import { loadMemorizationState } from './queries/memorization';
 import { loadPrayerState } from './queries/prayer';
 import { loadQuranState } from './queries/quran';
 import { loadRecitationState } from './queries/recitation';
@@ -16,8 +14,6 @@ export async function loadStoredState(sql: Sql, today: IsoDate) {
     preferences: await loadPreferences(sql),
     adhkar: await loadAdhkarState(sql, today),
     alerts: await loadAlertsState(sql),
-    assistant: await loadAssistantState(sql),
-    memorization: await loadMemorizationState(sql),
     prayer: await loadPrayerState(sql),
     quran: await loadQuranState(sql),
     recitation: await loadRecitationState(sql),

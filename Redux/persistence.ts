@@ -9,7 +9,7 @@ export const writeFailed = createAction('database/writeFailed');
 export const storedStateLoaded = createAction<StoredState>('database/storedStateLoaded');
 export const dataReset = createAction<StoredState>('database/dataReset');
 
-function restoreStoredState(): AppThunk<Promise<void>> {
+export function restoreStoredState(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {
     let transactionCount: number;
     let storedState: StoredState;

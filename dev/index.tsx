@@ -6,9 +6,10 @@ import { DueAlertBanner } from './DueAlertBanner';
 import { DevPanel } from './panel/DevPanel';
 import { RecitationBadge } from './RecitationBadge';
 import { RemoteBadge } from './RemoteBadge';
+import { addSampleHistory } from './sampleHistory';
 import { devServices } from './services';
 
-Object.assign(globalThis, { zulfaDev: { ...devServices, getApp: () => startApp(devServices) } });
+Object.assign(globalThis, { zulfaDev: { ...devServices, getApp: () => startApp(devServices), addSampleHistory } });
 
 function DevApp() {
   return (

@@ -6,6 +6,7 @@ import { AlertsSection } from './AlertsSection';
 import { ClockSection } from './ClockSection';
 import { CompassSection } from './CompassSection';
 import { DeviceSection } from './DeviceSection';
+import { HistorySection } from './HistorySection';
 import { LocationSection } from './LocationSection';
 import { MicrophoneSection } from './MicrophoneSection';
 import { RemoteSection } from './RemoteSection';
@@ -31,6 +32,7 @@ export function DevPanel() {
           <CompassSection />
           <RemoteSection />
           <MicrophoneSection />
+          <HistorySection />
           <AlertsSection />
         </ScrollView>
       )}
