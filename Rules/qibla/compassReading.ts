@@ -16,7 +16,8 @@ const STRENGTH_WINDOW_SIZE = 40;
 const MAX_STRENGTH_ERROR = 0.3;
 const MAX_STRENGTH_RANGE = 0.2;
 
-export type CompassGuidance = 'turnLeft' | 'turnRight' | 'facing' | 'holdFlat' | 'noHeading';
+/** `unconfirmed` is `facing` according to a disturbed sensor, which can point anywhere. */
+export type CompassGuidance = 'turnLeft' | 'turnRight' | 'facing' | 'unconfirmed' | 'holdFlat' | 'noHeading';
 
 export interface CompassReading {
   /** Degrees from true north, continuous across north (359, 360, 361) for animation. Null before a usable sample. */
@@ -51,9 +52,13 @@ function smoothHeading(previousHeading: number | null, measuredHeading: number):
   return previousHeading + SMOOTHING_FACTOR * getAngleDifference(previousHeading, measuredHeading);
 }
 
-function getGuidance(turnDegrees: number, previousGuidance: CompassGuidance): CompassGuidance {
+function getGuidance(
+  turnDegrees: number,
+  needsCalibration: boolean,
+  previousGuidance: CompassGuidance,
+): CompassGuidance {
   const toleranceDegrees = previousGuidance === 'facing' ? FACING_EXIT_DEGREES : FACING_ENTRY_DEGREES;
-  if (Math.abs(turnDegrees) <= toleranceDegrees) return 'facing';
+  if (Math.abs(turnDegrees) <= toleranceDegrees) return needsCalibration ? 'unconfirmed' : 'facing';
   return turnDegrees > 0 ? 'turnRight' : 'turnLeft';
 }
 
@@ -74,10 +79,6 @@ export function applyCompassSample(
 
   const heading = smoothHeading(previous.heading, magneticHeading + field.declination);
   const turnDegrees = getAngleDifference(heading, qiblaBearing);
-  return { ...reading, heading, turnDegrees, guidance: getGuidance(turnDegrees, previous.guidance) };
-}
-
-/** A disturbed sensor can point anywhere, so it never confirms the direction. */
-export function isFacingConfirmed({ guidance, needsCalibration }: CompassReading): boolean {
-  return guidance === 'facing' && !needsCalibration;
+  const guidance = getGuidance(turnDegrees, reading.needsCalibration, previous.guidance);
+  return { ...reading, heading, turnDegrees, guidance };
 }

@@ -1,7 +1,7 @@
 // The compass reading, from simulated sensor samples.
 import fc from 'fast-check';
 import { getAngleDifference } from '../../Rules/qibla/angles';
-import { applyCompassSample, INITIAL_COMPASS_READING, isFacingConfirmed } from '../../Rules/qibla/compassReading';
+import { applyCompassSample, INITIAL_COMPASS_READING } from '../../Rules/qibla/compassReading';
 import { calculateGeomagneticField } from '../../Rules/qibla/geomagneticField';
 import type { CompassSample } from '../../Rules/qibla/heading';
 import { LONDON } from '../prayer/locations';
@@ -121,6 +121,6 @@ describe('calibration', () => {
   });
 
   test('must be complete before facing is confirmed', () => {
-    expect(isFacingConfirmed(applySamples([createSample(QIBLA_BEARING, 2)]))).toBe(false);
+    expect(applySamples([createSample(QIBLA_BEARING, 2)]).guidance).toBe('unconfirmed');
   });
 });
