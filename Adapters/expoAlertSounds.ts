@@ -1,5 +1,5 @@
 // The AlertSounds service on expo-audio.
-import { createAudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { AlertSounds } from '../Services/AlertSounds';
 import { getSoundAsset, hasSoundAsset } from './alertSoundAssets';
@@ -17,9 +17,15 @@ export function createExpoAlertSounds(): AlertSounds {
       return new Promise((resolve, reject) => {
         const player = createAudioPlayer(getSoundAsset(sound));
         const subscription = player.addListener('playbackStatusUpdate', (status) => {
-          if (status.error) reject(new Error(`Playback of sound "${sound}" failed: ${status.error}`));
-          if (status.error || status.didJustFinish) stopPlayback();
+          if (status.error) failPlayback(new Error(`Playback of sound "${sound}" failed: ${status.error}`));
+          else if (status.didJustFinish) stopPlayback();
         });
+        const isCurrentPlayback = () => stopCurrentPlayback === stopPlayback;
+
+        function failPlayback(error: unknown) {
+          reject(error);
+          if (isCurrentPlayback()) stopPlayback();
+        }
 
         function stopPlayback() {
           stopCurrentPlayback = null;
@@ -31,7 +37,10 @@ export function createExpoAlertSounds(): AlertSounds {
         }
 
         stopCurrentPlayback = stopPlayback;
-        player.play();
+        // The user asked for this sound, so it ignores the silent switch and continues when the screen locks.
+        setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' })
+          .then(() => isCurrentPlayback() && player.play())
+          .catch(failPlayback);
       });
     },
   };

@@ -1,5 +1,75 @@
-// Arabic text of the alerts screens.
+// Arabic text of prayer alerts, adhkar reminders and their notifications.
 import type { ArabicStrings } from '../arabicStrings';
 import type { alerts as english } from '../en/alerts';
 
-export const alerts: ArabicStrings<typeof english> = {};
+export const alerts: ArabicStrings<typeof english> = {
+  title: 'التنبيهات',
+  prayerAlert: 'تنبيه {{prayer}}',
+  prayerAlertState: 'تنبيه {{prayer}}: {{state}}',
+  notifyMe: 'نبّهني عند دخول الوقت',
+  off: 'متوقف',
+  sound: 'الصوت',
+  sounds: { adhan: 'الأذان كاملًا', tone: 'نغمة قصيرة', silent: 'صامت' },
+  soundDescriptions: { adhan: 'النداء إلى الصلاة', tone: 'تنبيه هادئ', silent: 'إشعار بلا صوت' },
+  adhanMissing: 'لا تتضمن هذه النسخة تسجيل الأذان، فتُشغَّل النغمة القصيرة بدلًا منه.',
+  adhanTruncated: 'تشغّل تنبيهات آيفون مطلع الأذان فقط. اضغط على التنبيه لسماعه كاملًا.',
+  preview: 'استماع: {{sound}}',
+  stop: 'إيقاف',
+  playbackFailed: 'تعذّر تشغيل الصوت. حاول مرة أخرى.',
+  playWholeAdhan: 'تشغيل الأذان كاملًا',
+  wholeAdhanOffer: 'شغّل التنبيه مطلع الأذان فقط.',
+  channels: { adhan: 'الأذان', tone: 'التذكيرات وتنبيهات النغمة', silent: 'التنبيهات الصامتة' },
+  allowNotifications: 'السماح بالإشعارات',
+  problems: {
+    undetermined: 'يحتاج زلفى إلى إذنك لينبّهك إلى أوقات الصلاة والأذكار.',
+    denied: 'إشعارات زلفى متوقفة، فلن يصلك أي تنبيه أو تذكير.',
+    unsupported: 'لا تعمل التنبيهات في المتصفح. استخدم زلفى على هاتفك لتصلك.',
+    failed: 'تعذّر ضبط بعض التنبيهات.',
+  },
+  status: {
+    checking: 'جارٍ التحقق من التنبيهات…',
+    scheduled: 'التنبيهات مضبوطة حتى {{date}}',
+    empty: 'لا توجد تنبيهات مضبوطة',
+    scheduledHint: 'كلما فتحت زلفى ضبط تنبيهات الأيام السبعة التالية، ويخبرك إذا انتهت.',
+    emptyHint: 'فعّل تنبيهًا للصلاة أو تذكيرًا بالأذكار.',
+    sendTest: 'إرسال تنبيه تجريبي',
+    testScheduled: 'يصلك بعد {{seconds}} ثوانٍ. إن لم تسمع شيئًا فتحقق من الوضع الصامت وعدم الإزعاج وتوفير البطارية.',
+    testFailed: 'تعذّر ضبط التنبيه التجريبي. حاول مرة أخرى.',
+  },
+  reminders: {
+    title: 'تذكيرات الأذكار',
+    timing: 'موعد تذكير {{collection}}',
+    atFixedTime: 'في وقت محدد',
+    afterPrayer: 'بعد {{prayer}}',
+    daily: 'كل يوم الساعة {{time}}',
+    minutesAfterPrayer: 'بعد {{minutes}} دقيقة من أذان {{prayer}}',
+    changeTime: 'تغيير وقت {{collection}}: {{time}}',
+    needsLocation: 'تحتاج مواقيت الصلاة إلى موقع. إلى أن تحدده يصلك هذا التذكير الساعة {{time}}.',
+    setLocation: 'تحديد الموقع',
+    skipHint: 'لا يصلك تذكير بأذكار أتممتها في اليوم نفسه.',
+  },
+  timePicker: {
+    hour: 'الساعة',
+    minute: 'الدقيقة',
+    increase: 'زيادة: {{field}}',
+    decrease: 'إنقاص: {{field}}',
+    period: 'قبل الظهر أو بعده',
+    am: 'صباحًا',
+    pm: 'مساءً',
+    invalid: 'أدخل وقتًا صحيحًا مثل ٦:٣٠.',
+  },
+  notification: {
+    prayerTitle: 'حان وقت صلاة {{prayer}}',
+    prayerBody: '{{time}} بتوقيت {{location}}',
+    estimatedPrayerBody: '{{time}} بتوقيت {{location}} (وقت تقديري)',
+    reminderBody: {
+      morning: 'ابدأ يومك بذكر الله.',
+      evening: 'استقبل مساءك بذكر الله.',
+      sleep: 'اختم يومك بذكر الله.',
+    },
+    renewalTitle: 'افتح زلفى لتستمر التنبيهات',
+    renewalBody: 'انتهت التنبيهات المضبوطة. اضغط لضبط الأيام السبعة التالية.',
+    testTitle: 'تنبيه تجريبي',
+    testBody: 'تنبيهات زلفى تصل إلى هذا الهاتف.',
+  },
+};

@@ -7,7 +7,7 @@ import { PRAYERS, type Location, type Prayer, type PrayerDay, type PrayerSetting
 import { MAX_PENDING_ALERTS, type AlertSound } from './scheduledAlert';
 import { AFTER_PRAYER_DELAY_MINUTES, REMINDER_PRAYERS, type AlertSettings } from './settings';
 
-export const PLAN_DAY_COUNT = 7;
+const PLAN_DAY_COUNT = 7;
 
 const RENEWAL_DELAY_MS = 30 * MINUTE_MS;
 /** An upper bound. Android stops a notification's sound when another notification sounds. */
@@ -25,10 +25,14 @@ export interface AlertPlanInput extends AlertSettings {
   completion: { date: IsoDate; collections: readonly Collection[] };
 }
 
-export type AlertSubject =
-  | { kind: 'prayer'; prayer: Prayer; day: PrayerDay; location: Location }
-  | { kind: 'reminder'; collection: Collection }
-  | { kind: 'renewal' };
+export interface PrayerSubject {
+  kind: 'prayer';
+  prayer: Prayer;
+  day: PrayerDay;
+  location: Location;
+}
+
+export type AlertSubject = PrayerSubject | { kind: 'reminder'; collection: Collection } | { kind: 'renewal' };
 
 export interface PlannedAlert {
   /** The same in every plan for one prayer or collection on one date, so a rescheduled alert replaces itself. */

@@ -1,4 +1,8 @@
 // A clock time stored as HH:mm.
+import { parseInteger } from '../digits';
+
+export type DayPeriod = 'am' | 'pm';
+
 export interface TimeOfDay {
   /** 0 to 23. */
   hour: number;
@@ -15,4 +19,16 @@ export function parseTimeOfDay(time: string): TimeOfDay {
 
 export function serializeTimeOfDay({ hour, minute }: TimeOfDay): string {
   return `${String(hour).padStart(2, '0')}:${String(minute).padStart(2, '0')}`;
+}
+
+/**
+ * Parses a typed time, or returns null if it is invalid. `period` is null on a 24-hour clock.
+ * Hours 0 and 13 to 23 are unambiguous, so they override `period`.
+ */
+export function parseTimeInput(hourText: string, minuteText: string, period: DayPeriod | null): TimeOfDay | null {
+  const hour = parseInteger(hourText);
+  const minute = parseInteger(minuteText);
+  if (hour === null || hour < 0 || hour > 23 || minute === null || minute < 0 || minute > 59) return null;
+  if (period === null || hour === 0 || hour > 12) return { hour, minute };
+  return { hour: (hour % 12) + (period === 'pm' ? 12 : 0), minute };
 }

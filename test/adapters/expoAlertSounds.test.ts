@@ -4,6 +4,7 @@ import { createExpoAlertSounds } from '../../Adapters/expoAlertSounds';
 
 jest.mock('../../Adapters/alertSoundAssets', () => ({ getSoundAsset: () => 1 }));
 jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => ({
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     play: jest.fn(),
@@ -42,4 +43,12 @@ test('rejects when the player reports an error', async () => {
   const playback = createExpoAlertSounds().playSound('adhan');
   emitStatus({ error: 'decoder failure' });
   await expect(playback).rejects.toThrow('decoder failure');
+});
+
+test('does not start a sound that was stopped before the audio mode was set', async () => {
+  const alertSounds = createExpoAlertSounds();
+  const playback = alertSounds.playSound('adhan');
+  alertSounds.stopSound();
+  await playback;
+  expect(getFirstPlayer().play).not.toHaveBeenCalled();
 });

@@ -1,0 +1,2 @@
+// A browser has neither background tasks nor scheduled alerts.
+export function registerBackgroundAlerts(): void {}

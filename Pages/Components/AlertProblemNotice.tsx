@@ -1,0 +1,30 @@
+// Says why alerts cannot be delivered, with the action that resolves it. Renders nothing while they can.
+import { useLocale } from '../../Language/LocaleProvider';
+import { rebuildAlerts } from '../../Redux/alerts/rebuildAlerts';
+import { useAppDispatch, useAppSelector, useServices } from '../../Redux/hooks';
+import { alertPermissionRequested, selectAlertProblem } from '../../Redux/slices/alerts';
+import { Notice } from './Notice';
+
+export function AlertProblemNotice() {
+  const { t } = useLocale();
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+  const problem = useAppSelector(selectAlertProblem);
+  if (!problem) return null;
+
+  const action = {
+    undetermined: { label: t('alerts.allowNotifications'), onPress: () => dispatch(alertPermissionRequested()) },
+    denied: { label: t('common.openSettings'), onPress: () => device.openSettings() },
+    failed: { label: t('common.retry'), onPress: () => dispatch(rebuildAlerts()) },
+    unsupported: undefined,
+  }[problem];
+
+  return (
+    <Notice
+      testID="alert-problem"
+      icon="bell-alert-outline"
+      message={t(`alerts.problems.${problem}`)}
+      action={action}
+    />
+  );
+}
