@@ -39,11 +39,13 @@ const createConfig = ({ projectRoot }: ConfigContext): ExpoConfig => ({
   },
   ios: {
     bundleIdentifier: 'app.zulfa',
+    buildNumber: '1',
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { ...USAGE_DESCRIPTIONS.en, CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: 'app.zulfa',
+    versionCode: 1,
     allowBackup: false,
     // Without it, expo-sensors samples at about 5 Hz on Android 12+, too slowly for the compass.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
