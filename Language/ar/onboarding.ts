@@ -16,7 +16,5 @@ export const onboarding: ArabicStrings<typeof english> = {
     title: 'حتى لا تفوتك صلاة',
     message: 'اسمح بالإشعارات لننبّهك عند كل صلاة ونذكّرك بأذكارك، ولك أن تغيّرها متى شئت.',
     allow: 'السماح بالإشعارات',
-    location: 'مواقيت {{place}}',
-    changeLocation: 'تغيير',
   },
 };

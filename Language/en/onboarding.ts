@@ -14,7 +14,5 @@ export const onboarding = {
     message:
       'Allow notifications for an alert at each prayer and for your adhkar reminders. You can change them later.',
     allow: 'Allow notifications',
-    location: 'Times for {{place}}',
-    changeLocation: 'Change',
   },
 };

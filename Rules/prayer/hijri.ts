@@ -2,20 +2,34 @@
 import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
 import type { IsoDate } from '../dates';
 
+const HIJRI_MONTHS = [
+  'muharram',
+  'safar',
+  'rabiAlAwwal',
+  'rabiAlThani',
+  'jumadaAlUla',
+  'jumadaAlAkhirah',
+  'rajab',
+  'shaban',
+  'ramadan',
+  'shawwal',
+  'dhuAlQadah',
+  'dhuAlHijjah',
+] as const;
+
+type HijriMonth = (typeof HIJRI_MONTHS)[number];
+
 export interface HijriDate {
   year: number;
-  /** 1 (Muharram) to 12 (Dhu al-Hijjah). */
-  month: number;
+  month: HijriMonth;
   day: number;
 }
 
-const RAMADAN_MONTH = 9;
-
 export function getHijriDate(date: IsoDate, offsetDays: number): HijriDate {
   const { year, month, day } = toCalendar(parseDate(date).add({ days: offsetDays }), new IslamicUmalquraCalendar());
-  return { year, month, day };
+  return { year, month: HIJRI_MONTHS[month - 1] as HijriMonth, day };
 }
 
 export function isRamadan(date: IsoDate, offsetDays: number): boolean {
-  return getHijriDate(date, offsetDays).month === RAMADAN_MONTH;
+  return getHijriDate(date, offsetDays).month === 'ramadan';
 }

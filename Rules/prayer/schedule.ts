@@ -40,7 +40,11 @@ export function calculateSchedule(timestamp: number, location: Location, setting
   return { today, next, fastingDay };
 }
 
+export function isFriday(date: IsoDate): boolean {
+  return new Date(date).getUTCDay() === FRIDAY_INDEX;
+}
+
 /** Returns the name under which a time is shown on `date`: Friday's Dhuhr is Jumu'ah. */
 export function getDisplayName<Name extends TimeName>(name: Name, date: IsoDate): Name | 'jumuah' {
-  return name === 'dhuhr' && new Date(date).getUTCDay() === FRIDAY_INDEX ? 'jumuah' : name;
+  return name === 'dhuhr' && isFriday(date) ? 'jumuah' : name;
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../Rules/dates';
 import { getHijriDate } from '../../Rules/prayer/hijri';
 import { calculatePrayerDay } from '../../Rules/prayer/prayerDay';
+import { calculatePrayerMonth } from '../../Rules/prayer/prayerMonth';
 import { calculateSchedule, getDisplayName } from '../../Rules/prayer/schedule';
 import { DEFAULT_PRAYER_SETTINGS } from '../../Rules/prayer/settings';
 import type { Location } from '../../Rules/prayer/types';
@@ -52,9 +53,9 @@ describe('the fasting day', () => {
 });
 
 test.each([
-  [0, { year: 1448, month: 9, day: 1 }],
-  [2, { year: 1448, month: 9, day: 3 }],
-  [-2, { year: 1448, month: 8, day: 29 }],
+  [0, { year: 1448, month: 'ramadan', day: 1 }],
+  [2, { year: 1448, month: 'ramadan', day: 3 }],
+  [-2, { year: 1448, month: 'shaban', day: 29 }],
 ])('the Hijri date of 2027-02-08 with an offset of %i days is %j', (offsetDays, expected) => {
   expect(getHijriDate('2027-02-08', offsetDays)).toEqual(expected);
 });
@@ -65,4 +66,13 @@ test.each([
   ['asr', '2027-01-08', 'asr'],
 ] as const)('%s on %s is shown as %s', (name, date, expectedName) => {
   expect(getDisplayName(name, date)).toBe(expectedName);
+});
+
+test.each([
+  ['2027-01-31', 1, '2027-02-01', 28],
+  ['2028-02-10', 0, '2028-02-01', 29],
+  ['2027-01-08', -1, '2026-12-01', 31],
+])('the month table from %s with monthOffset %i starts on %s and has %i days', (date, offset, firstDate, dayCount) => {
+  const { days } = calculatePrayerMonth(date, offset, CAIRO, DEFAULT_PRAYER_SETTINGS);
+  expect([days[0]?.date, days.length]).toEqual([firstDate, dayCount]);
 });

@@ -1,4 +1,10 @@
-import { DEFAULT_PRAYER_SETTINGS, findUnchosenSetting, resolveConvention } from '../../Rules/prayer/settings';
+import {
+  DEFAULT_PRAYER_SETTINGS,
+  findUnchosenSetting,
+  parseAdjustmentMinutes,
+  parseCustomAngle,
+  resolveConvention,
+} from '../../Rules/prayer/settings';
 
 describe('resolveConvention', () => {
   test.each([
@@ -33,4 +39,25 @@ describe('findUnchosenSetting', () => {
   test('is null once the user has chosen', () => {
     expect(findUnchosenSetting('GB', { ...DEFAULT_PRAYER_SETTINGS, asrSchool: 'shafi' })).toBeNull();
   });
+});
+
+test.each([
+  ['٢', 2],
+  [' +2 ', 2],
+  ['-۶۰', -60],
+  ['61', null],
+  ['2.5', null],
+  ['two', null],
+])('the adjustment "%s" parses to %s', (input, expected) => {
+  expect(parseAdjustmentMinutes(input)).toBe(expected);
+});
+
+test.each([
+  ['١٧٫٥', 17.5],
+  ['17,5', 17.5],
+  ['12', 12],
+  ['1', null],
+  ['90', null],
+])('the custom angle "%s" parses to %s', (input, expected) => {
+  expect(parseCustomAngle(input)).toBe(expected);
 });

@@ -1,0 +1,68 @@
+// The results of a city search: matching cities, or the place at typed coordinates.
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { Locale } from '../../Language/locale';
+import { useLocale } from '../../Language/LocaleProvider';
+import { useServices } from '../../Redux/hooks';
+import { createCityLocation, type City } from '../../Rules/cities/city';
+import { searchCities } from '../../Rules/cities/citySearch';
+import { parseCoordinates } from '../../Rules/cities/coordinateInput';
+import { describeCoordinates } from '../../Rules/cities/nearestCity';
+import { calculateDistanceKm } from '../../Rules/geo';
+import type { Location } from '../../Rules/prayer/types';
+import { EmptyState } from './EmptyState';
+import { ListRow } from './ListRow';
+
+interface Props {
+  cities: City[];
+  query: string;
+  onChoose: (location: Location) => void;
+}
+
+/** Returns what tells `city` from its namesakes, for example "MI · United States". */
+function formatCityRegion(city: City, cities: City[], { t, language }: Locale): string {
+  const landmark = city.landmarkIndex === null ? undefined : cities[city.landmarkIndex];
+  const landmarkText =
+    landmark &&
+    t('prayer.location.landmark', {
+      distance: Math.round(calculateDistanceKm(city, landmark)),
+      place: landmark.name[language],
+    });
+  return [city.stateCode, city.countryName[language], landmarkText].filter(Boolean).join(t('prayer.separator'));
+}
+
+export const CityList = memo(function CityList({ cities, query, onChoose }: Props) {
+  const locale = useLocale();
+  const { t, language } = locale;
+  const { clock } = useServices();
+
+  const coordinates = parseCoordinates(query);
+  if (coordinates) {
+    const description = describeCoordinates(cities, coordinates, null);
+    return (
+      <ListRow
+        testID="coordinates-result"
+        title={t('prayer.location.useCoordinates')}
+        subtitle={t('prayer.location.near', { place: description.name[language] })}
+        onPress={() => onChoose({ ...coordinates, ...description, source: 'manual', updatedAt: clock.getTime() })}
+      />
+    );
+  }
+
+  const results = searchCities(cities, query);
+  if (results.length === 0) return <EmptyState icon="map-search-outline" message={t('prayer.location.noResults')} />;
+  return (
+    <View>
+      {results.map((city, rank) => (
+        // Keyed by rank, so that a keystroke updates the rows instead of remounting them.
+        <ListRow
+          key={rank}
+          testID={`city-result-${rank}`}
+          title={city.name[language]}
+          subtitle={formatCityRegion(city, cities, locale)}
+          onPress={() => onChoose(createCityLocation(city, clock.getTime()))}
+        />
+      ))}
+    </View>
+  );
+});
