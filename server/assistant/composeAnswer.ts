@@ -16,6 +16,7 @@ const LABELS = {
   namedVerses: { en: 'The text you asked about', ar: 'النص الذي سألت عنه' },
   shortened: { en: 'Only the first verses are shown.', ar: 'هذه الآيات الأولى فقط.' },
   relatedVerses: { en: 'Related texts, not a ruling', ar: 'نصوص ذات صلة، وليست فتوى' },
+  approximate: { en: 'The nearest topic found. It may not cover your exact question.', ar: 'هذا أقرب موضوع وُجد، وقد لا يطابق سؤالك تمامًا.' },
   summary: { en: 'A model-written summary of the texts below.', ar: 'ملخّص كتبه نموذج آلي للنصوص التالية.' },
   modelAnswer: { en: 'A model-written answer based on the texts below.', ar: 'جواب كتبه نموذج آلي من النصوص التالية.' },
   schoolsDiffer: {
@@ -37,11 +38,12 @@ function composeNamedVerses({ namedVerses, language }: Retrieval): AnswerBlock[]
   return [{ type: 'heading', text: LABELS.namedVerses[language] }, ...blocks];
 }
 
-function composeTopic(topic: GuideTopic, { namedVerses, language }: Retrieval): AnswerBlock[] {
+function composeTopic(topic: GuideTopic, { namedVerses, isApproximate, language }: Retrieval): AnswerBlock[] {
   const quotedSources = namedVerses.map(formatSource);
   const passages = listTopicPassages(topic).filter((passage) => !quotedSources.includes(formatSource(passage)));
   return [
     { type: 'heading', text: topic.title[language] },
+    ...(isApproximate ? [createNote('approximate', language)] : []),
     { type: 'paragraph', text: topic.summary[language] },
     ...(topic.schoolsDiffer ? [createNote('schoolsDiffer', language)] : []),
     createNote('summary', language),

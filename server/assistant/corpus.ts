@@ -4,6 +4,7 @@ import type { Language } from '../../Rules/preferences';
 import type { GuideTopic } from './guide/topic';
 import { getVerseText } from './quranText';
 import { createAnalyzer } from './text/analyzer';
+import { createQuotedVerseFinder } from './search/quotedVerses';
 import { createTopicSearch, listTopicTexts } from './search/topicSearch';
 import { createVerseSearch } from './search/verseSearch';
 
@@ -33,8 +34,9 @@ function createSearchEngine(language: Language, topics: GuideTopic[]) {
 export interface Corpus {
   topics: GuideTopic[];
   engines: Record<Language, ReturnType<typeof createSearchEngine>>;
+  findQuotedVerses: ReturnType<typeof createQuotedVerseFinder>;
 }
 
 export function createCorpus(topics: GuideTopic[]): Corpus {
-  return { topics, engines: { ar: createSearchEngine('ar', topics), en: createSearchEngine('en', topics) } };
+  return { topics, engines: { ar: createSearchEngine('ar', topics), en: createSearchEngine('en', topics) }, findQuotedVerses: createQuotedVerseFinder() };
 }

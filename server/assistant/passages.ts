@@ -31,7 +31,7 @@ export function interleavePassages(lists: Passage[][]): Passage[] {
   return removeRepeatedSources(rankedPassages.map(({ passage }) => passage));
 }
 
-export function removeRepeatedSources(passages: Passage[]): Passage[] {
+export function removeRepeatedSources<Item extends Passage>(passages: Item[]): Item[] {
   const sources = passages.map(formatSource);
   return passages.filter((passage, index) => sources.indexOf(formatSource(passage)) === index);
 }

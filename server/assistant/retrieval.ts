@@ -2,19 +2,24 @@
 import { detectLanguage } from '../../Rules/assistant/question';
 import { createQuranSource, type QuranSource } from '../../Rules/assistant/sources';
 import type { Language } from '../../Rules/preferences';
-import type { GuideTopic } from './guide/topic';
 import type { Corpus } from './corpus';
+import type { GuideTopic } from './guide/topic';
 import { interleavePassages, listTopicPassages, removeRepeatedSources, type Passage } from './passages';
 import { isExistingRange } from './quranText';
+import { findTopicOfMentionedHadith } from './search/hadithMentions';
 import type { TopicMatch } from './search/topicSearch';
 import { findMentionedSurah, findMentionedVerses } from './search/verseMentions';
 import type { VerseMatch } from './search/verseSearch';
+import type { Term } from './text/analyzer';
+import { PRACTICE_WORDS } from './text/domainWords';
 import { splitWords } from './text/words';
 
 export interface Retrieval {
   language: Language;
   namedVerses: QuranSource[];
   topics: GuideTopic[];
+  /** Whether `topics` are only the nearest ones, which may not answer the question. */
+  isApproximate: boolean;
   relatedVerses: QuranSource[];
 }
 
@@ -23,71 +28,98 @@ interface Thresholds {
   verseCoverage: number;
 }
 
-// A question without any religious word is probably off-topic, so it must match more closely.
-export const RELIGIOUS_THRESHOLDS: Thresholds = { topicScore: 0.4, verseCoverage: 0.3 };
-export const NEUTRAL_THRESHOLDS: Thresholds = { topicScore: 0.6, verseCoverage: 0.9 };
-export const Q = { second: 0.9, confident: 0.75, ratio: 0.6 };
+// From this score, a topic is the answer. Below it, the topic is only the nearest one.
+const CLOSE_TOPIC_SCORE = 0.7;
+// A second topic is included if it trails the best by at most this share of what the best lacks of a perfect score.
+const RUNNER_UP_TOLERANCE = 0.15;
+// Further verses are included down to this share of the best verse's score.
+const MIN_VERSE_SCORE_RATIO = 0.55;
+// Verses replace the nearest topic if their coverage exceeds its score by this much.
+const VERSE_PREFERENCE_MARGIN = 0.28;
+// A verse that only shares some words with a question about practice seldom answers it.
+const MIN_PRACTICE_VERSE_COVERAGE = 0.85;
 
-const HADITH_MENTION =
-  /(bukhari|بخاري|muslim|مسلم) (?:(?:hadith|number|no|حديث|رقم) )*(\d+)(?! (?:times|rak|مرات|ركع))/;
+const MAX_NAMED_RANGE_COUNT = 3;
+// A longer question that names a surah is about something in it, not about the whole surah.
+const MAX_SURAH_QUESTION_TERM_COUNT = 4;
+const MIN_SURAH_TOPIC_SCORE = 0.45;
 
-function selectTopics([best, secondBest]: TopicMatch[], thresholds: Thresholds): GuideTopic[] {
-  if (!best || best.score < thresholds.topicScore) return [];
-  const isAmbiguous = secondBest && secondBest.score >= Math.max(thresholds.topicScore, Q.second * best.score);
+/** The less a question looks religious, the more closely a text must match it. */
+function getThresholds(terms: Term[], language: Language): Thresholds {
+  const hasReligiousFraming = terms.some((term) => term.isReligious && term.isFraming);
+  if (terms.some((term) => term.isSecular)) {
+    return { topicScore: hasReligiousFraming ? 0.4 : CLOSE_TOPIC_SCORE, verseCoverage: Infinity };
+  }
+  if (terms.some((term) => term.isReligious)) return { topicScore: 0.3, verseCoverage: 0.3 };
+  if (terms.every((term) => term.isFraming)) return { topicScore: Infinity, verseCoverage: Infinity };
+  // The Quran's Arabic is distinctive, while a translation shares its words with any English question.
+  return { topicScore: 0.5, verseCoverage: language === 'ar' ? 0.75 : Infinity };
+}
+
+function selectTopics([best, secondBest]: TopicMatch[], minScore: number): GuideTopic[] {
+  if (!best || best.score < minScore) return [];
+  const minRunnerUpScore = Math.max(minScore, best.score - RUNNER_UP_TOLERANCE * (1 - best.score));
+  const isAmbiguous = secondBest && secondBest.score >= minRunnerUpScore;
   return isAmbiguous ? [best.topic, secondBest.topic] : [best.topic];
 }
 
+function getBestCoverage(matches: VerseMatch[]): number {
+  return Math.max(0, ...matches.map((match) => match.coverage));
+}
+
 function selectVerses(matches: VerseMatch[], minCoverage: number): QuranSource[] {
-  if (!matches.some((match) => match.coverage >= minCoverage)) return [];
-  const minScore = Q.ratio * Math.max(...matches.map((match) => match.score));
+  if (getBestCoverage(matches) < minCoverage) return [];
+  const minScore = MIN_VERSE_SCORE_RATIO * Math.max(...matches.map((match) => match.score));
   return matches
     .filter((match) => match.score >= minScore)
     .map(({ reference }) => createQuranSource(reference.surah, reference.verse));
 }
 
-/** Returns the topics that cite the hadith that `question` names, or undefined if it names none. */
-function findTopicsByHadith(question: string, topics: GuideTopic[]): GuideTopic[] | undefined {
-  const [, name, number] = HADITH_MENTION.exec(splitWords(question).join(' ')) ?? [];
-  if (!name) return undefined;
-  const collection = name === 'bukhari' || name === 'بخاري' ? 'Bukhari' : 'Muslim';
-  return topics.filter(({ hadith }) =>
-    hadith.some((item) => item.collection === collection && item.number === Number(number)),
-  );
+function selectNearestTexts(question: string, topicMatches: TopicMatch[], verseMatches: VerseMatch[], thresholds: Thresholds) {
+  const topics = selectTopics(topicMatches, thresholds.topicScore);
+  if (splitWords(question).some((word) => PRACTICE_WORDS.has(word))) {
+    const minCoverage = Math.max(MIN_PRACTICE_VERSE_COVERAGE, thresholds.verseCoverage);
+    return { topics, relatedVerses: topics.length > 0 ? [] : selectVerses(verseMatches, minCoverage) };
+  }
+  const relatedVerses = selectVerses(verseMatches, thresholds.verseCoverage);
+  const verseMargin = getBestCoverage(verseMatches) - (topicMatches[0]?.score ?? 0);
+  const prefersVerses = relatedVerses.length > 0 && verseMargin >= VERSE_PREFERENCE_MARGIN;
+  return { topics: prefersVerses ? [] : topics, relatedVerses };
+}
+
+function findTexts(question: string, language: Language, corpus: Corpus): Partial<Retrieval> {
+  const namedVerses = removeRepeatedSources(findMentionedVerses(question)).slice(0, MAX_NAMED_RANGE_COUNT);
+  if (!namedVerses.every(isExistingRange)) return {};
+  const hadithTopic = findTopicOfMentionedHadith(question, corpus.topics);
+  if (hadithTopic) return { namedVerses, topics: [hadithTopic] };
+
+  const engine = corpus.engines[language];
+  const terms = engine.analyzeQuestion(question);
+  const thresholds = getThresholds(terms, language);
+  const topicMatches = engine.searchTopics(terms);
+  const closeTopics = selectTopics(topicMatches, Math.max(CLOSE_TOPIC_SCORE, thresholds.topicScore));
+  if (namedVerses.length > 0 || closeTopics.length > 0) return { namedVerses, topics: closeTopics };
+
+  const coreMatches = topicMatches.filter((match) => match.hasCoreTerm);
+  const namedSurah = findMentionedSurah(question);
+  if (namedSurah && terms.length <= MAX_SURAH_QUESTION_TERM_COUNT) {
+    const topics = selectTopics(coreMatches, MIN_SURAH_TOPIC_SCORE);
+    return topics.length > 0 ? { topics, isApproximate: true } : { namedVerses: [namedSurah] };
+  }
+
+  const quotedVerses = corpus.findQuotedVerses(question).map(({ surah, verse }) => createQuranSource(surah, verse));
+  const { topics, relatedVerses } = selectNearestTexts(question, coreMatches, engine.searchVerses(terms), thresholds);
+  return { topics, isApproximate: true, relatedVerses: removeRepeatedSources([...quotedVerses, ...relatedVerses]) };
 }
 
 export function retrieveTexts(question: string, corpus: Corpus): Retrieval {
   const language = detectLanguage(question);
-  const emptyRetrieval: Retrieval = { language, namedVerses: [], topics: [], relatedVerses: [] };
-
-  const namedVerses = findMentionedVerses(question).slice(0, 3);
-  if (!namedVerses.every(isExistingRange)) return emptyRetrieval;
-  const [topicOfNamedHadith] = findTopicsByHadith(question, corpus.topics) ?? [];
-  if (topicOfNamedHadith) return { ...emptyRetrieval, namedVerses, topics: [topicOfNamedHadith] };
-
-  const engine = corpus.engines[language];
-  const terms = engine.analyzeQuestion(question);
-  const thresholds = terms.some((term) => term.isReligious) ? RELIGIOUS_THRESHOLDS : NEUTRAL_THRESHOLDS;
-  const topicMatches = engine.searchTopics(terms);
-  const topics = selectTopics(topicMatches, thresholds);
-  if (namedVerses.length > 0) return { ...emptyRetrieval, namedVerses, topics };
-
-  const namedSurah = findMentionedSurah(question);
-  const isConfident = topics.length > 0 && topicMatches[0]!.score >= Q.confident;
-  if (isConfident) return { ...emptyRetrieval, topics };
-  if (namedSurah) return { ...emptyRetrieval, namedVerses: [namedSurah] };
-
-  return {
-    ...emptyRetrieval,
-    topics,
-    relatedVerses: selectVerses(engine.searchVerses(terms), thresholds.verseCoverage),
-  };
+  const texts = findTexts(question, language, corpus);
+  return { language, namedVerses: [], topics: [], isApproximate: false, relatedVerses: [], ...texts };
 }
 
 /** Returns every retrieved passage, most relevant first. */
 export function listPassages({ namedVerses, topics, relatedVerses }: Retrieval): Passage[] {
-  return removeRepeatedSources([
-    ...namedVerses,
-    ...interleavePassages(topics.map(listTopicPassages)),
-    ...relatedVerses,
-  ]);
+  const topicPassages = interleavePassages(topics.map(listTopicPassages));
+  return removeRepeatedSources([...namedVerses, ...topicPassages, ...relatedVerses]);
 }

@@ -8,8 +8,8 @@ export interface TopicMatch {
   topic: GuideTopic;
   /** From 0 to 1. */
   score: number;
-  /** The weighted share of the question's terms that the topic contains, from 0 to 1. */
-  coverage: number;
+  /** Whether the question has a word of the topic's title, or one that several of its phrasings use. */
+  hasCoreTerm: boolean;
 }
 
 interface Phrasing {
@@ -19,17 +19,20 @@ interface Phrasing {
 
 interface TopicDocument {
   topic: GuideTopic;
-  /** Includes the title. */
+  /** The first one is the title. */
   phrasings: Phrasing[];
-  /** The terms of the phrasings and the summary. */
+  /** The terms of the phrasings, the summary and the hadith excerpts. */
   terms: Term[];
   termSet: TermSet;
 }
 
-export const P = { summary: 0.5, once: 0.8, sim: 0.45 };
+const SINGLE_PHRASING_STRENGTH = 0.9;
+const SUMMARY_STRENGTH = 0.6;
+const SIMILARITY_WEIGHT = 0.35;
 
 export function listTopicTexts(topic: GuideTopic, language: Language): string[] {
-  return [topic.title[language], ...topic.phrasings[language], topic.summary[language]];
+  const keyPhrases = language === 'ar' ? topic.hadith.map((citation) => citation.keyPhrase) : [];
+  return [topic.title[language], ...topic.phrasings[language], topic.summary[language], ...keyPhrases];
 }
 
 /** A term is typical of a topic if several phrasings use it, and marginal if only the summary does. */
@@ -37,8 +40,13 @@ function getTypicality(term: Term, { phrasings, termSet }: TopicDocument): numbe
   const [best = 0, secondBest = 0] = phrasings
     .map((phrasing) => getMatchStrength(term, phrasing.termSet))
     .sort((first, second) => second - first);
-  const phrasingStrength = P.once * best + (1 - P.once) * secondBest;
-  return Math.max(phrasingStrength, P.summary * getMatchStrength(term, termSet));
+  const phrasingStrength = SINGLE_PHRASING_STRENGTH * best + (1 - SINGLE_PHRASING_STRENGTH) * secondBest;
+  return Math.max(phrasingStrength, SUMMARY_STRENGTH * getMatchStrength(term, termSet));
+}
+
+function isCoreTerm(term: Term, { phrasings }: TopicDocument): boolean {
+  const matchingPhrasings = phrasings.filter((phrasing) => phrasing.termSet.concepts.has(term.concept));
+  return !term.isFraming && (matchingPhrasings.length >= 2 || matchingPhrasings[0] === phrasings[0]);
 }
 
 /** The returned function gives the topics that share a term with the question, best first. */
@@ -70,8 +78,8 @@ export function createTopicSearch(
     const typicality = measureCoverage(question.terms, getWeight, (term) => getTypicality(term, document));
     return {
       topic: document.topic,
-      score: P.sim * similarity + (1 - P.sim) * typicality,
-      coverage: measureOverlap(question.terms, document.termSet),
+      score: SIMILARITY_WEIGHT * similarity + (1 - SIMILARITY_WEIGHT) * typicality,
+      hasCoreTerm: question.terms.some((term) => isCoreTerm(term, document)),
     };
   }
 

@@ -2,7 +2,7 @@
 import { stem as getEnglishStem } from 'porter2';
 import type { Language } from '../../../Rules/preferences';
 import { createArabicStemmer } from './arabicStemmer';
-import { RELIGIOUS_WORDS } from './religiousWords';
+import { ARABIC_LOANWORDS, RELIGIOUS_WORDS, SECULAR_WORDS } from './domainWords';
 import { createSpellingCorrector } from './spelling';
 import { FRAMING_WORDS, STOP_WORDS } from './stopWords';
 import { SYNONYM_GROUPS } from './synonyms';
@@ -17,6 +17,7 @@ export interface Term {
   roots: string[];
   isFraming: boolean;
   isReligious: boolean;
+  isSecular: boolean;
 }
 
 export interface Analyzer {
@@ -37,7 +38,7 @@ function listContentWords(text: string, language: Language): string[] {
 export function createAnalyzer(language: Language, verseTexts: string[], guideTexts: string[]): Analyzer {
   const listWords = (text: string) => listContentWords(text, language);
   const synonymGroups = SYNONYM_GROUPS[language];
-  const lexicon = [...synonymGroups.flat(), ...RELIGIOUS_WORDS[language], ...FRAMING_WORDS[language]];
+  const lexicon = [...synonymGroups, RELIGIOUS_WORDS[language], SECULAR_WORDS[language], FRAMING_WORDS[language]].flat();
   const everydayWords = [...guideTexts.flatMap(listWords), ...lexicon];
   const wordCounts = countOccurrences([...verseTexts.flatMap(listWords), ...everydayWords]);
   const correctSpelling = createSpellingCorrector(countOccurrences(everydayWords), language);
@@ -51,6 +52,7 @@ export function createAnalyzer(language: Language, verseTexts: string[], guideTe
   const getConcept = (word: string) => conceptsByStem.get(getStem(word)) ?? getStem(word);
   const framingConcepts = new Set(FRAMING_WORDS[language].map(getConcept));
   const religiousConcepts = new Set(RELIGIOUS_WORDS[language].map(getConcept));
+  const secularConcepts = new Set(SECULAR_WORDS[language].map(getConcept));
 
   function createTerm(word: string): Term {
     const concept = getConcept(word);
@@ -59,7 +61,8 @@ export function createAnalyzer(language: Language, verseTexts: string[], guideTe
       concept,
       roots: arabicStemmer ? [...new Set([getStem(word), concept].map(arabicStemmer.getRoot))] : [],
       isFraming: framingConcepts.has(concept),
-      isReligious: religiousConcepts.has(concept),
+      isReligious: religiousConcepts.has(concept) || ARABIC_LOANWORDS.has(word),
+      isSecular: secularConcepts.has(concept),
     };
   }
 
@@ -70,7 +73,7 @@ export function createAnalyzer(language: Language, verseTexts: string[], guideTe
 
   function getCorrectedTerm(word: string): Term {
     const term = getTerm(word);
-    return knownConcepts.has(term.concept) ? term : getTerm(correctSpelling(word) ?? word);
+    return knownConcepts.has(term.concept) || /\d/.test(word) ? term : getTerm(correctSpelling(word) ?? word);
   }
 
   return {

@@ -19,7 +19,7 @@ const INFLECTION_SUFFIXES = ['تين', 'تان', 'ات', 'ون', 'ين', 'ان',
 const UNSTEMMED_WORDS = new Set(
   splitWords(`
     قيامة صدقة قبلة عمرة جمعة جماعة غيبة آخرة كفارة تركة فطرة دورة حكمة جامعة عرفة فاتحة خطبة إقامة شركة
-    طرحة بيرة سلفة قرابة عصبية ساعة عملة آمين شعبان رهان`),
+    طرحة بيرة سلفة قرابة عصبية ساعة عملة آمين شعبان رهان مسيحي إنسان سليمان لقمان فرعون`),
 );
 
 // Morphological patterns, with 1, 2 and 3 for the root letters.
@@ -60,7 +60,8 @@ export function createArabicStemmer(wordCounts: Map<string, number>): Stemmer {
 
   /** The و of وضوء is part of the word, which the corpus shows by its use with the article: الوضوء. */
   function stripPrefixes(word: string): string {
-    if (wordCounts.has(`ال${word}`) || wordCounts.has(`ال${stripSuffixes(word)}`)) return word;
+    const isUsedWithArticle = wordCounts.has(`ال${word}`) || wordCounts.has(`ال${stripSuffixes(word)}`);
+    if (isUsedWithArticle && !word.startsWith('ال')) return word;
     if (ARTICLE.test(word)) return word.replace(ARTICLE, '');
     if (!PROCLITIC.test(word)) return word;
     const remainder = stripPrefixes(word.slice(1));

@@ -41,6 +41,7 @@ export function createSpellingCorrector(wordCounts: Map<string, number>, languag
     const maxEditCount = word.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
     return matches
       .filter(({ candidate, editCount }) => editCount <= maxEditCount && candidate[0] === word[0])
+      .filter(({ candidate }) => candidate.length >= MIN_LENGTH_FOR_ONE_EDIT[language])
       .sort((first, second) => first.editCount - second.editCount || second.count - first.count)[0]?.candidate;
   }
 

@@ -6,8 +6,8 @@ export function splitWords(text: string): string[] {
   return normalizeSearchText(withoutPossessives).match(/[\p{L}\d]+/gu) ?? [];
 }
 
-export function countOccurrences(words: Iterable<string>): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const word of words) counts.set(word, (counts.get(word) ?? 0) + 1);
+export function countOccurrences<Item>(items: Item[]): Map<Item, number> {
+  const counts = new Map<Item, number>();
+  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
   return counts;
 }
