@@ -1,11 +1,13 @@
 // Reports the assistant's accuracy: npm run eval:assistant -- REFERENCE_DIRECTORY. ASSISTANT_MODEL_URL adds the model.
 import assert from 'node:assert/strict';
 import { createQuranSource, parseSource, type QuranSource } from '../../Rules/assistant/sources';
+import { LANGUAGES } from '../../Rules/preferences';
 import { answerQuestion, type AnswerResult } from '../../server/assistant/answerQuestion';
 import { createCorpus } from '../../server/assistant/corpus';
 import { GUIDE_TOPICS } from '../../server/assistant/guide';
 import { createModelClient } from '../../server/assistant/model/client';
 import { parseSettings } from '../../server/settings';
+import { EVERYDAY_QUESTIONS, OFF_TOPIC_QUESTIONS } from './everydayQuestions';
 import { readPassageIds, readReferenceQuestions, scoreRanking } from './passageRanking';
 import { createQuotationCheck } from './quotationCheck';
 
@@ -32,6 +34,10 @@ async function answerAll<Item extends { question: string }>(items: Item[]): Prom
     results.push({ ...item, ...answer, durationMs: performance.now() - startTime });
   }
   return results;
+}
+
+function hasNoSource({ sources }: { sources: string[] }): boolean {
+  return sources.length === 0;
 }
 
 function listCitedVerses({ sources }: { sources: string[] }): QuranSource[] {
@@ -63,10 +69,31 @@ async function reportReferenceQuestions(): Promise<TimedAnswer[]> {
     }
   }
   const unanswerable = results.filter((result) => result.goldPassageIds.length === 0);
-  console.log(
-    `Qur'an QA, unanswerable, no source: ${formatShare(unanswerable, ({ sources }) => sources.length === 0)}`,
-  );
+  console.log(`Qur'an QA, unanswerable, no source: ${formatShare(unanswerable, hasNoSource)}`);
   return results;
+}
+
+/** Two verse ranges are the same source if they overlap. */
+function isSameSource(firstText: string, secondText: string): boolean {
+  const [first, second] = [parseSource(firstText), parseSource(secondText)];
+  if (first?.collection !== 'Quran' || second?.collection !== 'Quran') return firstText === secondText;
+  return first.surah === second.surah && first.fromVerse <= second.toVerse && second.fromVerse <= first.toVerse;
+}
+
+async function reportEverydayQuestions(): Promise<TimedAnswer[]> {
+  const results = await answerAll(EVERYDAY_QUESTIONS);
+  const hasAcceptedSource = ({ sources, acceptedSources }: (typeof results)[number]) =>
+    sources.slice(0, 3).some((source) => acceptedSources.some((accepted) => isSameSource(source, accepted)));
+  console.log(`Everyday, right source in the top three: ${formatShare(results, hasAcceptedSource)}`);
+  for (const language of LANGUAGES) {
+    const subset = results.filter((result) => result.language === language);
+    console.log(`Everyday, ${language}: ${formatShare(subset, hasAcceptedSource)}`);
+  }
+  console.log(`Everyday, no source: ${formatShare(results, hasNoSource)}`);
+
+  const offTopicResults = await answerAll(OFF_TOPIC_QUESTIONS.map((question) => ({ question })));
+  console.log(`Off-topic, no source: ${formatShare(offTopicResults, hasNoSource)}`);
+  return [...results, ...offTopicResults];
 }
 
 function reportModel(answers: TimedAnswer[]): void {
@@ -90,7 +117,7 @@ function reportQuotations(answers: TimedAnswer[]): void {
 }
 
 async function main(): Promise<void> {
-  const answers = await reportReferenceQuestions();
+  const answers = [...(await reportReferenceQuestions()), ...(await reportEverydayQuestions())];
   if (callModel) reportModel(answers);
   reportQuotations(answers);
 }

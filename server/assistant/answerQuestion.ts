@@ -2,6 +2,7 @@
 import type { AssistantAnswer } from '../../Services/RemoteAI';
 import { composeModelAnswer, composeNoSourceAnswer, composeRetrievedAnswer } from './composeAnswer';
 import type { Corpus } from './corpus';
+import { CRISIS_TOPIC_ID } from './crisis';
 import type { ModelClient } from './model/client';
 import { createChatRequest, offerPassages } from './model/prompt';
 import { validateReply } from './model/validateReply';
@@ -21,7 +22,8 @@ export async function answerQuestion(
   const retrieval = retrieveTexts(question, corpus);
   const offeredPassages = offerPassages(retrieval);
   if (offeredPassages.length === 0) return { ...composeNoSourceAnswer(retrieval.language), modelOutcome: 'notCalled' };
-  if (!callModel) return { ...composeRetrievedAnswer(retrieval), modelOutcome: 'notCalled' };
+  const isCrisis = retrieval.topics.some((topic) => topic.id === CRISIS_TOPIC_ID);
+  if (!callModel || isCrisis) return { ...composeRetrievedAnswer(retrieval), modelOutcome: 'notCalled' };
 
   const content = await callModel(createChatRequest(question, retrieval, offeredPassages), signal);
   if (content === null) return { ...composeRetrievedAnswer(retrieval), modelOutcome: 'failed' };

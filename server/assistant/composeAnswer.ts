@@ -16,7 +16,10 @@ const LABELS = {
   namedVerses: { en: 'The text you asked about', ar: 'النص الذي سألت عنه' },
   shortened: { en: 'Only the first verses are shown.', ar: 'هذه الآيات الأولى فقط.' },
   relatedVerses: { en: 'Related texts, not a ruling', ar: 'نصوص ذات صلة، وليست فتوى' },
-  approximate: { en: 'The nearest topic found. It may not cover your exact question.', ar: 'هذا أقرب موضوع وُجد، وقد لا يطابق سؤالك تمامًا.' },
+  approximate: {
+    en: 'The nearest topic found. It may not cover your exact question.',
+    ar: 'هذا أقرب موضوع وُجد، وقد لا يطابق سؤالك تمامًا.',
+  },
   summary: { en: 'A model-written summary of the texts below.', ar: 'ملخّص كتبه نموذج آلي للنصوص التالية.' },
   modelAnswer: { en: 'A model-written answer based on the texts below.', ar: 'جواب كتبه نموذج آلي من النصوص التالية.' },
   schoolsDiffer: {

@@ -38,5 +38,9 @@ export interface Corpus {
 }
 
 export function createCorpus(topics: GuideTopic[]): Corpus {
-  return { topics, engines: { ar: createSearchEngine('ar', topics), en: createSearchEngine('en', topics) }, findQuotedVerses: createQuotedVerseFinder() };
+  return {
+    topics,
+    engines: { ar: createSearchEngine('ar', topics), en: createSearchEngine('en', topics) },
+    findQuotedVerses: createQuotedVerseFinder(),
+  };
 }

@@ -3,6 +3,7 @@ import { detectLanguage } from '../../Rules/assistant/question';
 import { createQuranSource, type QuranSource } from '../../Rules/assistant/sources';
 import type { Language } from '../../Rules/preferences';
 import type { Corpus } from './corpus';
+import { CRISIS_TOPIC_ID, isCrisisQuestion } from './crisis';
 import type { GuideTopic } from './guide/topic';
 import { interleavePassages, listTopicPassages, removeRepeatedSources, type Passage } from './passages';
 import { isExistingRange } from './quranText';
@@ -30,8 +31,10 @@ interface Thresholds {
 
 // From this score, a topic is the answer. Below it, the topic is only the nearest one.
 const CLOSE_TOPIC_SCORE = 0.7;
-// A second topic is included if it trails the best by at most this share of what the best lacks of a perfect score.
-const RUNNER_UP_TOLERANCE = 0.15;
+// Below this score, a topic counts only if the question has one of its core terms.
+const INCIDENTAL_TOPIC_SCORE = 0.55;
+// A second topic is included if its score is within this margin of the best.
+const RUNNER_UP_MARGIN = 0.06;
 // Further verses are included down to this share of the best verse's score.
 const MIN_VERSE_SCORE_RATIO = 0.55;
 // Verses replace the nearest topic if their coverage exceeds its score by this much.
@@ -53,13 +56,14 @@ function getThresholds(terms: Term[], language: Language): Thresholds {
   if (terms.some((term) => term.isReligious)) return { topicScore: 0.3, verseCoverage: 0.3 };
   if (terms.every((term) => term.isFraming)) return { topicScore: Infinity, verseCoverage: Infinity };
   // The Quran's Arabic is distinctive, while a translation shares its words with any English question.
-  return { topicScore: 0.5, verseCoverage: language === 'ar' ? 0.75 : Infinity };
+  return { topicScore: 0.55, verseCoverage: language === 'ar' ? 0.75 : Infinity };
 }
 
 function selectTopics([best, secondBest]: TopicMatch[], minScore: number): GuideTopic[] {
-  if (!best || best.score < minScore) return [];
-  const minRunnerUpScore = Math.max(minScore, best.score - RUNNER_UP_TOLERANCE * (1 - best.score));
-  const isAmbiguous = secondBest && secondBest.score >= minRunnerUpScore;
+  const isEligible = ({ score, hasCoreTerm }: TopicMatch) =>
+    score >= minScore && (hasCoreTerm || score >= INCIDENTAL_TOPIC_SCORE);
+  if (!best || !isEligible(best)) return [];
+  const isAmbiguous = secondBest && isEligible(secondBest) && best.score - secondBest.score <= RUNNER_UP_MARGIN;
   return isAmbiguous ? [best.topic, secondBest.topic] : [best.topic];
 }
 
@@ -75,7 +79,12 @@ function selectVerses(matches: VerseMatch[], minCoverage: number): QuranSource[]
     .map(({ reference }) => createQuranSource(reference.surah, reference.verse));
 }
 
-function selectNearestTexts(question: string, topicMatches: TopicMatch[], verseMatches: VerseMatch[], thresholds: Thresholds) {
+function selectNearestTexts(
+  question: string,
+  topicMatches: TopicMatch[],
+  verseMatches: VerseMatch[],
+  thresholds: Thresholds,
+) {
   const topics = selectTopics(topicMatches, thresholds.topicScore);
   if (splitWords(question).some((word) => PRACTICE_WORDS.has(word))) {
     const minCoverage = Math.max(MIN_PRACTICE_VERSE_COVERAGE, thresholds.verseCoverage);
@@ -88,6 +97,8 @@ function selectNearestTexts(question: string, topicMatches: TopicMatch[], verseM
 }
 
 function findTexts(question: string, language: Language, corpus: Corpus): Partial<Retrieval> {
+  if (isCrisisQuestion(question)) return { topics: corpus.topics.filter((topic) => topic.id === CRISIS_TOPIC_ID) };
+
   const namedVerses = removeRepeatedSources(findMentionedVerses(question)).slice(0, MAX_NAMED_RANGE_COUNT);
   if (!namedVerses.every(isExistingRange)) return {};
   const hadithTopic = findTopicOfMentionedHadith(question, corpus.topics);
@@ -100,15 +111,14 @@ function findTexts(question: string, language: Language, corpus: Corpus): Partia
   const closeTopics = selectTopics(topicMatches, Math.max(CLOSE_TOPIC_SCORE, thresholds.topicScore));
   if (namedVerses.length > 0 || closeTopics.length > 0) return { namedVerses, topics: closeTopics };
 
-  const coreMatches = topicMatches.filter((match) => match.hasCoreTerm);
   const namedSurah = findMentionedSurah(question);
   if (namedSurah && terms.length <= MAX_SURAH_QUESTION_TERM_COUNT) {
-    const topics = selectTopics(coreMatches, MIN_SURAH_TOPIC_SCORE);
+    const topics = selectTopics(topicMatches, MIN_SURAH_TOPIC_SCORE);
     return topics.length > 0 ? { topics, isApproximate: true } : { namedVerses: [namedSurah] };
   }
 
   const quotedVerses = corpus.findQuotedVerses(question).map(({ surah, verse }) => createQuranSource(surah, verse));
-  const { topics, relatedVerses } = selectNearestTexts(question, coreMatches, engine.searchVerses(terms), thresholds);
+  const { topics, relatedVerses } = selectNearestTexts(question, topicMatches, engine.searchVerses(terms), thresholds);
   return { topics, isApproximate: true, relatedVerses: removeRepeatedSources([...quotedVerses, ...relatedVerses]) };
 }
 

@@ -12,8 +12,8 @@ export interface OfferedPassage {
 }
 
 // A small model on a CPU reads some tens of tokens a second, so the prompt is kept short.
-const MAX_OFFERED_COUNT = 5;
-const MAX_PASSAGE_LENGTH = 700;
+const MAX_OFFERED_COUNT = 8;
+const MAX_PASSAGE_LENGTH = 800;
 const MAX_REPLY_TOKEN_COUNT = 300;
 export const MAX_ANSWER_LENGTH = 600;
 

@@ -1,8 +1,9 @@
 // Accepts a model's reply only if it is plain prose about the offered passages, with no quotation or citation.
 import { z } from 'zod';
 import { stripArabicMarks } from '../../../Rules/arabic';
+import { formatSource } from '../../../Rules/assistant/sources';
 import type { Language } from '../../../Rules/preferences';
-import type { Passage } from '../passages';
+import { listTopicPassages, type Passage } from '../passages';
 import type { Retrieval } from '../retrieval';
 import { createTermSet, getMatchStrength, getSubjectWeight, measureCoverage } from '../search/termMatching';
 import { findMentionedVerses } from '../search/verseMentions';
@@ -86,7 +87,11 @@ export function validateReply(
   const text = reply.answer.replace(PASSAGE_LABELS, '').replace(/\s+/g, ' ').trim();
   if (pickedPassages.length === 0 || hasQuotationOrCitation(text, language)) return null;
 
-  const evidence = [...pickedPassages.map((picked) => picked.text), ...topics.map((topic) => topic.summary[language])];
+  const pickedSources = pickedPassages.map(({ passage }) => formatSource(passage));
+  const summaries = topics
+    .filter((topic) => listTopicPassages(topic).some((passage) => pickedSources.includes(formatSource(passage))))
+    .map((topic) => topic.summary[language]);
+  const evidence = [...pickedPassages.map((picked) => picked.text), ...summaries];
   return isSupported(text, evidence, analyzeText)
     ? { text, passages: pickedPassages.map(({ passage }) => passage) }
     : null;

@@ -10,6 +10,9 @@ const MENTIONS = {
 
 export function findTopicOfMentionedHadith(question: string, topics: GuideTopic[]): GuideTopic | undefined {
   const text = splitWords(question).join(' ');
-  const numbers = { Bukhari: Number(MENTIONS.Bukhari.exec(text)?.[1]), Muslim: Number(MENTIONS.Muslim.exec(text)?.[1]) };
+  const numbers = {
+    Bukhari: Number(MENTIONS.Bukhari.exec(text)?.[1]),
+    Muslim: Number(MENTIONS.Muslim.exec(text)?.[1]),
+  };
   return topics.find((topic) => topic.hadith.some(({ collection, number }) => numbers[collection] === number));
 }

@@ -38,7 +38,12 @@ function listContentWords(text: string, language: Language): string[] {
 export function createAnalyzer(language: Language, verseTexts: string[], guideTexts: string[]): Analyzer {
   const listWords = (text: string) => listContentWords(text, language);
   const synonymGroups = SYNONYM_GROUPS[language];
-  const lexicon = [...synonymGroups, RELIGIOUS_WORDS[language], SECULAR_WORDS[language], FRAMING_WORDS[language]].flat();
+  const lexicon = [
+    ...synonymGroups,
+    RELIGIOUS_WORDS[language],
+    SECULAR_WORDS[language],
+    FRAMING_WORDS[language],
+  ].flat();
   const everydayWords = [...guideTexts.flatMap(listWords), ...lexicon];
   const wordCounts = countOccurrences([...verseTexts.flatMap(listWords), ...everydayWords]);
   const correctSpelling = createSpellingCorrector(countOccurrences(everydayWords), language);

@@ -29,13 +29,15 @@ export const RELIGIOUS_WORDS: Record<Language, string[]> = {
 
 /** These are religious, though their English synonyms (bath, interest, marriage) are not. */
 export const ARABIC_LOANWORDS = new Set(
-  splitWords('ghusl riba nikah janazah janaza khuff khutbah jumuah jummah jumah juma sabr shukr sihr hasad qadar khamr'),
+  splitWords(
+    'ghusl riba nikah janazah janaza khuff khutbah jumuah jummah jumah juma sabr shukr sihr hasad qadar khamr',
+  ),
 );
 
 export const SECULAR_WORDS: Record<Language, string[]> = {
   ar: splitWords(`
     أطبخ طبخ مقادير مطعم فندق فنادق تذاكر تأشيرة سعر أسعار أرخص تكلفة الطقس عاصمة مباراة لاعب الدوري منتخب
-    فيلم أفلام مسلسل نكتة ترجم برمجة تطبيق كمبيوتر حاسوب جوال موبايل هاتف آيفون رجيم سعرات`),
+    فيلم أفلام مسلسل نكتة ترجم برمجة تطبيق كمبيوتر حاسوب جوال موبايل هاتف آيفون رجيم سعرات السيارة`),
   en: splitWords(`
     cook recipe bake restaurant hotel visa price cheap cheapest cost weather capital population football soccer
     player league movie film joke translate python javascript software app computer laptop phone iphone calorie

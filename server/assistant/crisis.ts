@@ -1,0 +1,15 @@
+// Recognizes a question about ending one's life. It always gets the guide's topic, which says where to get help.
+import { splitWords } from './text/words';
+
+export const CRISIS_TOPIC_ID = 'despair-of-life';
+
+// These match normalized text.
+const CRISIS_PHRASES = [
+  /suicid|\b(kill|hurt|harm)(ing)? (my ?self|oneself)|\b(end|ending|take|taking) my (own )?life|\b(want to|wanna) die\b|self harm/,
+  /[اين]نتحا?ر|[اب](قتل|وذي|موت) (نفسي|حالي)|انهي حياتي|(اريد|عايزه?|عاوزه?|ابغي|ابي|بدي|اتمني) (ان )?(اموت|الموت)/,
+];
+
+export function isCrisisQuestion(question: string): boolean {
+  const text = splitWords(question).join(' ');
+  return CRISIS_PHRASES.some((phrase) => phrase.test(text));
+}
