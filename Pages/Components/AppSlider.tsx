@@ -5,7 +5,10 @@ import { useLocale } from '../../Language/LocaleProvider';
 import { TOUCH_TARGET } from '../../Theme/metrics';
 import { useColors } from '../../Theme/ThemeProvider';
 
-interface Props extends Pick<SliderProps, 'step' | 'onValueChange' | 'onSlidingComplete' | 'style' | 'testID'> {
+interface Props extends Pick<
+  SliderProps,
+  'step' | 'onValueChange' | 'onSlidingStart' | 'onSlidingComplete' | 'style' | 'testID'
+> {
   label: string;
   /** The current value in words, for screen readers. */
   valueText: string;
