@@ -1,6 +1,7 @@
 // One surah in the reader: the location bar, the framed text and the docked player.
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { getSurah } from '../../Content/Quran/surahs';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppSelector } from '../../Redux/hooks';
@@ -53,6 +54,8 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
   const [destinationVerse, setDestinationVerse] = useState(currentVerse > 1 ? currentVerse : lookupVerse);
   const [openModal, setOpenModal] = useState<'options' | 'goToVerse' | null>(null);
 
+  // A browser gives a covered screen no size, which would corrupt the list's measurements and its scroll offset.
+  const isMeasurable = useIsFocused() || Platform.OS !== 'web';
   // Each of these changes every row's height, so the list is mounted again at the current verse.
   const layoutKey = [
     view,
@@ -91,7 +94,7 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
     >
       <LocationBar surah={surah} verse={currentVerse} onGoToVerse={() => setOpenModal('goToVerse')} />
       <FramedPage style={styles.frame}>
-        {content.data ? (
+        {content.data && isMeasurable ? (
           <VerseList
             key={layoutKey}
             scrollerRef={scrollerRef}

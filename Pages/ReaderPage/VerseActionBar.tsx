@@ -85,7 +85,7 @@ export function VerseActionBar({ surah, verse, onClose }: Props) {
         role="toolbar"
         aria-label={label}
         colors={[palette.sheet, palette.header]}
-        style={styles.bar}
+        style={[styles.bar, { borderColor: palette.divider }]}
       >
         <View style={[styles.numberBadge, { backgroundColor: palette.onColor }]}>
           <AppText variant="caption" tone="onAccent" align="center" isBold allowFontScaling={false}>
@@ -122,6 +122,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 8,
     marginBottom: 10,
     paddingStart: 10,
+    borderWidth: 1,
     borderRadius: 20,
   },
   numberBadge: {

@@ -140,13 +140,13 @@ export function createVerseScroller(rows: readonly ReaderRow[], initialVerse: nu
 
     /** Returns the verse being read, or null if the scroll is programmatic. */
     handleScroll(offset: number): number | null {
-      const hasMoved = Math.abs(offset - scrollOffset) >= 1;
-      if (!hasMoved) return null;
+      const distance = offset - scrollOffset;
+      if (Math.abs(distance) < 1) return null;
       scrollOffset = offset;
       if (!list || scrollTarget) return null;
       const verse = findReadingLineVerse();
       // The current verse only moves in the direction of the scroll.
-      if (verse > readingLineVerse) currentVerse = Math.max(currentVerse, verse);
+      if (verse > readingLineVerse && distance > 0) currentVerse = Math.max(currentVerse, verse);
       if (verse < readingLineVerse) currentVerse = Math.min(currentVerse, verse);
       readingLineVerse = verse;
       return currentVerse;
