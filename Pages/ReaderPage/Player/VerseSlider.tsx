@@ -1,5 +1,5 @@
 // The player's slider, which counts verses, with the speed button beside it and two captions below.
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSurah } from '../../../Content/Quran/surahs';
 import { useLocale } from '../../../Language/LocaleProvider';
@@ -22,12 +22,24 @@ export function VerseSlider({ surah, verse, cursor, onSelect }: Props) {
   const isRepeating = useAppSelector((state) => state.recitation.repeat.mode !== 'off');
   const repeatCount = useAppSelector((state) => state.recitation.settings.repeatCount);
   const [draggedVerse, setDraggedVerse] = useState<number | null>(null);
+  const isSlidingRef = useRef(false);
   const { verseCount } = getSurah(surah);
   const positionText = t('recitation.verseOfTotal', { verse: draggedVerse ?? verse, total: verseCount });
 
+  function handleSlidingStart() {
+    isSlidingRef.current = true;
+  }
+
   function handleSlidingComplete(selectedVerse: number) {
+    isSlidingRef.current = false;
     setDraggedVerse(null);
     if (selectedVerse !== verse) onSelect(selectedVerse);
+  }
+
+  function handleValueChange(selectedVerse: number) {
+    // TalkBack changes the value without the start and complete events.
+    if (isSlidingRef.current) setDraggedVerse(selectedVerse);
+    else handleSlidingComplete(selectedVerse);
   }
 
   function getDetailText(): string {
@@ -48,7 +60,8 @@ export function VerseSlider({ surah, verse, cursor, onSelect }: Props) {
           minimumValue={1}
           maximumValue={verseCount}
           step={1}
-          onValueChange={setDraggedVerse}
+          onSlidingStart={handleSlidingStart}
+          onValueChange={handleValueChange}
           onSlidingComplete={handleSlidingComplete}
           style={styles.slider}
         />
