@@ -35,7 +35,7 @@ export function createExpoPlayer(): Player {
   let state: PlayerState = 'idle';
   let speed = 1;
   let hasLockScreenControls = false;
-  let audioModeUpdate: Promise<void> | undefined;
+  let isAudioModeSet = false;
   let loadTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setState(nextState: PlayerState, event?: PlayerEvent) {
@@ -43,7 +43,7 @@ export function createExpoPlayer(): Player {
     clearTimeout(loadTimer);
     if (state === 'loading' || state === 'starting') loadTimer = setTimeout(failPlayback, LOAD_TIMEOUT_MS);
     // The audio mode is global, and a recording can change it while nothing plays.
-    if (state === 'idle' || state === 'paused') audioModeUpdate = undefined;
+    if (state === 'idle' || state === 'paused') isAudioModeSet = false;
     if (event) listeners.forEach((listener) => listener(event));
   }
 
@@ -64,10 +64,12 @@ export function createExpoPlayer(): Player {
   async function startPlayback() {
     setState('starting');
     try {
-      audioModeUpdate ??= setAudioModeAsync(AUDIO_MODE);
-      await audioModeUpdate;
+      if (!isAudioModeSet) await setAudioModeAsync(AUDIO_MODE);
       // Android starts the next file by itself, but requests audio focus only in `play`.
-      if (state === 'starting' || state === 'playing') getAudioPlayer().play();
+      if (state === 'starting' || state === 'playing') {
+        isAudioModeSet = true;
+        getAudioPlayer().play();
+      }
     } catch {
       // iOS refuses to activate the audio session during a call.
       failPlayback();
@@ -103,10 +105,13 @@ export function createExpoPlayer(): Player {
   return {
     playTrack({ uri, title, artist }) {
       const player = getAudioPlayer();
+      const isConsecutiveLocalFile = state === 'finished' && !uri.startsWith('http');
       // `replace` restarts a playing player by itself, which would override a pause during loading.
       if (state === 'starting' || state === 'playing') player.pause();
       setState('loading');
       player.replace({ uri });
+      // Waiting for the isLoaded status would add a render of the reader to the gap between two verses.
+      if (isConsecutiveLocalFile) void startPlayback();
       releasePreloadedFiles(uri);
       // Each activation registers the remote command handlers again on iOS.
       if (hasLockScreenControls) player.updateLockScreenMetadata({ title, artist });

@@ -60,7 +60,7 @@ export const recitation: ArabicStrings<typeof english> = {
       queued: 'في الانتظار',
       downloading: 'جارٍ التحميل {{percent}}٪',
       failed: 'توقّف عند {{percent}}٪',
-      complete: 'دون اتصال، {{size}}',
+      complete: 'محمَّلة، {{size}}',
     },
   },
   storage: {

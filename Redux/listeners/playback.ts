@@ -24,18 +24,6 @@ function loadCursorAudio(cursor: PlaylistCursor, signal: AbortSignal): AppThunk<
   return (dispatch) => dispatch(getAudioCache()).loadAudio(cursor.reference.surah, getCursorAudioKey(cursor), signal);
 }
 
-function preloadNextTrack(signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const nextCursor = selectNextCursor(getState());
-    if (!nextCursor) return;
-    try {
-      await services.player.preloadTrack(await dispatch(loadCursorAudio(nextCursor, signal)));
-    } catch {
-      // The current verse plays on. The file is requested again when its turn comes, and a failure is shown then.
-    }
-  };
-}
-
 function reportFailure(failure: RecitationFailure): AppThunk {
   return (dispatch, getState) => {
     const { cursor, isPreview } = getState().recitation;
@@ -62,6 +50,7 @@ function handlePlayerFailure(): AppThunk<Promise<void>> {
 export function addPlaybackListeners(startListening: StartListening): void {
   // False while the player still holds the previous file, or none.
   let isCursorLoaded = false;
+  let preloadedFile: { audioKey: string; uri: string } | null = null;
 
   function handlePlayerEvent(event: PlayerEvent): AppThunk {
     return (dispatch, getState) => {
@@ -80,10 +69,27 @@ export function addPlaybackListeners(startListening: StartListening): void {
     };
   }
 
+  function preloadNextTrack(signal: AbortSignal): AppThunk<Promise<void>> {
+    return async (dispatch, getState, { services }) => {
+      const nextCursor = selectNextCursor(getState());
+      if (!nextCursor) return;
+      try {
+        const uri = await dispatch(loadCursorAudio(nextCursor, signal));
+        preloadedFile = { audioKey: getCursorAudioKey(nextCursor), uri };
+        await services.player.preloadTrack(uri);
+      } catch {
+        // The current verse plays on. The file is requested again when its turn comes, and a failure is shown then.
+      }
+    };
+  }
+
   function playCursor(cursor: PlaylistCursor, signal: AbortSignal): AppThunk<Promise<void>> {
     return async (dispatch, getState, { services: { player } }) => {
       isCursorLoaded = false;
-      const uri = await dispatch(loadCursorAudio(cursor, signal));
+      // A preloaded file starts synchronously, before React renders the verse change.
+      const preloadedUri = preloadedFile?.audioKey === getCursorAudioKey(cursor) ? preloadedFile.uri : null;
+      preloadedFile = null;
+      const uri = preloadedUri ?? (await dispatch(loadCursorAudio(cursor, signal)));
       const { status, settings } = getState().recitation;
       if (signal.aborted || status !== 'loading') return;
 
@@ -145,6 +151,7 @@ export function addPlaybackListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) => !state.recitation.cursor && previousState.recitation.cursor !== null,
     effect: (_action, { extra }) => {
       isCursorLoaded = false;
+      preloadedFile = null;
       extra.services.player.stopPlayback();
     },
   });

@@ -90,11 +90,10 @@ test('buffering is not reported as a pause', async () => {
   expect(events).toEqual([]);
 });
 
-test('play is called for audio focus even when the next file starts by itself', async () => {
+test('the file after a finished one starts in the same tick', async () => {
   const { audioPlayer, player, emitStatuses } = await createPlayingFixture();
   await emitStatuses({ didJustFinish: true });
   player.playTrack(SECOND_TRACK);
-  await emitStatuses({ isLoaded: true }, { playing: true });
   expect(audioPlayer.play).toHaveBeenCalledTimes(2);
 });
 

@@ -38,6 +38,12 @@ describe('playback', () => {
     expect(app.player.preloadedUris).toEqual([app.files.getFileUri('recitation/1/001002.mp3')]);
   });
 
+  test('the preloaded file starts in the tick in which the previous one ends', async () => {
+    const app = await startPlayback(1, 1);
+    app.player.emitEvent('finished');
+    expect(app.listPlayedFiles()).toEqual(['001001', '001002']);
+  });
+
   test('the lock screen names the verse and the reciter', async () => {
     const app = await startPlayback(1, 2);
     expect(app.player.playedTracks[0]).toMatchObject({ title: 'Al-Fatihah, verse 2', artist: 'Mishary Alafasy' });
