@@ -7,6 +7,8 @@ import { REMOTE_TIMEOUT_MS } from '../Services/RemoteAI';
 import { createApp, type Endpoints } from './app';
 import type { Settings } from './settings';
 
+// Longer than the 60 s for which proxies commonly reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
 export interface RunningServer {
@@ -17,7 +19,7 @@ export interface RunningServer {
 
 export async function startServer(settings: Settings, endpoints: Endpoints): Promise<RunningServer> {
   const server = createServer(
-    { requestTimeout: REMOTE_TIMEOUT_MS, connectionsCheckingInterval: 1000 },
+    { requestTimeout: REMOTE_TIMEOUT_MS, connectionsCheckingInterval: 1000, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     getRequestListener(createApp(settings, endpoints).fetch),
   );
   await once(server.listen(settings.PORT, settings.HOST), 'listening');

@@ -12,10 +12,6 @@ export interface ChatPage {
 
 type MessageRow = Omit<ChatMessage, 'sources'> & { sources: string };
 
-export async function loadAssistantState(_sql: Sql) {
-  return {};
-}
-
 function parseSources(storedSources: string): string[] {
   try {
     return JSON.parse(storedSources).map(String);

@@ -17,9 +17,9 @@ interface Props {
 }
 
 const TEXT_BLOCK_PROPS = {
-  heading: { role: 'heading', variant: 'heading', tone: 'accent' },
+  heading: { role: 'heading', variant: 'heading', tone: 'accent', isScaled: true },
   paragraph: { isScaled: true, selectable: true },
-  note: { variant: 'caption', tone: 'mutedText' },
+  note: { variant: 'caption', tone: 'mutedText', isScaled: true },
 } satisfies Record<string, AppTextProps>;
 
 function AnswerBlocks({ text }: { text: string }) {

@@ -1,5 +1,5 @@
 // The question input, its character counter, and the button that sends the question or stops waiting.
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { draftChanged, requestCancelled } from '../../Redux/slices/assistant';
@@ -82,12 +82,14 @@ const styles = StyleSheet.create({
     flex: 1,
     maxHeight: 132,
     paddingHorizontal: 18,
-    paddingTop: 12,
-    paddingBottom: 12,
+    paddingTop: 14,
+    paddingBottom: 14,
     borderRadius: BUTTON_SIZE / 2,
     borderWidth: 1,
+    // A multiline input grows with its text on a phone. A browser needs this to do the same.
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
   },
   button: { width: BUTTON_SIZE, height: BUTTON_SIZE },
-  status: { flexDirection: 'row', gap: 8, paddingTop: 2, paddingStart: 18, paddingEnd: BUTTON_SIZE + 22 },
+  status: { flexDirection: 'row', gap: 8, paddingTop: 2, paddingStart: 18, paddingEnd: 4 },
   error: { flex: 1 },
 });

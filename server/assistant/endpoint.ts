@@ -1,10 +1,10 @@
 // POST /assistant: validates the question, limits concurrency and returns {answer, sources}.
 import { setImmediate } from 'node:timers/promises';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { z } from 'zod';
 import { findQuestionError, MAX_QUESTION_LENGTH, type QuestionError } from '../../Rules/assistant/question';
 import { sendError, sendOverloadError, type Endpoint } from '../endpoint';
+import { limitBody } from '../limitBody';
 import type { Settings } from '../settings';
 import { answerQuestion } from './answerQuestion';
 import type { Corpus } from './corpus';
@@ -21,16 +21,11 @@ const QUESTION_ERROR_MESSAGES: Record<QuestionError, string> = {
 
 const bodySchema = z.object({ question: z.string() });
 
-const limitBody = bodyLimit({
-  maxSize: MAX_BODY_BYTES,
-  onError: (context) => sendError(context, 413, 'bodyTooLarge', `The body is larger than ${MAX_BODY_BYTES} bytes.`),
-});
-
 export function createAssistantEndpoint(settings: Settings, corpus: Corpus): Endpoint {
   const callModel = createModelClient(settings);
   let activeRequestCount = 0;
 
-  const route = new Hono().post('/', limitBody, async (context) => {
+  const route = new Hono().post('/', limitBody(MAX_BODY_BYTES), async (context) => {
     const json: unknown = await context.req.json().catch(() => undefined);
     if (json === undefined) return sendError(context, 400, 'invalidJson', 'The body is not valid JSON.');
     const body = bodySchema.safeParse(json);

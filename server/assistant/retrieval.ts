@@ -35,8 +35,6 @@ const CLOSE_TOPIC_SCORE = 0.7;
 const INCIDENTAL_TOPIC_SCORE = 0.55;
 // A second topic is included if its score is within this margin of the best.
 const RUNNER_UP_MARGIN = 0.06;
-// Further verses are included down to this share of the best verse's score.
-const MIN_VERSE_SCORE_RATIO = 0.55;
 // Verses replace the nearest topic if their coverage exceeds its score by this much.
 const VERSE_PREFERENCE_MARGIN = 0.28;
 // A verse that only shares some words with a question about practice seldom answers it.
@@ -73,23 +71,21 @@ function getBestCoverage(matches: VerseMatch[]): number {
 
 function selectVerses(matches: VerseMatch[], minCoverage: number): QuranSource[] {
   if (getBestCoverage(matches) < minCoverage) return [];
-  const minScore = MIN_VERSE_SCORE_RATIO * Math.max(...matches.map((match) => match.score));
-  return matches
-    .filter((match) => match.score >= minScore)
-    .map(({ reference }) => createQuranSource(reference.surah, reference.verse));
+  return matches.map(({ reference }) => createQuranSource(reference.surah, reference.verse));
 }
 
 function selectNearestTexts(
   question: string,
   topicMatches: TopicMatch[],
-  verseMatches: VerseMatch[],
+  searchVerses: () => VerseMatch[],
   thresholds: Thresholds,
 ) {
   const topics = selectTopics(topicMatches, thresholds.topicScore);
   if (splitWords(question).some((word) => PRACTICE_WORDS.has(word))) {
     const minCoverage = Math.max(MIN_PRACTICE_VERSE_COVERAGE, thresholds.verseCoverage);
-    return { topics, relatedVerses: topics.length > 0 ? [] : selectVerses(verseMatches, minCoverage) };
+    return { topics, relatedVerses: topics.length > 0 ? [] : selectVerses(searchVerses(), minCoverage) };
   }
+  const verseMatches = searchVerses();
   const relatedVerses = selectVerses(verseMatches, thresholds.verseCoverage);
   const verseMargin = getBestCoverage(verseMatches) - (topicMatches[0]?.score ?? 0);
   const prefersVerses = relatedVerses.length > 0 && verseMargin >= VERSE_PREFERENCE_MARGIN;
@@ -118,7 +114,8 @@ function findTexts(question: string, language: Language, corpus: Corpus): Partia
   }
 
   const quotedVerses = corpus.findQuotedVerses(question).map(({ surah, verse }) => createQuranSource(surah, verse));
-  const { topics, relatedVerses } = selectNearestTexts(question, topicMatches, engine.searchVerses(terms), thresholds);
+  const searchVerses = () => engine.searchVerses(terms);
+  const { topics, relatedVerses } = selectNearestTexts(question, topicMatches, searchVerses, thresholds);
   return { topics, isApproximate: true, relatedVerses: removeRepeatedSources([...quotedVerses, ...relatedVerses]) };
 }
 

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
 import { answerQuestion } from '../../server/assistant/answerQuestion';
 import { createCorpus } from '../../server/assistant/corpus';
@@ -100,6 +101,25 @@ describe('requests', () => {
 
 describe('limits', () => {
   const postFrom = (addresses: string) => postQuestion(QUESTION, { headers: { 'X-Forwarded-For': addresses } });
+
+  test.each([
+    ['declared', {}],
+    ['chunked', { 'Transfer-Encoding': 'chunked' }],
+  ])('an oversize %s body does not break the next request of its client', async (_name, headers) => {
+    await startAssistant();
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    async function postBody(body: string): Promise<number> {
+      const [response] = await once(
+        request(`${server.url}/assistant`, { method: 'POST', agent, headers }).end(body),
+        'response',
+      );
+      await once(response.resume(), 'end');
+      return response.statusCode;
+    }
+
+    expect(await postBody('a'.repeat(400_000))).toBe(413);
+    expect(await postBody(JSON.stringify({ question: QUESTION }))).toBe(200);
+  });
 
   test('a request over the rate limit gets 429 and Retry-After, whatever address it claims', async () => {
     await startAssistant({ RATE_LIMIT_PER_MINUTE: '1' });

@@ -29,6 +29,8 @@ interface TopicDocument {
 const SINGLE_PHRASING_STRENGTH = 0.9;
 const SUMMARY_STRENGTH = 0.6;
 const SIMILARITY_WEIGHT = 0.35;
+// More than the number of topics that share a word as common as "prayer".
+const MAX_CANDIDATE_COUNT = 80;
 
 export function listTopicTexts(topic: GuideTopic, language: Language): string[] {
   const keyPhrases = language === 'ar' ? topic.hadith.map((citation) => citation.keyPhrase) : [];
@@ -37,11 +39,13 @@ export function listTopicTexts(topic: GuideTopic, language: Language): string[] 
 
 /** A term is typical of a topic if several phrasings use it, and marginal if only the summary does. */
 function getTypicality(term: Term, { phrasings, termSet }: TopicDocument): number {
+  const topicStrength = getMatchStrength(term, termSet);
+  if (topicStrength === 0) return 0;
   const [best = 0, secondBest = 0] = phrasings
     .map((phrasing) => getMatchStrength(term, phrasing.termSet))
     .sort((first, second) => second - first);
   const phrasingStrength = SINGLE_PHRASING_STRENGTH * best + (1 - SINGLE_PHRASING_STRENGTH) * secondBest;
-  return Math.max(phrasingStrength, SUMMARY_STRENGTH * getMatchStrength(term, termSet));
+  return Math.max(phrasingStrength, SUMMARY_STRENGTH * topicStrength);
 }
 
 function isCoreTerm(term: Term, { phrasings }: TopicDocument): boolean {
@@ -73,9 +77,8 @@ export function createTopicSearch(
     return Math.sqrt(measureOverlap(first.terms, second.termSet) * measureOverlap(second.terms, first.termSet));
   }
 
-  function matchTopic(question: Phrasing, document: TopicDocument): TopicMatch {
+  function matchTopic(question: Phrasing, document: TopicDocument, typicality: number): TopicMatch {
     const similarity = Math.max(...document.phrasings.map((phrasing) => measureSimilarity(question, phrasing)));
-    const typicality = measureCoverage(question.terms, getWeight, (term) => getTypicality(term, document));
     return {
       topic: document.topic,
       score: SIMILARITY_WEIGHT * similarity + (1 - SIMILARITY_WEIGHT) * typicality,
@@ -87,7 +90,13 @@ export function createTopicSearch(
     const question = { terms, termSet: createTermSet(terms) };
     return documents
       .filter((document) => terms.some((term) => getMatchStrength(term, document.termSet) > 0))
-      .map((document) => matchTopic(question, document))
+      .map((document) => ({
+        document,
+        typicality: measureCoverage(terms, getWeight, (term) => getTypicality(term, document)),
+      }))
+      .sort((first, second) => second.typicality - first.typicality)
+      .slice(0, MAX_CANDIDATE_COUNT)
+      .map(({ document, typicality }) => matchTopic(question, document, typicality))
       .sort((first, second) => second.score - first.score);
   };
 }

@@ -46,8 +46,9 @@ function findNumericReferences(question: string, words: string[]): QuranSource[]
     createQuranSource(Number(surah), Number(fromVerse), Number(toVerse)),
   );
   // In "Fajr is 5:30" and "we won 2:1", the numbers are not a reference.
-  if (mentionsQuran || words.every(isLookupWord)) return sources;
-  return sources.filter(({ surah }) => words.some((_, index) => parseSurahName(words.slice(index))?.surah === surah));
+  if (sources.length === 0 || mentionsQuran || words.every(isLookupWord)) return sources;
+  const namedSurahs = words.map((_, index) => parseSurahName(words.slice(index))?.surah);
+  return sources.filter(({ surah }) => namedSurahs.includes(surah));
 }
 
 /** Parses the longest surah name at the start of `words`. */

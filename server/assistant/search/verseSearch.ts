@@ -17,6 +17,8 @@ export interface VerseMatch {
 }
 
 const MAX_RESULT_COUNT = 10;
+// Verses are returned down to this share of the best score.
+const MIN_SCORE_RATIO = 0.55;
 // These two bound the work for one question. Terms under the minimum weight occur in thousands of verses.
 const MAX_TERM_COUNT = 10;
 const MIN_TERM_WEIGHT = 0.6;
@@ -46,6 +48,8 @@ function createFields(terms: Term[]): Record<keyof typeof FIELD_BOOSTS, string> 
 /** `documents` are in Quran order. The returned function gives the best verse of each of the best passages. */
 export function createVerseSearch(documents: VerseDocument[]): (terms: Term[]) => VerseMatch[] {
   const getWeight = createTermWeigher(documents.map((document) => document.terms));
+  const documentIds = [...documents.keys()];
+  const surahsById = documents.map((document) => document.reference.surah);
   const index = new MiniSearch({
     fields: Object.keys(FIELD_BOOSTS),
     tokenize: (text) => text.split(' '),
@@ -67,35 +71,40 @@ export function createVerseSearch(documents: VerseDocument[]): (terms: Term[]) =
     return scores;
   }
 
-  /** Gives each verse the best score of `term` within PASSAGE_RADIUS, plus a little for every match there. */
-  function scorePassages(term: Term): Float64Array {
+  /** Adds to each verse the best score of `term` within PASSAGE_RADIUS, plus a little for every match there. */
+  function addPassageScores(term: Term, totalScores: Float64Array): void {
     const bestScores = new Float64Array(documents.length);
-    const scoreSums = new Float64Array(documents.length);
     for (const [matchId, verseScore] of scoreVerses(term)) {
       const matchScore = getSubjectWeight(term) * verseScore ** TERM_SCORE_EXPONENT;
-      for (let id = matchId - PASSAGE_RADIUS; id <= matchId + PASSAGE_RADIUS; id++) {
-        if (documents[id]?.reference.surah !== documents[matchId]?.reference.surah) continue;
+      const lastId = Math.min(matchId + PASSAGE_RADIUS, documents.length - 1);
+      for (let id = Math.max(matchId - PASSAGE_RADIUS, 0); id <= lastId; id++) {
+        if (surahsById[id] !== surahsById[matchId]) continue;
         const score = matchScore * SHARES_BY_DISTANCE[Math.abs(id - matchId)]!;
-        bestScores[id] = Math.max(bestScores[id]!, score);
-        scoreSums[id]! += score;
+        const improvement = Math.max(score - bestScores[id]!, 0);
+        bestScores[id]! += improvement;
+        totalScores[id]! += improvement + REPETITION_WEIGHT * score;
       }
     }
-    return bestScores.map((score, id) => score + REPETITION_WEIGHT * scoreSums[id]!);
+  }
+
+  function rankVerses(terms: Term[]): { document: VerseDocument; score: number }[] {
+    const searchTerms = terms
+      .filter((term) => getWeight(term) >= MIN_TERM_WEIGHT)
+      .sort((first, second) => getWeight(second) - getWeight(first))
+      .slice(0, MAX_TERM_COUNT);
+    const scores = new Float64Array(documents.length);
+    for (const term of searchTerms) addPassageScores(term, scores);
+
+    const minScore = MIN_SCORE_RATIO * scores.reduce((best, score) => Math.max(best, score));
+    return documentIds
+      .filter((id) => scores[id]! > minScore)
+      .map((id) => ({ document: documents[id]!, score: scores[id]! }))
+      .sort((first, second) => second.score - first.score);
   }
 
   return (terms) => {
-    const scoresByTerm = terms
-      .filter((term) => getWeight(term) >= MIN_TERM_WEIGHT)
-      .sort((first, second) => getWeight(second) - getWeight(first))
-      .slice(0, MAX_TERM_COUNT)
-      .map(scorePassages);
-    const candidates = documents
-      .map((document, id) => ({ document, score: scoresByTerm.reduce((sum, scores) => sum + scores[id]!, 0) }))
-      .filter(({ score }) => score > 0)
-      .sort((first, second) => second.score - first.score);
-
     const matches: VerseMatch[] = [];
-    for (const { document, score } of candidates) {
+    for (const { document, score } of rankVerses(terms)) {
       if (matches.some((match) => isSamePassage(match.reference, document.reference))) continue;
       const termSet = createTermSet(document.terms);
       const coverage = measureCoverage(terms, getWeight, (term) => getMatchStrength(term, termSet));
