@@ -11,7 +11,6 @@ import {
 import type { Player, PlayerEvent } from '../Services/Player';
 
 export const LOAD_TIMEOUT_MS = 15_000;
-// iOS can report "not playing" at the end of a file before it reports didJustFinish.
 const END_TOLERANCE_SECONDS = 0.05;
 
 // `doNotMix` makes a call pause playback, and the lock-screen controls require it.
@@ -23,9 +22,10 @@ const AUDIO_MODE: Partial<AudioMode> = {
 
 type PlayerState = 'idle' | 'loading' | 'starting' | 'playing' | 'paused' | 'finished';
 
+/** `playing` is also false before a file's first sample, and at its end until didJustFinish arrives. */
 function isPausedStatus(status: AudioStatus): boolean {
   const isAtEnd = status.duration > 0 && status.duration - status.currentTime < END_TOLERANCE_SECONDS;
-  return !status.playing && !status.isBuffering && !isAtEnd;
+  return !status.playing && !status.isBuffering && status.currentTime > 0 && !isAtEnd;
 }
 
 export function createExpoPlayer(): Player {

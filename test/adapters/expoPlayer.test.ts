@@ -84,6 +84,12 @@ test('an interruption and its end are reported', async () => {
   expect(events).toEqual(['paused', 'playing']);
 });
 
+test('the start of a file is not reported as a pause', async () => {
+  const { events, emitStatuses } = await createPlayingFixture();
+  await emitStatuses({ currentTime: 0, playing: false });
+  expect(events).toEqual([]);
+});
+
 test('buffering is not reported as a pause', async () => {
   const { events, emitStatuses } = await createPlayingFixture();
   await emitStatuses({ currentTime: 2, isBuffering: true });
