@@ -49,6 +49,7 @@ export function createExpoPlayer(): Player {
 
   function failPlayback() {
     audioPlayer?.pause();
+    releasePreloadedFiles();
     setState('idle', 'failed');
   }
 

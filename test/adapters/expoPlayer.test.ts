@@ -146,3 +146,11 @@ test('preloaded files other than the current one are released', async () => {
   player.playTrack(SECOND_TRACK);
   expect(jest.mocked(clearPreloadedSource).mock.calls).toEqual([[{ uri: FIRST_TRACK.uri }]]);
 });
+
+test('a preloaded file that fails is released, so that a retry reads it again', async () => {
+  const { player, emitStatuses } = createFixture();
+  await player.preloadTrack(FIRST_TRACK.uri);
+  player.playTrack(FIRST_TRACK);
+  await emitStatuses({ error: 'Source error' });
+  expect(clearPreloadedSource).toHaveBeenCalledWith({ uri: FIRST_TRACK.uri });
+});
