@@ -27,7 +27,7 @@ export function CalendarDay({ date, isToday, collections }: Props) {
       aria-label={`${formatDate(date, { day: 'numeric', month: 'long' })}: ${status}`}
       style={[styles.day, isCompleted && { backgroundColor: colors.accent }, isToday && { borderColor: colors.text }]}
     >
-      <AppText size={15} align="center" isBold={isToday} tone={isCompleted ? 'onAccent' : 'text'}>
+      <AppText align="center" isBold={isToday} tone={isCompleted ? 'onAccent' : 'text'}>
         {formatDate(date, { day: 'numeric' })}
       </AppText>
       <View style={styles.dots}>

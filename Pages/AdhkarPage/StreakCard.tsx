@@ -15,12 +15,12 @@ interface FigureProps {
 }
 
 function StreakFigure({ testID, icon, label, dayCount }: FigureProps) {
-  const { formatNumber } = useLocale();
+  const { isRtl, formatNumber } = useLocale();
   return (
     <View accessible style={styles.figure}>
       <View style={styles.valueRow}>
         <Icon name={icon} size={22} tone="accent" />
-        <AppText testID={testID} isBold size={26} tone="accent">
+        <AppText testID={testID} isBold size={isRtl ? 32 : 26} tone="accent">
           {formatNumber(dayCount)}
         </AppText>
       </View>

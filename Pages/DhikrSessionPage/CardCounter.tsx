@@ -26,7 +26,14 @@ export function CardCounter({ card }: Props) {
     <View>
       <Touchable {...liveRegionProps} onPress={() => dispatch(countCard())} style={styles.countButton}>
         <ProgressRing progress={1 - remaining / card.repeat} size={120}>
-          <AppText testID="dhikr-remaining" isBold size={42} tone="accent" align="center" allowFontScaling={false}>
+          <AppText
+            testID="dhikr-remaining"
+            isBold
+            size={isRtl ? 50 : 42}
+            tone="accent"
+            align="center"
+            allowFontScaling={false}
+          >
             {formatNumber(remaining)}
           </AppText>
           <AppText
@@ -65,7 +72,7 @@ const styles = StyleSheet.create({
   countButton: { alignItems: 'center', paddingTop: 4, paddingBottom: 14 },
   // The negative margins remove the spare line height of the large digits, which is greater in Amiri.
   caption: { marginTop: -10, marginBottom: 6 },
-  arabicCaption: { marginTop: -24, marginBottom: 10 },
+  arabicCaption: { marginTop: -26, marginBottom: 16 },
   action: { position: 'absolute', bottom: 24, width: 76 },
   undo: { start: 10 },
   reset: { end: 10 },

@@ -1,5 +1,6 @@
 // Every card of the session with its count so far. Choosing one goes to it.
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { DhikrItem } from '../../Content/Adhkar/types';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
@@ -18,9 +19,15 @@ interface RowProps {
   item: DhikrItem;
   isCurrent: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function OverviewRow({ item, isCurrent, onPress }: RowProps) {
+/** Truncating by width could end a line at "there is no god", so a row shows a whole clause. */
+function getOpeningClause(text: string): string {
+  return text.replace(/[،,.].*/, '…');
+}
+
+function OverviewRow({ item, isCurrent, onPress, onLayout }: RowProps) {
   const { t, language } = useLocale();
   const colors = useColors();
   const remaining = useAppSelector((state) => getRemainingCount(item, selectSessionProgress(state)));
@@ -29,6 +36,7 @@ function OverviewRow({ item, isCurrent, onPress }: RowProps) {
     <Touchable
       testID={`overview-${item.order}`}
       onPress={onPress}
+      onLayout={onLayout}
       style={[styles.row, { backgroundColor: colors.card, borderColor: isCurrent ? colors.accent : colors.card }]}
     >
       <StarBadge number={item.order} size={38} />
@@ -36,13 +44,13 @@ function OverviewRow({ item, isCurrent, onPress }: RowProps) {
         {'verses' in text ? (
           <AppText variant="label">{text.title[language]}</AppText>
         ) : (
-          <ArabicText size={18} isScaled={false} align="start" numberOfLines={1}>
-            {text.arabic}
+          <ArabicText size={18} isScaled={false} align="start">
+            {getOpeningClause(text.arabic)}
           </ArabicText>
         )}
-        {'translation' in text && language === 'en' && (
-          <AppText variant="caption" tone="mutedText" numberOfLines={1}>
-            {text.translation}
+        {'transliteration' in text && language === 'en' && (
+          <AppText variant="caption" tone="mutedText">
+            {getOpeningClause(text.transliteration)}
           </AppText>
         )}
       </View>
@@ -65,6 +73,11 @@ interface Props {
 export function OverviewModal({ items, cardIndex, onClose }: Props) {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
+  const scrollView = useRef<ScrollView>(null);
+
+  function scrollToRow({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollView.current?.scrollTo({ y: Math.max(0, layout.y - layout.height), animated: false });
+  }
 
   function handleSelect(index: number) {
     dispatch(showCard(index));
@@ -72,12 +85,18 @@ export function OverviewModal({ items, cardIndex, onClose }: Props) {
   }
 
   return (
-    <CapsuleModal title={t('adhkar.session.overview')} onClose={onClose}>
-      <View style={styles.list}>
+    <CapsuleModal title={t('adhkar.session.overview')} onClose={onClose} hasOwnScroll>
+      <ScrollView ref={scrollView} contentContainerStyle={styles.list}>
         {items.map((item, index) => (
-          <OverviewRow key={item.id} item={item} isCurrent={index === cardIndex} onPress={() => handleSelect(index)} />
+          <OverviewRow
+            key={item.id}
+            item={item}
+            isCurrent={index === cardIndex}
+            onPress={() => handleSelect(index)}
+            onLayout={index === cardIndex ? scrollToRow : undefined}
+          />
         ))}
-      </View>
+      </ScrollView>
     </CapsuleModal>
   );
 }

@@ -40,9 +40,7 @@ export const HistoryRow = memo(function HistoryRow({ entry }: { entry: HistoryEn
     <View accessible testID="tasbih-session" style={[styles.row, { borderColor: colors.divider }]}>
       <StarBadge icon={isReached ? 'check' : 'dots-horizontal'} tone={isReached ? 'accent' : 'text'} />
       <View style={styles.texts}>
-        <PhraseText size={19} numberOfLines={1}>
-          {entry.phraseText}
-        </PhraseText>
+        <PhraseText size={19}>{entry.phraseText}</PhraseText>
         <AppText variant="caption" tone="mutedText">
           {t(`tasbih.history.${isReached ? 'reached' : unfinishedStatus}`, { done: entry.count, goal: entry.goal })}
         </AppText>
