@@ -1,5 +1,5 @@
 // The history tab: a seven-day chart above the sessions of each day.
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppSelector } from '../../Redux/hooks';
 import { SCREEN_PADDING } from '../../Theme/metrics';
@@ -32,6 +32,8 @@ export function HistoryList({ onStartCounting }: Props) {
   return (
     <FlatList
       testID="tasbih-history"
+      // A browser scrolls by keyboard only what can take focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       data={entries}
       keyExtractor={({ id }) => String(id)}
       ListHeaderComponent={<WeekChart totals={result.data.weekTotals} />}

@@ -1,7 +1,8 @@
 // Stores each change of a card's count, vibrates, and follows changes of date.
 import { isAnyOf } from '@reduxjs/toolkit';
 import { deleteOldProgress, loadStreakRuns, saveCompletion, saveProgress } from '../../Database/queries/adhkar';
-import { persistChange } from '../persistence';
+import type { Sql } from '../../Services/Sql';
+import { createCoalescingWriter } from '../coalescingWriter';
 import {
   cardCounted,
   cardReset,
@@ -15,6 +16,8 @@ import { loadCurrentDays, openSession } from '../thunks/adhkar';
 import type { StartListening } from '../types';
 
 export function addAdhkarListeners(startListening: StartListening): void {
+  const persistWrite = createCoalescingWriter();
+
   startListening({
     actionCreator: cardCounted,
     effect: (_action, { getOriginalState, extra }) => {
@@ -34,15 +37,17 @@ export function addAdhkarListeners(startListening: StartListening): void {
 
       const isNewlyCompleted = progress.completedCollections !== previousProgress?.completedCollections;
       const timestamp = extra.services.clock.getTime();
-      await dispatch(
-        persistChange(async (sql) => {
-          await saveProgress(sql, { date: session.date, itemId: card.id, remaining });
-          if (isNewlyCompleted) {
-            await saveCompletion(sql, session, timestamp);
-            await deleteOldProgress(sql, session.date);
-          }
-        }),
-      );
+
+      async function saveChange(sql: Sql): Promise<void> {
+        await saveProgress(sql, { date: session.date, itemId: card.id, remaining });
+        if (isNewlyCompleted) {
+          await saveCompletion(sql, session, timestamp);
+          await deleteOldProgress(sql, session.date);
+        }
+      }
+
+      const key = isNewlyCompleted ? null : `${session.date} ${card.id}`;
+      await dispatch(persistWrite({ key, mutation: saveChange }));
       if (isNewlyCompleted) {
         dispatch(
           streakRunsLoaded(await extra.database.runQuery((sql) => loadStreakRuns(sql, getState().device.today))),

@@ -79,6 +79,24 @@ describe('reaching the goal', () => {
   });
 });
 
+describe('taps that outpace storage', () => {
+  test('share one transaction', () => {
+    const initialTransactionCount = app.database.getTransactionCount();
+    tapCounter(20);
+    expect(app.database.getTransactionCount() - initialTransactionCount).toBe(1);
+  });
+
+  test('are all stored, including those that arrive during a write', async () => {
+    setGoal(10_000);
+    for (let index = 0; index < 1000; index++) {
+      tapCounter(1);
+      await Promise.resolve();
+    }
+    await restartApp();
+    expect(getShownPosition().count).toBe(1000);
+  });
+});
+
 describe('a partial count', () => {
   test.each([
     ['a reset', counterReset()],
