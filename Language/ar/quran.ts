@@ -17,7 +17,12 @@ export const quran: ArabicStrings<typeof english> = {
   verseLabel: '{{surah}}، الآية {{verse}}',
   juzNumber: 'الجزء {{juz}}',
   pageNumber: 'صفحة {{page}}',
-  continueCard: { title: 'تابع القراءة', startTitle: 'ابدأ قراءة القرآن', listen: 'الاستماع من {{verse}}' },
+  continueCard: {
+    title: 'تابع القراءة',
+    startTitle: 'ابدأ قراءة القرآن',
+    listen: 'الاستماع من {{verse}}',
+    pause: 'إيقاف التلاوة مؤقتًا',
+  },
   recent: { continueFrom: 'المتابعة من {{verse}}', returnTo: 'العودة إلى {{verse}}' },
   search: {
     placeholder: 'اسم سورة أو رقمها أو كلمات من آية',

@@ -10,7 +10,12 @@ export const quran = {
   verseLabel: '{{surah}}, verse {{verse}}',
   juzNumber: 'Juz {{juz}}',
   pageNumber: 'Page {{page}}',
-  continueCard: { title: 'Continue Quran', startTitle: 'Start reading the Quran', listen: 'Listen from {{verse}}' },
+  continueCard: {
+    title: 'Continue Quran',
+    startTitle: 'Start reading the Quran',
+    listen: 'Listen from {{verse}}',
+    pause: 'Pause the recitation',
+  },
   recent: { continueFrom: 'Continue from {{verse}}', returnTo: 'Return to {{verse}}' },
   search: {
     placeholder: 'Name, number, 2:255 or a phrase',

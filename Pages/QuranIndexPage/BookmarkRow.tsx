@@ -7,6 +7,7 @@ import { useLocale } from '../../Language/LocaleProvider';
 import { formatVerseLabel } from '../../Language/quranLabels';
 import { containsArabic } from '../../Rules/arabic';
 import type { Bookmark } from '../../Rules/quran/bookmarks';
+import { createPreview } from '../../Rules/quran/excerpt';
 import { TOUCH_TARGET } from '../../Theme/metrics';
 import { useColors } from '../../Theme/ThemeProvider';
 import { AppText, VerseText } from '../Components/AppText';
@@ -36,9 +37,7 @@ export function BookmarkRow({ bookmark, onEdit }: Props) {
         <View style={styles.title}>
           <AppText variant="heading">{verseLabel}</AppText>
         </View>
-        <VerseText size={21} numberOfLines={2}>
-          {verseText.data ?? ' '}
-        </VerseText>
+        <VerseText size={21}>{createPreview(verseText.data ?? '')}</VerseText>
         {note !== null && (
           <AppText tone="accent" script={containsArabic(note) ? 'ar' : 'en'}>
             {note}

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import { getPageNumber } from '../../Content/Quran/divisions';
 import { formatVerseMarker } from '../../Content/Quran/verses';
 import { useLocale } from '../../Language/LocaleProvider';
-import { useColors } from '../../Theme/ThemeProvider';
+import { useColors, useTheme } from '../../Theme/ThemeProvider';
 import { AppText, VerseText } from '../Components/AppText';
 import { ROW_PADDING, type TextRowProps, type VerseLayoutHandler } from './textRow';
 import { useParagraphLayout } from './useParagraphLayout';
@@ -18,6 +18,8 @@ interface Props extends TextRowProps {
 
 // react-native-web's Text has no onPressIn.
 const PRESS_IN_EVENT = Platform.OS === 'web' ? 'onPointerDown' : 'onPressIn';
+// Above this scale a line holds so few words that justification leaves wide gaps.
+const MAX_JUSTIFIED_FONT_SCALE = 1.3;
 
 export function FlowingRow({
   surah,
@@ -32,12 +34,15 @@ export function FlowingRow({
 }: Props) {
   const { t } = useLocale();
   const colors = useColors();
+  const { fontScale } = useTheme();
+  // On Android, React Native gives justified text left gravity, whatever its script.
+  const isJustified = Platform.OS !== 'android' && fontScale <= MAX_JUSTIFIED_FONT_SCALE;
   const paragraphProps = useParagraphLayout(firstVerse, onVerseLayout);
 
   // The paragraph starts at the row's top, so offsets within it are offsets within the row.
   return (
     <View style={styles.row}>
-      <VerseText {...paragraphProps} style={styles.paragraph}>
+      <VerseText {...paragraphProps} align="center" style={isJustified && styles.justified}>
         {content.verses.slice(firstVerse - 1, lastVerse).map(({ number, text }) => {
           const isPlaying = number === playingVerse;
           return (
@@ -74,8 +79,7 @@ export function FlowingRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: ROW_PADDING },
-  // Android's justification does not support right-to-left text with spans.
-  paragraph: { textAlign: Platform.OS === 'android' ? 'center' : 'justify' },
+  justified: { textAlign: 'justify' },
   pageFooter: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 },
   rule: { flex: 1, height: 1 },
 });

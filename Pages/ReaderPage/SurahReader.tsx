@@ -7,7 +7,6 @@ import { useLocale } from '../../Language/LocaleProvider';
 import { useAppSelector } from '../../Redux/hooks';
 import { selectReaderSettings, selectTranslation } from '../../Redux/slices/quran';
 import { useTheme } from '../../Theme/ThemeProvider';
-import { Button } from '../Components/Button';
 import { FramedPage } from '../Components/FramedPage';
 import { IconButton } from '../Components/IconButton';
 import { LoadingState } from '../Components/LoadingState';
@@ -92,7 +91,12 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
         />
       }
     >
-      <LocationBar surah={surah} verse={currentVerse} onGoToVerse={() => setOpenModal('goToVerse')} />
+      <LocationBar
+        surah={surah}
+        verse={currentVerse}
+        onFollowRecitation={recitation.isSuspended ? recitation.resumeFollowing : undefined}
+        onGoToVerse={() => setOpenModal('goToVerse')}
+      />
       <FramedPage style={styles.frame}>
         {content.data && isMeasurable ? (
           <VerseList
@@ -110,15 +114,6 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
         ) : (
           <LoadingState result={content} />
         )}
-        {recitation.isSuspended && (
-          <Button
-            testID="follow-recitation"
-            icon="volume-high"
-            label={t('quran.reader.followRecitation')}
-            onPress={recitation.resumeFollowing}
-            style={styles.followButton}
-          />
-        )}
       </FramedPage>
       <DockedPlayer surah={surah} getStartVerse={() => currentVerse} />
       {openModal === 'options' && <ReaderOptionsModal onClose={() => setOpenModal(null)} />}
@@ -131,5 +126,4 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
 
 const styles = StyleSheet.create({
   frame: { marginTop: 0 },
-  followButton: { position: 'absolute', top: 10, alignSelf: 'center' },
 });

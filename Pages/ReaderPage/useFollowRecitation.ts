@@ -46,7 +46,9 @@ export function useFollowRecitation({ surah, currentVerse, scrollerRef, onFollow
     else if (previous.surah === surah) onFollowSurah(next.surah);
   });
 
-  useActionListener(recitationRequested, () => setIsFollowing(true));
+  useActionListener(recitationRequested, ({ payload }) => {
+    if (payload.surah === surah && !isFollowing) followVerse(payload.verse);
+  });
 
   useEffect(() => {
     let lastPlayback = selectPlayback(store.getState());

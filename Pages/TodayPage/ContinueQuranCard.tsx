@@ -6,7 +6,8 @@ import { useLocale } from '../../Language/LocaleProvider';
 import { formatVerseLabel } from '../../Language/quranLabels';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { selectReadingPosition } from '../../Redux/slices/quran';
-import { recitationRequested } from '../../Redux/slices/recitation';
+import { recitationPaused, recitationRequested, selectIsRecitationPlaying } from '../../Redux/slices/recitation';
+import { createPreview } from '../../Rules/quran/excerpt';
 import type { VerseReference } from '../../Rules/quran/verseReference';
 import { CARD_RADIUS } from '../../Theme/metrics';
 import { SurfaceContext, useTheme } from '../../Theme/ThemeProvider';
@@ -17,11 +18,10 @@ import { useAsync } from '../Hooks/useAsync';
 
 const FIRST_VERSE: VerseReference = { surah: 1, verse: 1 };
 
-async function loadVersePreview(position: VerseReference | null): Promise<string | undefined> {
-  if (!position) return undefined;
+async function loadPreviewTexts(surah: number | undefined): Promise<string[]> {
+  if (surah === undefined) return [];
   const { loadVerses, formatVerseMarker } = await import('../../Content/Quran/verses');
-  const verse = (await loadVerses(position.surah))[position.verse - 1];
-  return verse && verse.text + formatVerseMarker(verse.number);
+  return (await loadVerses(surah)).map(({ text, number }) => text + formatVerseMarker(number));
 }
 
 export function ContinueQuranCard() {
@@ -31,8 +31,11 @@ export function ContinueQuranCard() {
   const { t } = locale;
   const { mode, surfaces } = useTheme();
   const savedPosition = useAppSelector(selectReadingPosition);
-  const preview = useAsync(useCallback(() => loadVersePreview(savedPosition), [savedPosition]));
+  const isPlaying = useAppSelector(selectIsRecitationPlaying);
+  const savedSurah = savedPosition?.surah;
+  const previewTexts = useAsync(useCallback(() => loadPreviewTexts(savedSurah), [savedSurah]));
   const position = savedPosition ?? FIRST_VERSE;
+  const previewText = previewTexts.data?.[position.verse - 1];
   const verseLabel = formatVerseLabel(position, locale);
   const isDay = mode === 'day';
 
@@ -59,19 +62,15 @@ export function ContinueQuranCard() {
             </AppText>
             <AppText variant="heading">{verseLabel}</AppText>
           </View>
-          {preview.data !== undefined && (
-            <VerseText size={21} numberOfLines={2}>
-              {preview.data}
-            </VerseText>
-          )}
+          {previewText !== undefined && <VerseText size={21}>{createPreview(previewText)}</VerseText>}
         </Touchable>
       </SurfaceContext>
       <IconButton
         testID="continue-listening"
-        icon="play"
+        icon={isPlaying ? 'pause' : 'play'}
         iconSize={30}
-        label={t('quran.continueCard.listen', { verse: verseLabel })}
-        onPress={startListening}
+        label={isPlaying ? t('quran.continueCard.pause') : t('quran.continueCard.listen', { verse: verseLabel })}
+        onPress={isPlaying ? () => dispatch(recitationPaused()) : startListening}
         style={[styles.playButton, { backgroundColor: surfaces.sheet.button }]}
       />
     </View>

@@ -8,6 +8,7 @@ export interface ExcerptSegment {
 
 const MAX_WORD_COUNT = 24;
 const LEADING_WORD_COUNT = 6;
+const PREVIEW_WORD_COUNT = 12;
 const ELLIPSIS: ExcerptSegment = { text: '…', isMatch: false };
 
 function flagMatchingWords(searchedText: string, matchers: Matcher[]): boolean[] {
@@ -50,4 +51,10 @@ export function createExcerpt(displayText: string, searchedText: string, matcher
     ...words.slice(start, end),
     ...(end < words.length ? [ELLIPSIS] : []),
   ]);
+}
+
+/** Returns the opening words of a verse. Unlike `numberOfLines`, it never cuts a word. */
+export function createPreview(text: string): string {
+  const words = text.split(' ');
+  return words.length > PREVIEW_WORD_COUNT ? `${words.slice(0, PREVIEW_WORD_COUNT).join(' ')}\u00A0…` : text;
 }

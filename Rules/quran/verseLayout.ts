@@ -51,8 +51,8 @@ export function getMaxScrollOffset({ height, contentHeight }: Viewport): number 
 }
 
 /**
- * Returns the content offset of the line being read. It is near the viewport's top, except over the last half screen
- * of scrolling, where it moves to the bottom so that it reaches the verses that cannot scroll to the top.
+ * Returns the content offset of the line being read. It is near the viewport's top, except over the last quarter
+ * screen of scrolling, where it moves to the bottom to reach the verses that cannot scroll to the top.
  */
 export function getReadingLineOffset(viewport: Viewport): number {
   const { scrollOffset, height } = viewport;
@@ -60,7 +60,7 @@ export function getReadingLineOffset(viewport: Viewport): number {
   if (maxScrollOffset === 0) {
     return READING_LINE_INSET;
   }
-  const endZoneLength = Math.min(height / 2, maxScrollOffset);
+  const endZoneLength = Math.min(height / 4, maxScrollOffset);
   const endZoneProgress = Math.max(0, 1 - (maxScrollOffset - scrollOffset) / endZoneLength);
   return scrollOffset + READING_LINE_INSET + endZoneProgress * (height - READING_LINE_INSET);
 }

@@ -127,3 +127,31 @@ test('changing the font scale, theme, language or view keeps the verse in view',
   await setReaderView(page, 'flowing');
   await expect(verse).toBeInViewport({ ratio: 0.4 });
 });
+
+test('opening and closing the reader ten times does not move the reading position', async ({ page }) => {
+  await openApp(page, '/');
+  await setReadingPosition(page, 2, 255);
+  for (let count = 0; count < 10; count++) {
+    await page.getByTestId('continue-quran').click();
+    await expect(page.getByTestId('verse-2-255')).toBeInViewport({ ratio: 0.5 });
+    await page.getByTestId('back').click();
+  }
+  expect(await getReadingPosition(page)).toEqual({ surah: 2, verse: 255 });
+});
+
+test('returning from "Memorize from here" shows the same verse', async ({ page }) => {
+  await openApp(page, '/quran/2?verse=150');
+  await page.getByTestId('verse-2-150').click();
+  await page.getByRole('button', { name: 'Memorize from here' }).click();
+  await expect(page).toHaveURL(/memorize\?surah=2&from=150/);
+  await page.goBack();
+  await expect(page.getByTestId('verse-2-150')).toBeInViewport({ ratio: 0.5 });
+});
+
+test('the reader follows the recitation into the next surah', async ({ page }) => {
+  await openApp(page, '/quran/77?verse=50');
+  await dispatchAction(page, { type: 'recitation/recitationSettingsChanged', payload: { continuesToNextSurah: true } });
+  await page.getByTestId('verse-77-50').click();
+  await page.getByRole('button', { name: 'Play from here' }).click();
+  await expect(page.getByTestId('verse-78-1')).toHaveAttribute('aria-current', 'true');
+});

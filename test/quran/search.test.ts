@@ -4,6 +4,7 @@ import { loadVerseText } from '../../Content/Quran/editions';
 import { loadExcerpt, MAX_QUERY_LENGTH, searchQuran } from '../../Content/Quran/search';
 import { getVerseReference, SURAHS } from '../../Content/Quran/surahs';
 import type { SearchEdition } from '../../Content/Quran/types';
+import { createPreview } from '../../Rules/quran/excerpt';
 import type { TranslationChoice } from '../../Rules/quran/readerSettings';
 import { formatVerseReference, type VerseReference } from '../../Rules/quran/verseReference';
 
@@ -138,6 +139,11 @@ describe('verse search', () => {
 });
 
 describe('excerpts', () => {
+  test('a preview of a long verse ends after a whole word', async () => {
+    const text = await loadVerseText('uthmani', { surah: 2, verse: 282 });
+    expect(text.startsWith(createPreview(text).replace('\u00A0…', '') + ' ')).toBe(true);
+  });
+
   test('a match in the plain spelling marks the same words of the Uthmani text', async () => {
     const reference = { surah: 2, verse: 2 };
     const expected = (await loadVerseText('uthmani', reference)).split(' ').slice(1, 5).join(' ');
