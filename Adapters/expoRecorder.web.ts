@@ -26,7 +26,9 @@ export function createExpoRecorder(): Recorder {
     },
 
     async startRecording() {
-      const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
+      // Noise suppression attenuates sustained sounds, such as a prolonged vowel.
+      const constraints = { noiseSuppression: false, echoCancellation: false };
+      const stream = await navigator.mediaDevices.getUserMedia({ audio: constraints });
       const audioContext = new AudioContext();
       const analyser = audioContext.createAnalyser();
       audioContext.createMediaStreamSource(stream).connect(analyser);

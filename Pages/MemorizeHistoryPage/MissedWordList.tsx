@@ -44,7 +44,7 @@ export function MissedWordList({ onOpenRange }: Props) {
   return (
     <ScrollContent contentContainerStyle={styles.list}>
       <AppText variant="caption" tone="mutedText" align="center">
-        {t('memorization.history.missedScope')}
+        {t('memorization.history.missedWordsHint')}
       </AppText>
       {result.data.map(({ surah, verse, index, text, missCount }) => (
         <ListRow

@@ -33,14 +33,19 @@ function ScoreTrend({ recentScores }: Pick<RangeSummary, 'recentScores'>) {
       <AppText isBold tone="accent" align="end">
         {labels[0]}
       </AppText>
-      <View style={styles.chart}>
-        {recentScores.map((score, index) => (
-          <View
-            key={index}
-            style={[styles.bar, { height: `${score}%`, backgroundColor: index === 0 ? colors.accent : colors.outline }]}
-          />
-        ))}
-      </View>
+      {recentScores.length > 1 && (
+        <View style={styles.chart}>
+          {recentScores.map((score, index) => (
+            <View
+              key={index}
+              style={[
+                styles.bar,
+                { height: `${score}%`, backgroundColor: index === 0 ? colors.accent : colors.outline },
+              ]}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -22,12 +22,13 @@ export function DurationNotice({ range, surahVerses, onChangeRange }: Props) {
   if (estimatedSeconds <= MAX_RECORDING_SECONDS) return null;
   if (range.fromVerse === range.toVerse) return <Notice icon="timer-sand" message={t('memorization.verseTooLong')} />;
 
+  const duration = t('memorization.minutes', { count: Math.ceil(estimatedSeconds / 60) });
   const toVerse = findLastVerseWithin(surahVerses, range.fromVerse, MAX_RECORDING_SECONDS);
   return (
     <Notice
       testID="memorize-too-long"
       icon="timer-sand"
-      message={t('memorization.rangeTooLong', { minutes: Math.ceil(estimatedSeconds / 60) })}
+      message={t('memorization.rangeTooLong', { duration })}
       action={{
         label: t('memorization.shortenRange', { verse: toVerse }),
         onPress: () => onChangeRange({ ...range, toVerse }),

@@ -1,7 +1,7 @@
 // Practice without a microphone or a connection: the words are hidden, and each tap reveals the next.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { listVerseWords, type VerseSpellings, type VerseWord } from '../../Rules/memorization/expectedWords';
 import { AppText } from '../Components/AppText';
@@ -73,20 +73,23 @@ export function PracticeView({ verses, onClose }: Props) {
         />
       </View>
       <FramedPage>
-        <FlashList
-          ref={listRef}
-          data={wordsByVerse}
-          extraData={revealedCount}
-          contentContainerStyle={styles.verses}
-          renderItem={({ item, index }) => (
-            <PracticeVerse
-              words={item}
-              nextWord={nextWord}
-              onPress={revealNextWord}
-              onNextWordLayout={(event) => scrollToNextWord(index, event)}
-            />
-          )}
-        />
+        {/* Handles taps below a range that does not fill the frame. */}
+        <Pressable accessible={false} tabIndex={-1} onPress={revealNextWord} style={styles.fill}>
+          <FlashList
+            ref={listRef}
+            data={wordsByVerse}
+            extraData={revealedCount}
+            contentContainerStyle={styles.verses}
+            renderItem={({ item, index }) => (
+              <PracticeVerse
+                words={item}
+                nextWord={nextWord}
+                onPress={revealNextWord}
+                onNextWordLayout={(event) => scrollToNextWord(index, event)}
+              />
+            )}
+          />
+        </Pressable>
       </FramedPage>
       <ActionBar
         secondary={
@@ -105,6 +108,7 @@ export function PracticeView({ verses, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 10, paddingTop: 12 },
   progress: { flex: 1, gap: 6, paddingTop: 8 },
   verses: { paddingVertical: 12 },

@@ -49,6 +49,7 @@ export function RangePicker({ range: { surah, fromVerse, toVerse }, onChange }: 
           testID="memorize-to"
           label={locale.t('memorization.picker.to')}
           value={toVerse}
+          firstGridVerse={fromVerse}
           verseCount={verseCount}
           onChange={(verse) => onChange({ surah, fromVerse: Math.min(verse, fromVerse), toVerse: verse })}
         />

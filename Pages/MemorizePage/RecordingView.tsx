@@ -21,6 +21,8 @@ interface Props {
   isRecording: boolean;
 }
 
+// Stop replaces the record button, so a double tap would otherwise end the recording at once.
+const MIN_RECORDING_SECONDS = 0.5;
 const POLL_INTERVAL_MS = 100;
 const INITIAL_PROGRESS = { elapsedSeconds: 0, levelsDb: new Array<number>(28).fill(SILENCE_LEVEL_DB) };
 
@@ -76,7 +78,7 @@ export function RecordingView({ isRecording }: Props) {
           testID: 'memorize-stop',
           icon: 'stop',
           label: t('memorization.recording.stop'),
-          disabled: !isRecording,
+          disabled: !isRecording || elapsedSeconds < MIN_RECORDING_SECONDS,
           onPress: () => dispatch(recordingStopped()),
         }}
       />

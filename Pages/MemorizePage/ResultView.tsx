@@ -7,10 +7,9 @@ import { useAppDispatch } from '../../Redux/hooks';
 import { checkDiscarded } from '../../Redux/slices/memorization';
 import type { MemorizationAttempt } from '../../Rules/memorization/history';
 import type { RangeRequest, VerseRange } from '../../Rules/memorization/range';
-import { AppText } from '../Components/AppText';
-import { Card } from '../Components/Card';
 import { FramedPage } from '../Components/FramedPage';
 import { ActionBar } from './ActionBar';
+import { FooterNote } from './FooterNote';
 import { MarkedVerse } from './MarkedVerse';
 import { ScoreSummary } from './ScoreSummary';
 
@@ -42,11 +41,7 @@ export function ResultView({ attempt, onChangeRange }: Props) {
           renderItem={({ item: verse }) => (
             <MarkedVerse reference={{ surah, verse }} words={diff.filter((word) => word.verse === verse)} />
           )}
-          ListFooterComponent={
-            <Card style={styles.note}>
-              <AppText variant="caption">{t('memorization.result.note')}</AppText>
-            </Card>
-          }
+          ListFooterComponent={<FooterNote message={t('memorization.result.note')} />}
         />
       </FramedPage>
       <ActionBar
@@ -65,5 +60,4 @@ export function ResultView({ attempt, onChangeRange }: Props) {
 
 const styles = StyleSheet.create({
   verses: { paddingVertical: 16 },
-  note: { marginHorizontal: 18, marginTop: 10 },
 });

@@ -1,5 +1,6 @@
 // The score in a ring, beside the number of correct, wrong, missing and added words.
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { computeDisplayScore, countWords, type WordResult } from '../../Rules/memorization/score';
 import { useTheme } from '../../Theme/ThemeProvider';
@@ -20,6 +21,8 @@ export function ScoreSummary({ diff }: Props) {
   const score = computeDisplayScore(diff);
   const counts = countWords(diff);
   const scoreLabel = t('memorization.result.score', { value: score });
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(scoreLabel), [scoreLabel]);
 
   return (
     <View style={styles.summary}>

@@ -16,6 +16,7 @@ import { RemoteNotice } from '../Components/RemoteNotice';
 import { useRemoteAvailability } from '../Hooks/useRemoteAvailability';
 import { ActionBar } from './ActionBar';
 import { DurationNotice } from './DurationNotice';
+import { FooterNote } from './FooterNote';
 import { PlayableVerse } from './PlayableVerse';
 import { RangePicker } from './RangePicker';
 
@@ -64,6 +65,7 @@ export function SetupView({ range, surahVerses, abortReason, onChangeRange, onPr
           data={sliceVerses(surahVerses, range)}
           keyExtractor={({ number }) => String(number)}
           contentContainerStyle={styles.verses}
+          ListFooterComponent={<FooterNote message={t('memorization.setupNote')} />}
           renderItem={({ item: { number, uthmani } }) => (
             <PlayableVerse reference={{ surah: range.surah, verse: number }} description={uthmani}>
               <VerseText align="center">{uthmani + formatVerseMarker(number)}</VerseText>
@@ -92,6 +94,6 @@ export function SetupView({ range, surahVerses, abortReason, onChangeRange, onPr
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 8, paddingHorizontal: 16, paddingTop: 14 },
+  controls: { gap: 8, paddingHorizontal: 12, paddingTop: 12 },
   verses: { paddingVertical: 12 },
 });

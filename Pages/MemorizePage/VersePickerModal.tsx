@@ -9,15 +9,16 @@ import { Touchable } from '../Components/Touchable';
 interface Props {
   title: string;
   value: number;
-  verseCount: number;
+  firstVerse: number;
+  lastVerse: number;
   onSelect: (verse: number) => void;
   onClose: () => void;
 }
 
-export function VersePickerModal({ title, value, verseCount, onSelect, onClose }: Props) {
+export function VersePickerModal({ title, value, firstVerse, lastVerse, onSelect, onClose }: Props) {
   const { formatDigits } = useLocale();
   const { palette } = useTheme();
-  const verses = Array.from({ length: verseCount }, (_, index) => index + 1);
+  const verses = Array.from({ length: lastVerse - firstVerse + 1 }, (_, index) => firstVerse + index);
 
   return (
     <CapsuleModal title={title} onClose={onClose}>

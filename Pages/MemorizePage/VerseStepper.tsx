@@ -1,4 +1,4 @@
-// A verse number with minus and plus buttons. Tapping the number opens a grid of all the verses.
+// A verse number with minus and plus buttons. Tapping the number opens a grid of verse numbers.
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
@@ -13,11 +13,13 @@ interface Props {
   label: string;
   value: number;
   verseCount: number;
+  /** The first verse that the grid offers. */
+  firstGridVerse?: number;
   onChange: (verse: number) => void;
   testID: string;
 }
 
-export function VerseStepper({ label, value, verseCount, onChange, testID }: Props) {
+export function VerseStepper({ label, value, verseCount, firstGridVerse = 1, onChange, testID }: Props) {
   const { t, formatDigits } = useLocale();
   const colors = useColors();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -57,7 +59,8 @@ export function VerseStepper({ label, value, verseCount, onChange, testID }: Pro
         <VersePickerModal
           title={label}
           value={value}
-          verseCount={verseCount}
+          firstVerse={firstGridVerse}
+          lastVerse={verseCount}
           onSelect={selectVerse}
           onClose={() => setIsPickerOpen(false)}
         />

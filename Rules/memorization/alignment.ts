@@ -1,4 +1,5 @@
 // Word-level edit-distance alignment with affine gap costs (Gotoh's algorithm).
+import type { ExpectedWord } from './expectedWords';
 import { findMatches, type Span } from './matches';
 
 export interface Edit extends Span {
@@ -15,6 +16,8 @@ const INSERTION_OPEN_COST = 6;
 const SUBSTITUTION_COST = 2 * GAP_WORD_COST;
 // Breaks the tie when a heard word could replace either of two expected words.
 const SIMILAR_SUBSTITUTION_COST = SUBSTITUTION_COST - 1;
+// Breaks the tie when a skipped verse begins with the same words as the next one.
+const VERSE_DELETION_OPEN_COST = DELETION_OPEN_COST - 0.5;
 
 /** The cheapest path that starts with a gap, without the cost of opening it, and the cell where that gap ends. */
 interface Gap {
@@ -44,8 +47,12 @@ function getAffixes(key = ''): { prefix: string; suffix: string } {
  * Cell `row * columnCount + column` stands for aligning the expected words from index `row` with the heard words from
  * index `column`. Returns the next cell on the cheapest path from each cell to the last.
  */
-function computeNextCells(expectedKeys: string[][], heardKeys: string[], matchEnds: Map<number, number[]>): Int32Array {
-  const lastRow = expectedKeys.length;
+function computeNextCells(
+  expectedWords: ExpectedWord[],
+  heardKeys: string[],
+  matchEnds: Map<number, number[]>,
+): Int32Array {
+  const lastRow = expectedWords.length;
   const lastColumn = heardKeys.length;
   const columnCount = lastColumn + 1;
   const costs = new Float32Array((lastRow + 1) * columnCount).fill(Infinity);
@@ -61,7 +68,8 @@ function computeNextCells(expectedKeys: string[][], heardKeys: string[], matchEn
   }
 
   for (let row = lastRow; row >= 0; row--) {
-    const expected = getAffixes(expectedKeys[row]?.[0]);
+    const expected = getAffixes(expectedWords[row]?.acceptedKeys[0]);
+    const deletionOpenCost = expectedWords[row]?.index === 0 ? VERSE_DELETION_OPEN_COST : DELETION_OPEN_COST;
     const insertion = createGap();
     // Speaking before or after the range opens no gap, and neither does stopping early.
     const insertionOpenCost = row === 0 || row === lastRow ? 0 : INSERTION_OPEN_COST;
@@ -78,7 +86,7 @@ function computeNextCells(expectedKeys: string[][], heardKeys: string[], matchEn
       if (row < lastRow) {
         const deletion = deletions[column]!;
         extendGap(deletion, cell + columnCount, costs[cell + columnCount]!);
-        relaxEdge(cell, deletion.endCell, deletion.cost + (column === lastColumn ? 0 : DELETION_OPEN_COST));
+        relaxEdge(cell, deletion.endCell, deletion.cost + (column === lastColumn ? 0 : deletionOpenCost));
       }
       if (column < lastColumn) {
         extendGap(insertion, cell + 1, costs[cell + 1]!);
@@ -90,7 +98,8 @@ function computeNextCells(expectedKeys: string[][], heardKeys: string[], matchEn
 }
 
 /** Returns the cheapest edits, in order. Together they cover each expected word and each heard word once. */
-export function alignWords(expectedKeys: string[][], heardKeys: string[]): Edit[] {
+export function alignWords(expectedWords: ExpectedWord[], heardKeys: string[]): Edit[] {
+  const expectedKeys = expectedWords.map(({ acceptedKeys }) => acceptedKeys);
   const columnCount = heardKeys.length + 1;
   const matchEnds = new Map<number, number[]>();
   for (const { expectedStart, expectedEnd, heardStart, heardEnd } of findMatches(expectedKeys, heardKeys)) {
@@ -98,7 +107,7 @@ export function alignWords(expectedKeys: string[][], heardKeys: string[]): Edit[
     matchEnds.set(startCell, [...(matchEnds.get(startCell) ?? []), expectedEnd * columnCount + heardEnd]);
   }
 
-  const nextCells = computeNextCells(expectedKeys, heardKeys, matchEnds);
+  const nextCells = computeNextCells(expectedWords, heardKeys, matchEnds);
   const edits: Edit[] = [];
   for (let cell = 0; cell < nextCells.length - 1; cell = nextCells[cell]!) {
     const nextCell = nextCells[cell]!;

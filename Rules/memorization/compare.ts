@@ -1,30 +1,18 @@
 // Compares a transcript with the verses that the user set out to recite.
 import { alignWords, type Edit } from './alignment';
 import { listExpectedWords, type VerseSpellings } from './expectedWords';
-import { listHeardWords, type HeardWord } from './heardWords';
-import type { WordResult, WordStatus } from './score';
+import { listHeardWords } from './heardWords';
+import { findRepeatedIndexes } from './repeats';
+import type { WordResult } from './score';
 
-const STATUS_BY_OPERATION: Record<Exclude<Edit['operation'], 'insertion'>, WordStatus> = {
-  match: 'correct',
-  substitution: 'wrong',
-  deletion: 'missing',
-};
-
-/**
- * Whether `inserted`, heard before expected word `index`, repeats the adjacent text, as after a breath or a false
- * start. Half of its words suffice, since a repeat can contain the slip that it corrects.
- */
-function isRepeat(inserted: HeardWord[], expectedKeys: string[][], index: number): boolean {
-  const adjacentKeys = expectedKeys.slice(Math.max(0, index - inserted.length), index + inserted.length).flat();
-  const repeated = inserted.filter(({ key }) => adjacentKeys.some((adjacentKey) => adjacentKey.startsWith(key)));
-  return repeated.length * 2 >= inserted.length;
+/** `heardText` is empty for a deletion, and for a substitution whose heard word is only a repeat. */
+function classifyWord(operation: Edit['operation'], heardText: string): Pick<WordResult, 'status' | 'heard'> {
+  if (operation === 'match') return { status: 'correct' };
+  return heardText === '' ? { status: 'missing' } : { status: 'wrong', heard: heardText };
 }
 
-/** Returns the inserted words to report. Speech outside the range, repeats and single letters are not reported. */
-function listAddedWords(inserted: HeardWord[], expectedKeys: string[][], index: number): string[] {
-  const isOutsideRange = index === 0 || index === expectedKeys.length;
-  if (isOutsideRange || isRepeat(inserted, expectedKeys, index)) return [];
-  return inserted.filter(({ key }) => key.length > 1).map(({ text }) => text);
+function joinTexts(words: { text: string }[]): string {
+  return words.map(({ text }) => text).join(' ');
 }
 
 /** Returns one result for each word of `verses`, or null if `transcript` contains no recitation. */
@@ -32,26 +20,29 @@ export function compareRecitation(verses: VerseSpellings[], transcript: string[]
   const expectedWords = verses.flatMap(listExpectedWords);
   const expectedKeys = expectedWords.map(({ acceptedKeys }) => acceptedKeys);
   const heardWords = listHeardWords(transcript, expectedKeys);
-  if (heardWords.length === 0) return null;
-
-  const diff: WordResult[] = [];
   const heardKeys = heardWords.map(({ key }) => key);
-  for (const { operation, expectedStart, expectedEnd, heardStart, heardEnd } of alignWords(expectedKeys, heardKeys)) {
-    const heard = heardWords.slice(heardStart, heardEnd);
-    if (operation === 'insertion') {
-      const addedWords = listAddedWords(heard, expectedKeys, expectedStart);
-      const previousResult = diff.at(-1);
-      if (previousResult && addedWords.length > 0) previousResult.addedAfter = addedWords.join(' ');
-      continue;
-    }
+  const edits = alignWords(expectedWords, heardKeys);
+
+  // A speech model can transcribe a cough or a click as isolated letters.
+  const hasMatch = edits.some(({ operation }) => operation === 'match');
+  if (!hasMatch && heardKeys.every((key) => key.length === 1)) return null;
+
+  const repeatedIndexes = findRepeatedIndexes(edits, expectedKeys, heardKeys);
+  const diff: WordResult[] = [];
+  for (const { operation, expectedStart, expectedEnd, heardStart, heardEnd } of edits) {
+    const heard = heardWords
+      .slice(heardStart, heardEnd)
+      .filter((_, offset) => !repeatedIndexes.has(heardStart + offset));
     for (const { verse, index, text } of expectedWords.slice(expectedStart, expectedEnd)) {
-      const result: WordResult = { verse, index, text, status: STATUS_BY_OPERATION[operation] };
-      if (operation === 'substitution') result.heard = heard[0]?.text;
-      diff.push(result);
+      diff.push({ verse, index, text, ...classifyWord(operation, joinTexts(heard)) });
+    }
+
+    // Speech before the first word or after the last is not reported, and neither is an isolated letter.
+    const previousResult = diff.at(-1);
+    const addedText = joinTexts(heard.filter(({ key }) => key.length > 1));
+    if (operation === 'insertion' && previousResult && expectedStart < expectedWords.length && addedText !== '') {
+      previousResult.addedAfter = addedText;
     }
   }
-
-  // A speech model transcribes a cough or a click as isolated letters.
-  const isNoise = heardKeys.every((key) => key.length === 1) && diff.every(({ status }) => status !== 'correct');
-  return isNoise ? null : diff;
+  return diff;
 }

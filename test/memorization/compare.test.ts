@@ -119,6 +119,11 @@ describe('a mistake', () => {
     expect(mistakes).toMatchObject([{ verse: 4, index: 1, status: 'missing' }]);
   });
 
+  test('of omitting a word after repeating the previous one marks it as missing, not wrong', () => {
+    const mistakes = listMistakes(IKHLAS, editTranscript(IKHLAS, 'يكن', 'ولم'));
+    expect(mistakes).toMatchObject([{ verse: 4, index: 1, status: 'missing' }]);
+  });
+
   test('of omitting one of two words that share a token marks only that word', () => {
     const verses = readVerseTexts(3, 53);
     expect(listMistakes(verses, editTranscript(verses, 'آمنا', ''))).toMatchObject([{ index: 1, status: 'missing' }]);
@@ -145,6 +150,12 @@ describe('a mistake', () => {
     const transcript = createPerfectTranscript(readVerseTexts(55, 12, 13)).join(' ');
     const verseNumbers = listMistakes(readVerseTexts(55, 12, 16), transcript).map(({ verse }) => verse);
     expect([...new Set(verseNumbers)]).toEqual([14, 15, 16]);
+  });
+
+  test('of skipping a verse that begins like the next one marks only the skipped verse', () => {
+    const verses = readVerseTexts(3, 69, 71);
+    const transcript = createPerfectTranscript(verses.toSpliced(1, 1)).join(' ');
+    expect([...new Set(listMistakes(verses, transcript).map(({ verse }) => verse))]).toEqual([70]);
   });
 
   test('of adding a word is reported after the preceding word', () => {

@@ -39,6 +39,11 @@ function formatRate(count: number, total: number): string {
   return `${count} of ${total} (${((100 * count) / total).toFixed(3)}%)`;
 }
 
+function assertDetectionRate(description: string, count: number, total: number): void {
+  console.log(`memorization: ${description}: ${formatRate(count, total)}`);
+  assert.ok(count / total >= MIN_DETECTION_RATE);
+}
+
 function checkPerfectRecitations(recitations: Recitation[]): void {
   const wordCount = recitations.flatMap(({ verses }) => verses.flatMap(listVerseWords)).length;
   const flaggedWords = recitations.flatMap((recitation) => {
@@ -60,8 +65,20 @@ function checkRandomEdits(
     const [first, second] = randomPairs[index]!;
     return isHandled(recitation, first % recitation.words.length, second);
   }).length;
-  console.log(`memorization: ${description}: ${formatRate(handledCount, recitations.length)}`);
-  assert.ok(handledCount / recitations.length >= MIN_DETECTION_RATE);
+  assertDetectionRate(description, handledCount, recitations.length);
+}
+
+/** Recites each three consecutive verses of a surah without the middle one. */
+function checkSkippedVerses(recitations: Recitation[]): void {
+  const outcomes = recitations.flatMap((skipped, index) => {
+    const [previous, next] = [recitations[index - 1], recitations[index + 1]];
+    const skippedVerse = skipped.verses[0]!.number;
+    if (!previous || !next || skippedVerse === 1 || next.verses[0]!.number === 1) return [];
+    const verses = [...previous.verses, ...skipped.verses, ...next.verses];
+    const diff = compareRecitation(verses, [...previous.words, ...next.words])!;
+    return diff.every(({ verse, status }) => status === (verse === skippedVerse ? 'missing' : 'correct'));
+  });
+  assertDetectionRate('skipped verse flagged, and no other word', outcomes.filter(Boolean).length, outcomes.length);
 }
 
 const recitations = readRecitations(process.argv[2]!);
@@ -72,6 +89,7 @@ const indexableRecitations = recitations.filter(
 );
 
 checkPerfectRecitations(recitations);
+checkSkippedVerses(recitations);
 
 checkRandomEdits('dropped word flagged, and no other', indexableRecitations, ({ verses, words }, wordIndex) => {
   const flaggedIndexes = listFlaggedIndexes({ verses, words: words.toSpliced(wordIndex, 1) });
