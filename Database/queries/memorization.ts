@@ -15,10 +15,6 @@ export interface RangeSummary extends VerseRange {
 const RANGE_COLUMNS = 'surah, from_verse AS fromVerse, to_verse AS toVerse';
 const RECENT_SCORE_COUNT = 5;
 
-export async function loadMemorizationState(_sql: Sql) {
-  return {};
-}
-
 export function saveAttempt(sql: Sql, attempt: MemorizationAttempt): Promise<void> {
   const { id, surah, fromVerse, toVerse, score, diff, createdAt } = attempt;
   return sql.runStatement(

@@ -2,11 +2,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { Hono, type Context, type MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { MAX_RECORDING_SECONDS } from '../../Rules/memorization/range';
 import { REMOTE_TIMEOUT_MS, type Transcript } from '../../Services/RemoteAI';
 import { sendError, sendOverloadError, type Endpoint } from '../endpoint';
+import { limitBody } from '../limitBody';
 import { MAX_BODY_BYTES, type DecodeResult } from './audio';
 import { getModelDirectory, MODEL_FILE_NAME } from './modelFiles';
 import { startWorkerProcess } from './workerProcess';
@@ -24,7 +24,6 @@ const RETRY_AFTER_SECONDS = 10;
 
 const ERROR_RESPONSES = {
   emptyBody: [400, 'The request body must be the bytes of an audio file.'],
-  bodyTooLarge: [413, `The request body exceeds ${MAX_BODY_BYTES} bytes.`],
   audioTooLong: [413, `The audio is longer than ${MAX_RECORDING_SECONDS} s.`],
   unsupportedAudio: [415, 'The request body must be m4a, WebM, WAV or MP3 audio at 8 to 192 kHz.'],
   invalidAudio: [422, 'The audio is corrupt or contains no samples.'],
@@ -107,7 +106,7 @@ export async function createTranscribeEndpoint(
     route: new Hono().post(
       '/',
       limitPendingRequests(limits.maxPendingRequests),
-      bodyLimit({ maxSize: MAX_BODY_BYTES, onError: (context) => sendTranscribeError(context, 'bodyTooLarge') }),
+      limitBody(MAX_BODY_BYTES),
       handleRequest,
     ),
     isAvailable: true,
