@@ -1,7 +1,6 @@
 // The searchable list of the 99 Names, with the sources of the number and of the list.
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { NAMES } from '../../Content/Names/names';
 import { useLocale } from '../../Language/LocaleProvider';
 import type { StackPageProps } from '../../routes';
@@ -59,7 +58,7 @@ export function NamesPage({ navigation }: StackPageProps<'Names'>) {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <FlatList
         // Each query's results start at the top.
         key={query}
         data={names}
