@@ -5,7 +5,8 @@ import type { Collection } from '../../Rules/adhkar/collections';
 import { CARD_RADIUS } from '../../Theme/metrics';
 import { SurfaceContext, useTheme } from '../../Theme/ThemeProvider';
 import { AppText } from '../Components/AppText';
-import { Icon, type IconName } from '../Components/Icon';
+import { COLLECTION_ICONS } from '../Components/collectionIcons';
+import { Icon } from '../Components/Icon';
 import { ProgressBar } from '../Components/ProgressBar';
 import { StarBadge } from '../Components/StarBadge';
 import { Touchable } from '../Components/Touchable';
@@ -15,12 +16,6 @@ interface Props {
   collection: Collection;
   onPress: () => void;
 }
-
-const COLLECTION_ICONS: Record<Collection, IconName> = {
-  morning: 'weather-sunset-up',
-  evening: 'weather-sunset-down',
-  sleep: 'weather-night',
-};
 
 export function CollectionCard({ collection, onPress }: Props) {
   const { t } = useLocale();

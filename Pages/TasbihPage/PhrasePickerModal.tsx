@@ -1,15 +1,14 @@
-// Chooses what to count: the after-prayer round, one of the user's own phrases, or a preset.
+// Chooses, adds, edits and deletes phrases. All steps share one modal: iOS cannot present one while another is closing.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AFTER_PRAYER_ROUND, findPreset } from '../../Content/Tasbih/presets';
 import { useLocale } from '../../Language/LocaleProvider';
-import { useAppDispatch } from '../../Redux/hooks';
-import { phraseSelected } from '../../Redux/slices/tasbih';
-import type { TasbihPhrase } from '../../Rules/tasbih/phrases';
+import { useAppDispatch, useServices } from '../../Redux/hooks';
+import { phraseDeleted, phraseSaved, phraseSelected } from '../../Redux/slices/tasbih';
+import { cleanPhraseText, parseGoal, validatePhraseText, type TasbihPhrase } from '../../Rules/tasbih/phrases';
+import { AppText } from '../Components/AppText';
 import { Button } from '../Components/Button';
 import { CapsuleModal } from '../Components/CapsuleModal';
-import { PhraseEditorModal } from './PhraseEditorModal';
-import { PhraseOption } from './PhraseOption';
+import { PhraseForm, type PhraseDraft } from './PhraseForm';
+import { PhraseList } from './PhraseList';
 
 interface Props {
   phrases: TasbihPhrase[];
@@ -17,28 +16,77 @@ interface Props {
   onClose: () => void;
 }
 
-export function PhrasePickerModal({ phrases, selectedId, onClose }: Props) {
-  const { t, language } = useLocale();
-  const dispatch = useAppDispatch();
-  const [editedPhrase, setEditedPhrase] = useState<TasbihPhrase | 'new' | null>(null);
+const NEW_PHRASE_GOAL = 33;
 
-  function handleSelect(id: string) {
+export function PhrasePickerModal({ phrases, selectedId, onClose }: Props) {
+  const { t, formatDigits } = useLocale();
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+  const [draft, setDraft] = useState<PhraseDraft | null>(null);
+  const [confirmation, setConfirmation] = useState<'delete' | 'discard' | null>(null);
+
+  function selectPhrase(id: string) {
     dispatch(phraseSelected(id));
     onClose();
   }
 
-  function closeEditor() {
-    setEditedPhrase(null);
+  function startDraft(original?: TasbihPhrase) {
+    const goalInput = formatDigits(original?.goal ?? NEW_PHRASE_GOAL);
+    setDraft({ original, textInput: original?.text ?? '', goalInput, isSubmitted: false });
   }
 
-  function describePhrase({ id, goal }: TasbihPhrase): string {
-    const goalText = t('tasbih.goal.button', { goal });
-    const preset = findPreset(id);
-    return preset && language === 'en' ? `${preset.meaning}\n${goalText}` : goalText;
+  function saveDraft(submittedDraft: PhraseDraft) {
+    const { original, textInput, goalInput } = submittedDraft;
+    const text = cleanPhraseText(textInput);
+    const goal = parseGoal(goalInput);
+    if (validatePhraseText(text) || goal === null) {
+      setDraft({ ...submittedDraft, isSubmitted: true });
+      return;
+    }
+    const id = original?.id ?? device.createUuid();
+    if (text !== original?.text || goal !== original.goal) dispatch(phraseSaved({ id, text, isPreset: false, goal }));
+    if (original) setDraft(null);
+    else selectPhrase(id);
   }
 
-  if (editedPhrase === 'new') return <PhraseEditorModal onSaved={handleSelect} onClose={closeEditor} />;
-  if (editedPhrase) return <PhraseEditorModal phrase={editedPhrase} onSaved={closeEditor} onClose={closeEditor} />;
+  function cancelDraft({ original, textInput }: PhraseDraft) {
+    if (cleanPhraseText(textInput) === (original?.text ?? '')) setDraft(null);
+    else setConfirmation('discard');
+  }
+
+  function handleConfirm() {
+    if (confirmation === 'delete' && draft?.original) dispatch(phraseDeleted(draft.original.id));
+    setConfirmation(null);
+    setDraft(null);
+  }
+
+  if (confirmation) {
+    return (
+      <CapsuleModal
+        title={t(`tasbih.${confirmation}.title`)}
+        onClose={() => setConfirmation(null)}
+        action={{ label: t(`tasbih.${confirmation}.confirm`), onPress: handleConfirm, isDestructive: true }}
+      >
+        <AppText align="center">{t(`tasbih.${confirmation}.message`)}</AppText>
+      </CapsuleModal>
+    );
+  }
+  if (draft) {
+    return (
+      <CapsuleModal
+        title={t(draft.original ? 'tasbih.editor.editTitle' : 'tasbih.editor.addTitle')}
+        onClose={() => cancelDraft(draft)}
+        action={{ label: t('common.save'), onPress: () => saveDraft(draft) }}
+      >
+        <PhraseForm
+          draft={draft}
+          onChange={setDraft}
+          onSubmit={() => saveDraft(draft)}
+          onDelete={() => setConfirmation('delete')}
+        />
+      </CapsuleModal>
+    );
+  }
   return (
     <CapsuleModal title={t('tasbih.picker.title')} onClose={onClose}>
       <Button
@@ -46,31 +94,9 @@ export function PhrasePickerModal({ phrases, selectedId, onClose }: Props) {
         kind="secondary"
         icon="plus"
         label={t('tasbih.picker.add')}
-        onPress={() => setEditedPhrase('new')}
+        onPress={() => startDraft()}
       />
-      <View role="radiogroup" aria-label={t('tasbih.picker.title')} style={styles.list}>
-        <PhraseOption
-          testID="tasbih-after-prayer"
-          text={t('tasbih.afterPrayer.title')}
-          description={t('tasbih.afterPrayer.description')}
-          isSelected={selectedId === AFTER_PRAYER_ROUND.id}
-          onSelect={() => handleSelect(AFTER_PRAYER_ROUND.id)}
-        />
-        {phrases.map((phrase) => (
-          <PhraseOption
-            key={phrase.id}
-            text={phrase.text}
-            description={describePhrase(phrase)}
-            isSelected={selectedId === phrase.id}
-            onSelect={() => handleSelect(phrase.id)}
-            onEdit={phrase.isPreset ? undefined : () => setEditedPhrase(phrase)}
-          />
-        ))}
-      </View>
+      <PhraseList phrases={phrases} selectedId={selectedId} onSelect={selectPhrase} onEdit={startDraft} />
     </CapsuleModal>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: 8 },
-});
