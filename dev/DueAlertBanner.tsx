@@ -1,5 +1,6 @@
 // Shows each alert that the stand-in scheduler delivers as a tappable banner, and plays its sound.
 import { useEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { AlertSound, ScheduledAlert } from '../Rules/alerts/scheduledAlert';
 import { SECOND_MS } from '../Rules/dates';
@@ -39,7 +40,8 @@ export function DueAlertBanner() {
     scheduler.tapAlert(tappedAlert);
   }
 
-  return (
+  // Outside the root view, so that it covers dialogs as a system banner does.
+  return createPortal(
     <View role="alert" style={styles.banner}>
       <Pressable testID="due-alert" role="button" onPress={() => openAlert(alert)} style={styles.content}>
         <Text style={styles.caption}>Simulated notification · sound: {getPlayedSound(alert)}</Text>
@@ -49,7 +51,8 @@ export function DueAlertBanner() {
       <Pressable role="button" aria-label="Dismiss notification" onPress={dismissBanner} style={styles.dismissButton}>
         <Text style={styles.title}>✕</Text>
       </Pressable>
-    </View>
+    </View>,
+    document.body,
   );
 }
 
@@ -57,8 +60,10 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: 20,
-    alignSelf: 'center',
-    width: '94%',
+    start: 12,
+    end: 12,
+    zIndex: 10_000,
+    marginHorizontal: 'auto',
     maxWidth: 420,
     flexDirection: 'row',
     borderRadius: 18,

@@ -9,7 +9,7 @@ export const qibla: ArabicStrings<typeof english> = {
     facing: 'أنت متجه إلى القبلة',
     holdFlat: 'أمسك الهاتف مستويًا',
     noHeading: 'جارٍ تحديد الشمال…',
-    unconfirmed: 'عايِر البوصلة لتأكيد القبلة',
+    unconfirmed: 'البوصلة تحتاج إلى معايرة',
   },
   cardinalPoints: { north: 'شمال', east: 'شرق', south: 'جنوب', west: 'غرب' },
   dialLabel: 'بوصلة بسهم يشير إلى القبلة',

@@ -6,7 +6,7 @@ export const qibla = {
     facing: 'You are facing the Qibla',
     holdFlat: 'Hold the phone flat',
     noHeading: 'Finding north…',
-    unconfirmed: 'Calibrate to confirm the Qibla',
+    unconfirmed: 'Calibrate the compass',
   },
   cardinalPoints: { north: 'N', east: 'E', south: 'S', west: 'W' },
   dialLabel: 'Compass with an arrow toward the Qibla',
