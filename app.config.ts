@@ -8,12 +8,12 @@ const USAGE_DESCRIPTIONS = {
     NSLocationWhenInUseUsageDescription:
       'Zulfa uses your location to work out prayer times and the Qibla. It stays on your phone.',
     NSMicrophoneUsageDescription:
-      'Zulfa records your recitation to check your memorization. The recording is deleted after the check.',
+      'Zulfa records your recitation and sends it to its server to check your memorization. It is then deleted.',
     NSMotionUsageDescription: 'Zulfa uses the motion sensors to point the compass toward the Qibla.',
   },
   ar: {
     NSLocationWhenInUseUsageDescription: 'يستخدم زلفى موقعك لحساب مواقيت الصلاة واتجاه القبلة، ويبقى موقعك على هاتفك.',
-    NSMicrophoneUsageDescription: 'يسجّل زلفى تلاوتك لاختبار حفظك، ثم يُحذف التسجيل بعد الاختبار.',
+    NSMicrophoneUsageDescription: 'يسجّل زلفى تلاوتك ويرسلها إلى خادمه لاختبار حفظك، ثم يُحذف التسجيل.',
     NSMotionUsageDescription: 'يستخدم زلفى مستشعرات الحركة لتوجيه البوصلة نحو القبلة.',
   },
 };

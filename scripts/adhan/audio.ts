@@ -3,7 +3,7 @@ import decode from 'audio-decode';
 import { createMp3Encoder } from 'wasm-media-encoders';
 import type { MonoAudio } from './wav';
 
-export const FADE_SECONDS = 1;
+const FADE_SECONDS = 1;
 
 const TARGET_PEAK = 0.9;
 const SILENCE_PEAK = 0.001;
