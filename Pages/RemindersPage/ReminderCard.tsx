@@ -10,18 +10,12 @@ import { AFTER_PRAYER_DELAY_MINUTES, REMINDER_PRAYERS, type Reminder } from '../
 import { parseTimeOfDay, serializeTimeOfDay, type TimeOfDay } from '../../Rules/alerts/timeOfDay';
 import { Button } from '../Components/Button';
 import { Card } from '../Components/Card';
-import type { IconName } from '../Components/Icon';
+import { COLLECTION_ICONS } from '../Components/collectionIcons';
 import { Notice } from '../Components/Notice';
 import { SegmentedControl } from '../Components/SegmentedControl';
 import { StarBadge } from '../Components/StarBadge';
 import { SwitchRow } from '../Components/SwitchRow';
 import { TimePickerModal } from './TimePickerModal';
-
-const COLLECTION_ICONS: Record<Collection, IconName> = {
-  morning: 'weather-sunset-up',
-  evening: 'weather-sunset-down',
-  sleep: 'weather-night',
-};
 
 interface Props {
   collection: Collection;
