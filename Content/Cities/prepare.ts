@@ -132,13 +132,15 @@ function buildCityFile(cities: GeoName[]): CityFile {
   const rows = cities.map((city): CityRow => {
     const englishName = englishNames.get(city) ?? getPlainName(city);
     const arabicName = arabicNames.get(city) ?? '';
-    const hasNamesake = namesakes.get(city)?.length !== 1;
+    const [largestNamesake, ...otherNamesakes] = namesakes.get(city) ?? [];
+    const isWellKnown = city === largestNamesake && city.population >= MIN_LANDMARK_POPULATION;
+    const needsLandmark = otherNamesakes.length > 0 && !isWellKnown;
     return [
       englishName,
       arabicName,
       city.countryCode,
       city.stateCode,
-      hasNamesake ? String(findLandmarkIndex(cities, city)) : '',
+      needsLandmark ? String(findLandmarkIndex(cities, city)) : '',
       city.timeZone,
       city.lat.toFixed(4),
       city.lng.toFixed(4),

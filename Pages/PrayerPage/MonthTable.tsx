@@ -1,5 +1,5 @@
 // One row of six times for each day, under fixed column headings. It opens scrolled to today.
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { formatCompactTime, formatHijriDate, formatSpokenTime } from '../../Language/prayerLabels';
 import type { IsoDate } from '../../Rules/dates';
@@ -10,6 +10,8 @@ import { useColors } from '../../Theme/ThemeProvider';
 import { AppText, type AppTextProps } from '../Components/AppText';
 
 const ROW_HEIGHT = 56;
+// The cell font sizes fit a window of this width, and scale down in a narrower one.
+const FULL_SIZE_WINDOW_WIDTH = 400;
 
 interface Props {
   days: PrayerDay[];
@@ -94,10 +96,11 @@ function DayRow({ day, isToday, timeZone, hijriOffsetDays }: DayRowProps) {
 // Seven columns of a fixed height leave no room to wrap, so large system text is limited and shrinks to fit.
 function CellText({ isSmall, ...textProps }: AppTextProps & { isSmall?: boolean }) {
   const { language } = useLocale();
-  const sizes = isSmall ? { en: 11, ar: 13 } : { en: 13.5, ar: 15 };
+  const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH);
+  const sizes = isSmall ? { en: 12, ar: 14 } : { en: 14, ar: 15 };
   return (
     <AppText
-      size={sizes[language]}
+      size={sizes[language] * scale}
       align="center"
       numberOfLines={1}
       adjustsFontSizeToFit
@@ -111,6 +114,6 @@ const styles = StyleSheet.create({
   row: { height: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', marginHorizontal: 8, borderBottomWidth: 1 },
   headings: { height: 36 },
   today: { borderRadius: 16, borderBottomWidth: 0 },
-  dateCell: { width: 74, paddingStart: 8 },
+  dateCell: { width: '21%', paddingStart: 8 },
   timeCell: { flex: 1 },
 });

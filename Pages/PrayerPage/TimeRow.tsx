@@ -40,7 +40,8 @@ function formatLabels({ name, day, next, currentTime, adjustmentMinutes, timeZon
     labels.push(t(key, { time: formatTime(next.time, timeZone) }));
   }
   if (next) labels.push(formatRemainingTime(next.time - currentTime, locale));
-  if (day.estimatedTimes.includes(name)) labels.push(t('prayer.estimated'));
+  const isEstimated = day.estimatedTimes.includes(name) || next?.day.estimatedTimes.includes(name);
+  if (isEstimated) labels.push(t('prayer.estimated'));
   if (name === 'isha' && day.hasRamadanIsha) labels.push(t('prayer.ramadanIsha'));
   if (adjustmentMinutes !== 0) {
     labels.push(t('prayer.adjusted', { minutes: formatSignedNumber(adjustmentMinutes, locale) }));

@@ -3,7 +3,7 @@ import { parseDate } from '@internationalized/date';
 import { CalculationParameters, Coordinates as AdhanCoordinates, PrayerTimes, Rounding } from 'adhan';
 import { addDays, HOUR_MS, MINUTE_MS, SECOND_MS, type IsoDate } from '../dates';
 import type { MethodParameters } from './methods';
-import { findCrossingTime, type HalfDay } from './sunAltitude';
+import { calculateSunAltitude, findCrossingTime, type HalfDay } from './sunAltitude';
 import type { AsrSchool, Coordinates, HighLatitudeRule, TimeName } from './types';
 
 export interface SolarParameters extends MethodParameters {
@@ -50,13 +50,20 @@ export function calculateSolarDay(
     return null;
   }
 
+  // On a night that barely reaches 18°, the seasonal limits always apply, but adhan's angle times can be wrong enough
+  // to override them (see findCrossingTime). With angles that are never reached, it returns the limits alone.
+  const usesSeasonalLimits = parameters.isSeasonal && calculateSunAltitude(evening.midnight, coordinates) > -20;
+  const twilightTimes = usesSeasonalLimits
+    ? calculateAdhanTimes(solarDate, coordinates, { ...parameters, fajrAngle: 90, isha: { angle: 90 } })
+    : adhanTimes;
+
   const nightMs = nextSunrise - sunset;
   const dawn = { ...morning, horizonTime: sunrise, signedNightMs: -nightMs };
   const dusk = { ...evening, horizonTime: sunset, signedNightMs: nightMs };
-  const fajr = resolveAngleEvent(dawn, parameters.fajrAngle, adhanTimes.fajr.getTime(), parameters);
+  const fajr = resolveAngleEvent(dawn, parameters.fajrAngle, twilightTimes.fajr.getTime(), parameters);
   const isha =
     'angle' in parameters.isha
-      ? resolveAngleEvent(dusk, parameters.isha.angle, adhanTimes.isha.getTime(), parameters)
+      ? resolveAngleEvent(dusk, parameters.isha.angle, twilightTimes.isha.getTime(), parameters)
       : resolveIntervalIsha(dusk, parameters.isha.intervalMinutes);
   if (!(fajr.time >= morning.midnight && isha.time <= evening.midnight)) {
     return null;

@@ -52,6 +52,20 @@ test.describe('with location denied', () => {
   });
 });
 
+test('no fix in 10 seconds leads to city search', async ({ page }) => {
+  await openFreshInstall(page);
+  await expect(page.getByTestId('onboarding-next')).toBeVisible();
+  await page.evaluate(() => {
+    globalThis.zulfaDev.locator.setPermission('granted');
+    globalThis.zulfaDev.locator.setPosition('pending');
+  });
+  await page.getByTestId('onboarding-next').click();
+  await expect(page.getByText('Finding your position')).toBeVisible();
+  await page.clock.fastForward('10');
+  await expect(page.getByTestId('location-failure')).toContainText('could not be found');
+  await expect(page.getByTestId('city-search')).toBeVisible();
+});
+
 test('skipping the city leaves "Set a location" on Prayer and Qibla', async ({ page }) => {
   await openFreshInstall(page);
   await page.getByTestId('onboarding-city').click();

@@ -117,6 +117,12 @@ describe('high latitudes', () => {
     expect(calculateDay('2027-06-21', OSLO, { method: 'Moonsighting' }).estimatedTimes).toEqual(['fajr', 'isha']);
   });
 
+  test("the Moonsighting Committee's Isha stays seasonal on the first night that reaches 18°", () => {
+    // adhan alone gives 22:03, between 22:19 on the day before and 22:16 on the day after.
+    const daventry = createLocation('Daventry', 52.2569, -1.1607, 'GB', 'Europe/London');
+    expect(calculateClockTimes('2027-07-25', daventry).isha).toMatch(/22:1[78]/);
+  });
+
   test('a fixed Isha interval that would pass solar midnight is estimated, and Maghrib is not', () => {
     expect(calculateDay('2027-06-21', REYKJAVIK, { method: 'UmmAlQura' }).estimatedTimes).toEqual(['fajr', 'isha']);
   });
