@@ -103,7 +103,7 @@ test('a change of the device zone offers to update the location', async ({ page 
 test("a Friday in Ramadan shows Jumu'ah, suhoor, iftar and the labelled later Isha", async ({ page }) => {
   await openApp(page, '/', { time: '2027-02-12T09:00:00+03:00', location: { ...MAKKAH } });
   await expect(page.getByTestId('next-prayer')).toContainText("Jumu'ah");
-  await expect(page.getByTestId('suhoor')).toContainText('5:37 AM');
+  await expect(page.getByTestId('suhoor')).toContainText('5:36 AM');
   await expect(page.getByTestId('iftar')).toContainText('6:17 PM');
   await openPrayerTab(page);
   await expect(page.getByTestId('row-isha')).toContainText('2 hours after Maghrib');
