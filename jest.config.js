@@ -9,6 +9,7 @@ const untranspiledPackages = [
   'reanimated-color-picker',
   '@formatjs',
   'immer',
+  '@ghoran',
   'quran-meta',
   '@reduxjs/toolkit',
   'react-redux',
