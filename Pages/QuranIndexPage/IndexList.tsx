@@ -1,22 +1,19 @@
 // The virtualized list that every tab of the index and the search results use.
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { SCREEN_PADDING } from '../../Theme/metrics';
 
-interface Props<Item> extends FlashListProps<Item> {
-  ref?: Ref<FlashListRef<Item>>;
+interface Props<Item> extends FlatListProps<Item> {
+  ref?: Ref<FlatList<Item>>;
 }
 
-// Otherwise a row inserted at the top, such as a restored bookmark, would be added above the viewport.
-const SCROLL_ANCHORING = { disabled: true };
-
+/** Not a FlashList, which in a browser mounts every row while the reader covers this screen. */
 export function IndexList<Item>(props: Props<Item>) {
   return (
-    <FlashList
+    <FlatList
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       {...props}
     />

@@ -1,7 +1,6 @@
 // The surahs that match a query, then the count of matching verses and the verses themselves.
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import { isArabicEdition } from '../../Content/Quran/search';
 import { getVerseReference } from '../../Content/Quran/surahs';
 import type { SearchEdition } from '../../Content/Quran/types';
@@ -59,14 +58,23 @@ function renderRow({ item: row }: { item: MatchRow }) {
 
 export function MatchList({ surahs, verseMatches }: Props) {
   const locale = useLocale();
-  const listRef = useRef<FlashListRef<MatchRow>>(null);
+  const listRef = useRef<FlatList<MatchRow>>(null);
   const rows = useMemo(() => createRows({ surahs, verseMatches }, locale), [surahs, verseMatches, locale]);
 
   useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [rows]);
 
-  return <IndexList ref={listRef} data={rows} getItemType={({ kind }) => kind} renderItem={renderRow} />;
+  return (
+    <IndexList
+      ref={listRef}
+      data={rows}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      renderItem={renderRow}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 // The 114 surahs, under the reading position and the recent ones.
-import type { ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from 'react-native';
 import { SURAHS, type Surah } from '../../Content/Quran/surahs';
 import { IndexList } from './IndexList';
 import { RecentPositionList } from './RecentPositionList';
