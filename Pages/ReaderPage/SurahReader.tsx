@@ -21,6 +21,7 @@ import { loadSurahContent } from './surahContent';
 import { useFollowRecitation } from './useFollowRecitation';
 import { useReaderPosition } from './useReaderPosition';
 import { VerseList } from './VerseList';
+import type { VerseModalRequest } from './VerseModal';
 import type { VerseScroller } from './verseScroller';
 
 interface Props {
@@ -28,9 +29,10 @@ interface Props {
   /** Opens at this verse without moving the reading position. If omitted, opens at the position or at verse 1. */
   lookupVerse?: number;
   onOpenSurah: (surah: number) => void;
+  onOpenVerseModal: (request: VerseModalRequest) => void;
 }
 
-export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
+export function SurahReader({ surah, lookupVerse, onOpenSurah, onOpenVerseModal }: Props) {
   useKeepAwake();
   const { t, language } = useLocale();
   const { fontScale } = useTheme();
@@ -110,6 +112,7 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah }: Props) {
             destinationVerse={destinationVerse === currentVerse ? destinationVerse : undefined}
             onUserScroll={handleUserScroll}
             onOpenSurah={onOpenSurah}
+            onOpenVerseModal={onOpenVerseModal}
           />
         ) : (
           <LoadingState result={content} />

@@ -1,7 +1,7 @@
 // The gradient bar of actions for the selected verse.
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { loadVerseText } from '../../Content/Quran/editions';
 import type { Locale } from '../../Language/locale';
@@ -15,12 +15,12 @@ import { toStandardEncoding } from '../../Rules/quran/standardEncoding';
 import type { VerseReference } from '../../Rules/quran/verseReference';
 import { SurfaceContext, useTheme } from '../../Theme/ThemeProvider';
 import { AppText } from '../Components/AppText';
-import { BookmarkModal } from '../Components/BookmarkModal';
 import { IconButton } from '../Components/IconButton';
 import { showToast } from '../Components/Toast';
-import { TafsirModal } from './TafsirModal';
+import type { VerseModalRequest } from './VerseModal';
 
 interface Props extends VerseReference {
+  onOpenVerseModal: (request: VerseModalRequest) => void;
   onClose: () => void;
 }
 
@@ -36,7 +36,7 @@ async function loadClipboardText(
   return [...lines, `[${formatVerseLabel(reference, locale)}]`].join('\n');
 }
 
-export function VerseActionBar({ surah, verse, onClose }: Props) {
+export function VerseActionBar({ surah, verse, onOpenVerseModal, onClose }: Props) {
   const reference = { surah, verse };
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -46,7 +46,6 @@ export function VerseActionBar({ surah, verse, onClose }: Props) {
   const { t } = locale;
   const translation = useAppSelector(selectTranslation);
   const bookmark = useAppSelector((state) => selectBookmark(state, reference));
-  const [openModal, setOpenModal] = useState<'tafsir' | 'bookmark' | null>(null);
   const label = t('quran.actions.label', { verse });
 
   useEffect(() => {
@@ -93,22 +92,24 @@ export function VerseActionBar({ surah, verse, onClose }: Props) {
           </AppText>
         </View>
         <IconButton icon="play-outline" iconSize={28} label={t('quran.actions.play')} onPress={playFromVerse} />
-        <IconButton icon="text-box-outline" label={t('quran.actions.tafsir')} onPress={() => setOpenModal('tafsir')} />
+        <IconButton
+          icon="text-box-outline"
+          label={t('quran.actions.tafsir')}
+          onPress={() => onOpenVerseModal({ kind: 'tafsir', reference })}
+        />
         <IconButton icon="content-copy" iconSize={22} label={t('quran.actions.copy')} onPress={copyVerse} />
         <IconButton icon="microphone-outline" label={t('quran.actions.memorize')} onPress={openMemorization} />
         {bookmark ? (
           <IconButton
             icon="bookmark"
             label={t('quran.actions.editBookmark')}
-            onPress={() => setOpenModal('bookmark')}
+            onPress={() => onOpenVerseModal({ kind: 'bookmark', bookmark })}
           />
         ) : (
           <IconButton icon="bookmark-outline" label={t('quran.actions.bookmark')} onPress={addBookmark} />
         )}
         <IconButton icon="close" iconSize={20} label={t('common.close')} onPress={onClose} />
       </LinearGradient>
-      {openModal === 'tafsir' && <TafsirModal {...reference} onClose={() => setOpenModal(null)} />}
-      {openModal === 'bookmark' && bookmark && <BookmarkModal bookmark={bookmark} onClose={() => setOpenModal(null)} />}
     </SurfaceContext>
   );
 }

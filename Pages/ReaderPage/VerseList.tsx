@@ -10,6 +10,7 @@ import { SurahFooter } from './SurahFooter';
 import { SurahHeading } from './SurahHeading';
 import { useVerseSelection } from './useVerseSelection';
 import { VerseActionBar } from './VerseActionBar';
+import type { VerseModalRequest } from './VerseModal';
 import { VerseRow } from './VerseRow';
 import { createVerseScroller, type VerseScroller } from './verseScroller';
 
@@ -25,6 +26,7 @@ interface Props {
   destinationVerse?: number;
   onUserScroll: (verse: number) => void;
   onOpenSurah: (surah: number) => void;
+  onOpenVerseModal: (request: VerseModalRequest) => void;
 }
 
 function getRowType(row: ReaderRow): string {
@@ -46,6 +48,7 @@ export function VerseList({
   destinationVerse,
   onUserScroll,
   onOpenSurah,
+  onOpenVerseModal,
 }: Props) {
   const listRef = useRef<FlashListRef<ReaderRow>>(null);
   const [rows] = useState(() => createReaderRows(surah, view));
@@ -75,7 +78,12 @@ export function VerseList({
           return (
             <VerseRow {...textRowProps} verse={row.firstVerse}>
               {selection?.isInline && selection.verse === row.firstVerse && (
-                <VerseActionBar surah={surah} verse={selection.verse} onClose={clearSelection} />
+                <VerseActionBar
+                  surah={surah}
+                  verse={selection.verse}
+                  onOpenVerseModal={onOpenVerseModal}
+                  onClose={clearSelection}
+                />
               )}
             </VerseRow>
           );
@@ -103,6 +111,7 @@ export function VerseList({
       selectVerse,
       clearSelection,
       onOpenSurah,
+      onOpenVerseModal,
     ],
   );
 
@@ -136,7 +145,12 @@ export function VerseList({
       </GestureDetector>
       {selection && !selection.isInline && (
         <View style={styles.dockedActionBar}>
-          <VerseActionBar key={selection.verse} surah={surah} verse={selection.verse} onClose={clearSelection} />
+          <VerseActionBar
+            surah={surah}
+            verse={selection.verse}
+            onOpenVerseModal={onOpenVerseModal}
+            onClose={clearSelection}
+          />
         </View>
       )}
     </GestureHandlerRootView>
