@@ -1,6 +1,6 @@
 // The results of a city search: matching cities, or the place at typed coordinates.
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Locale } from '../../Language/locale';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useServices } from '../../Redux/hooks';
@@ -10,8 +10,11 @@ import { parseCoordinates } from '../../Rules/cities/coordinateInput';
 import { describeCoordinates } from '../../Rules/cities/nearestCity';
 import { calculateDistanceKm } from '../../Rules/geo';
 import type { Location } from '../../Rules/prayer/types';
+import { useColors } from '../../Theme/ThemeProvider';
+import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
 
 interface Props {
   cities: City[];
@@ -55,14 +58,43 @@ export const CityList = memo(function CityList({ cities, query, onChoose }: Prop
     <View>
       {results.map((city, rank) => (
         // Keyed by rank, so that a keystroke updates the rows instead of remounting them.
-        <ListRow
+        <CityRow
           key={rank}
-          testID={`city-result-${rank}`}
-          title={city.name[language]}
-          subtitle={formatCityRegion(city, cities, locale)}
-          onPress={() => onChoose(createCityLocation(city, clock.getTime()))}
+          rank={rank}
+          city={city}
+          region={formatCityRegion(city, cities, locale)}
+          onChoose={onChoose}
         />
       ))}
     </View>
   );
+});
+
+interface CityRowProps extends Pick<Props, 'onChoose'> {
+  rank: number;
+  city: City;
+  region: string;
+}
+
+// Lighter than ListRow, because a keystroke can render every row.
+const CityRow = memo(function CityRow({ rank, city, region, onChoose }: CityRowProps) {
+  const { language } = useLocale();
+  const { clock } = useServices();
+  const colors = useColors();
+  return (
+    <Touchable
+      testID={`city-result-${rank}`}
+      onPress={() => onChoose(createCityLocation(city, clock.getTime()))}
+      style={[styles.row, { borderColor: colors.divider }]}
+    >
+      <AppText isBold>{city.name[language]}</AppText>
+      <AppText variant="caption" tone="mutedText">
+        {region}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 14, paddingVertical: 9, borderBottomWidth: 1 },
 });

@@ -2,17 +2,14 @@
 import { normalizeSearchText } from '../arabic';
 import type { City } from './city';
 
-export const MAX_CITY_RESULTS = 10;
+export const MAX_CITY_RESULTS = 8;
 
-/** The factors applied to the population, for a match in a display name and in an alias. */
-interface MatchWeights {
-  name: number;
-  alias: number;
+/** A substring of the search keys, and the factors applied to the population when it is in a name or in an alias. */
+interface MatchKind {
+  pattern: string;
+  nameWeight: number;
+  aliasWeight: number;
 }
-
-const EXACT_WEIGHTS: MatchWeights = { name: 100, alias: 1 };
-const PREFIX_WEIGHTS: MatchWeights = { name: 1, alias: 0.02 };
-const WORD_PREFIX_WEIGHTS: MatchWeights = { name: 0.1, alias: 0.001 };
 
 // Search keys have the form "| name | name |#| alias | alias |", so that each kind of match is one substring test.
 const ALIAS_SEPARATOR = '#';
@@ -35,7 +32,7 @@ export function buildSearchKeys(names: string[], aliases: string[]): string {
 export function searchCities(cities: City[], query: string): City[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   // A query of several words is ranked once for each split into name and region, so narrow the list first.
-  const firstWordPattern = ` ${words[0]} `;
+  const firstWordPattern = `${words[0]} `;
   const candidates = words.length > 1 ? cities.filter((city) => city.searchKeys.includes(firstWordPattern)) : cities;
 
   for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount -= 1) {
@@ -50,8 +47,8 @@ export function searchCities(cities: City[], query: string): City[] {
 
 function rankCities(candidates: City[], name: string, regionWords: string[]): City[] {
   const isInRegion = createRegionMatcher(regionWords);
-  // No city is searched for by a one-letter name, so the scan for one letter can end after the largest cities.
-  const maxWeight = name.length === 1 ? PREFIX_WEIGHTS.name : EXACT_WEIGHTS.name;
+  const matchKinds = getMatchKinds(name);
+  const maxWeight = Math.max(...matchKinds.map((kind) => kind.nameWeight));
   const topResults: { city: City; score: number }[] = [];
   let minScore = 0;
 
@@ -59,7 +56,7 @@ function rankCities(candidates: City[], name: string, regionWords: string[]): Ci
     if (maxWeight * city.population <= minScore) {
       break;
     }
-    const score = city.searchKeys.includes(name) ? getMatchWeight(city.searchKeys, name) * city.population : 0;
+    const score = city.searchKeys.includes(name) ? getMatchWeight(city.searchKeys, matchKinds) * city.population : 0;
     if (score > minScore && isInRegion(city)) {
       topResults.push({ city, score });
       topResults.sort((first, second) => second.score - first.score);
@@ -70,20 +67,29 @@ function rankCities(candidates: City[], name: string, regionWords: string[]): Ci
   return topResults.map(({ city }) => city);
 }
 
-/** Returns the weight of the best kind of match for `name` in `searchKeys`, or 0 if there is none. */
-function getMatchWeight(searchKeys: string, name: string): number {
-  const getWeight = (pattern: string, weights: MatchWeights) => {
+/** Returns the kinds of match from weakest to strongest: start of a word, start of a name, whole name. */
+function getMatchKinds(name: string): MatchKind[] {
+  const prefixKinds = [
+    { pattern: ` ${name}`, nameWeight: 0.1, aliasWeight: 0.001 },
+    { pattern: `| ${name}`, nameWeight: 1, aliasWeight: 0.02 },
+  ];
+  const exactKind = { pattern: `| ${name} |`, nameWeight: 100, aliasWeight: 1 };
+  // One letter is never a whole name, which lets its scan end after the largest cities.
+  return name.length === 1 ? prefixKinds : [...prefixKinds, exactKind];
+}
+
+/** Returns the highest weight among the matches in `searchKeys`, or 0 if there is none. */
+function getMatchWeight(searchKeys: string, matchKinds: MatchKind[]): number {
+  let weight = 0;
+  for (const { pattern, nameWeight, aliasWeight } of matchKinds) {
     const offset = searchKeys.indexOf(pattern);
+    // Each pattern contains the previous one, so the rest cannot match either.
     if (offset < 0) {
-      return 0;
+      break;
     }
-    return offset < searchKeys.indexOf(ALIAS_SEPARATOR) ? weights.name : weights.alias;
-  };
-  const wordWeight = getWeight(` ${name}`, WORD_PREFIX_WEIGHTS);
-  if (wordWeight === 0) {
-    return 0;
+    weight = Math.max(weight, offset < searchKeys.indexOf(ALIAS_SEPARATOR) ? nameWeight : aliasWeight);
   }
-  return Math.max(wordWeight, getWeight(`| ${name}`, PREFIX_WEIGHTS), getWeight(`| ${name} |`, EXACT_WEIGHTS));
+  return weight;
 }
 
 const COUNTRY_ALIASES: Record<string, string> = {
