@@ -45,7 +45,7 @@ export const memorization: ArabicStrings<typeof english> = {
   },
   failed: {
     title: 'لم تُصحَّح بعد',
-    timeout: 'لم يُجب الخادم خلال ٣٠ ثانية.',
+    timeout: 'لم يُجب الخادم خلال ٣٠ ثانية. إن تكرر ذلك فسمِّع آيات أقل.',
     kept: 'يبقى تسجيلك محفوظًا ما دمت في هذه الشاشة.',
     discard: 'حذف التسجيل',
   },

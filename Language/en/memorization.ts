@@ -38,7 +38,7 @@ export const memorization = {
   },
   failed: {
     title: 'Not checked yet',
-    timeout: 'The server did not answer within 30 seconds.',
+    timeout: 'The server did not answer within 30 seconds. If this happens again, recite fewer verses.',
     kept: 'Your recording is kept until you leave this screen.',
     discard: 'Discard',
   },
