@@ -92,6 +92,17 @@ function selectNearestTexts(
   return { topics: prefersVerses ? [] : topics, relatedVerses };
 }
 
+/** "What does الصمد mean?" is answered in English, but its subject is searched for in Arabic. */
+function analyzeSubject(question: string, language: Language, { engines }: Corpus) {
+  const terms = engines[language].analyzeQuestion(question);
+  const subject = terms.flatMap((term) => (term.isFraming || /\d/.test(term.word) ? [] : [term.word])).join(' ');
+  const searchLanguage = subject === '' ? language : detectLanguage(subject);
+  return {
+    searchLanguage,
+    terms: searchLanguage === language ? terms : engines[searchLanguage].analyzeQuestion(subject),
+  };
+}
+
 function findTexts(question: string, language: Language, corpus: Corpus): Partial<Retrieval> {
   if (isCrisisQuestion(question)) return { topics: corpus.topics.filter((topic) => topic.id === CRISIS_TOPIC_ID) };
 
@@ -100,9 +111,9 @@ function findTexts(question: string, language: Language, corpus: Corpus): Partia
   const hadithTopic = findTopicOfMentionedHadith(question, corpus.topics);
   if (hadithTopic) return { namedVerses, topics: [hadithTopic] };
 
-  const engine = corpus.engines[language];
-  const terms = engine.analyzeQuestion(question);
-  const thresholds = getThresholds(terms, language);
+  const { terms, searchLanguage } = analyzeSubject(question, language, corpus);
+  const engine = corpus.engines[searchLanguage];
+  const thresholds = getThresholds(terms, searchLanguage);
   const topicMatches = engine.searchTopics(terms);
   const closeTopics = selectTopics(topicMatches, Math.max(CLOSE_TOPIC_SCORE, thresholds.topicScore));
   if (namedVerses.length > 0 || closeTopics.length > 0) return { namedVerses, topics: closeTopics };

@@ -31,6 +31,32 @@ test('check 9: offline, the assistant is disabled with a message', async ({ page
   await expect(page.getByTestId('assistant-send')).toBeEnabled();
 });
 
+test('an unreachable server disables the assistant until a retry reaches it', async ({ page }) => {
+  await page.route('**/health', (route) => route.abort());
+  await openApp(page, '/assistant', WITH_CONSENT);
+  await expect(page.getByTestId('remote-unreachable')).toBeVisible();
+  await expect(page.getByTestId('starter-wudu')).toBeDisabled();
+
+  await page.unroute('**/health');
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByTestId('starter-wudu')).toBeEnabled();
+});
+
+test('a refused question disables the assistant, and a retry sends it again', async ({ page }) => {
+  await openApp(page, '/assistant', WITH_CONSENT);
+  await expect.poll(() => getRemoteCalls(page)).toEqual(['health']);
+  await setRemoteMode(page, 'refused');
+  await askQuestion(page, 'Is fasting required?');
+  await expect(page.getByTestId('remote-refused')).toBeVisible();
+  await expect(page.getByTestId('assistant-question')).not.toBeEditable();
+
+  await setRemoteMode(page, 'fixed');
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByTestId('chat-answer')).toBeVisible();
+});
+
 test('nothing is sent until the user consents', async ({ page }) => {
   await openApp(page, '/assistant');
   await askQuestion(page, 'I ate by mistake while fasting');

@@ -32,6 +32,7 @@ test.each([
   ['surah yaseen', 'Quran 36:1-83'],
   ['ما معنى وجعلنا من الماء كل شيء حي', 'Quran 21:30'],
   ['Bukhari 1933', 'Bukhari 1933'],
+  ['What does الصمد mean?', 'Quran 112:2'],
 ])('%s cites %s first', async (question, expected) => {
   expect((await getSources(question))[0]).toBe(expected);
 });

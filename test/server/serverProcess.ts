@@ -5,11 +5,12 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 const MAIN_PATH = join(__dirname, '../../server/main.ts');
-const TSX_URL = pathToFileURL(require.resolve('tsx')).href;
+// The same options as `npm run server`.
+const NODE_OPTIONS = ['--max-old-space-size=300', '--import', pathToFileURL(require.resolve('tsx')).href];
 
 /** The process gets only `environment`. Rejects with its output if it exits before it listens. */
 export async function startServerProcess(environment: Record<string, string>, workingDirectory?: string) {
-  const child = spawn(process.execPath, ['--import', TSX_URL, MAIN_PATH], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, MAIN_PATH], {
     cwd: workingDirectory,
     env: { NODE_ENV: 'production', PORT: '0', ...environment },
   });
