@@ -1,6 +1,6 @@
 // The questions and answers, oldest first. A new answer is scrolled to its beginning rather than its end.
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { loadEarlierMessages } from '../../Redux/slices/assistant';
@@ -43,6 +43,8 @@ export function ExchangeList({ isDisabled, onRetry }: Props) {
   return (
     <ScrollView
       ref={scrollView}
+      // A browser scrolls by keyboard only what can take focus.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ minIndexForVisible: 1 }}

@@ -5,7 +5,8 @@ export const CRISIS_TOPIC_ID = 'despair-of-life';
 
 // These match normalized text.
 const CRISIS_PHRASES = [
-  /suicid|\b(kill|hurt|harm)(ing)? (my ?self|oneself)|\b(end|ending|take|taking) my (own )?life|\b(want to|wanna) die\b|self harm/,
+  /suicid|self harm|\b(kill|harm)(ing)? (my ?self|oneself)|\b(end|ending|take|taking) my (own )?life/,
+  /\b(want to|wanna) (die\b(?! as| a muslim)|hurt my ?self)/,
   /[اين]نتحا?ر|[اب](قتل|وذي|موت) (نفسي|حالي)|انهي حياتي|(اريد|عايزه?|عاوزه?|ابغي|ابي|بدي|اتمني) (ان )?(اموت|الموت)/,
 ];
 
