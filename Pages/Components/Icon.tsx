@@ -1,13 +1,17 @@
 // A decorative icon from the app's one icon font.
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { StyleSheet } from 'react-native';
+import glyphMap from '../../Content/Icons/generated/glyphMap.json';
+import type { IconName } from '../../Content/Icons/iconNames';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useColors } from '../../Theme/ThemeProvider';
 import type { TextTone } from './AppText';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type { IconName };
 
-export const ICON_FONT_SOURCES = MaterialCommunityIcons.font;
+const Glyph = createIconSet(glyphMap, 'icons', require('../../Content/Icons/generated/icons.ttf'));
+
+export const ICON_FONT_SOURCES = Glyph.font;
 
 interface Props {
   name: IconName;
@@ -23,7 +27,7 @@ export function Icon({ name, size = 24, tone = 'text', color, isDirectional }: P
   const colors = useColors();
   const { isRtl } = useLocale();
   return (
-    <MaterialCommunityIcons
+    <Glyph
       aria-hidden
       name={name}
       size={size}
