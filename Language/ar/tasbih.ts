@@ -9,7 +9,7 @@ export const tasbih: ArabicStrings<typeof english> = {
   goalReached: 'بلغت الهدف',
   tapHint: 'المس أي موضع هنا للعدّ',
   nextRoundHint: 'حُفظت في السجل. المس لتبدأ دورة جديدة.',
-  roundTotal: 'الدورة {{round}}، والمجموع {{total}}',
+  round: 'الدورة {{round}}',
   afterPrayer: {
     title: 'التسبيح بعد الصلاة',
     description: 'التسبيح والتحميد والتكبير ٣٣ مرة لكلٍّ منها، وتمام المائة بالتهليل\nصحيح مسلم ٥٩٧',

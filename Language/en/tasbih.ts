@@ -6,7 +6,7 @@ export const tasbih = {
   goalReached: 'Goal reached',
   tapHint: 'Tap anywhere here to count',
   nextRoundHint: 'Saved. Tap to begin another round.',
-  roundTotal: 'Round {{round}} · {{total}} in all',
+  round: 'Round {{round}}',
   afterPrayer: {
     title: 'After the prayer',
     description: 'Tasbih, tahmid and takbir 33 times each, then the tahlil once\nSahih Muslim 597',

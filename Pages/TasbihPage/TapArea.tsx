@@ -23,19 +23,23 @@ export function TapArea({ steps }: Props) {
   const [ringSize, setRingSize] = useState(MAX_RING_SIZE);
   const tapCount = useAppSelector((state) => state.tasbih.counter.tapCount);
   const { round, phrase, count, isRoundComplete } = getPosition(steps, tapCount);
-  const goalText = isRoundComplete ? t('tasbih.goalReached') : t('tasbih.ofGoal', { goal: phrase.goal });
-  const liveRegionProps = useLiveRegion(`${formatNumber(count)} ${goalText}`);
+  // One phrase counts on through its rounds, as a hand counter does. Each step of the after-prayer round starts at 1.
+  const isSinglePhrase = steps.length === 1;
+  const displayedCount = isSinglePhrase ? tapCount : count;
+  const displayedGoal = isSinglePhrase ? round * phrase.goal : phrase.goal;
+  const goalText = isRoundComplete ? t('tasbih.goalReached') : t('tasbih.ofGoal', { goal: displayedGoal });
+  const liveRegionProps = useLiveRegion(`${formatNumber(displayedCount)} ${goalText}`);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setRingSize(Math.min(MAX_RING_SIZE, layout.width, layout.height));
   }
 
   function getStatusText(): string {
-    if (round > 1) return t('tasbih.roundTotal', { round, total: tapCount });
+    if (round > 1) return t('tasbih.round', { round });
     return t(isRoundComplete ? 'tasbih.nextRoundHint' : 'tasbih.tapHint');
   }
 
-  const countSize = ringSize * (count < 1000 ? 0.25 : 0.19);
+  const countSize = ringSize * (displayedCount < 1000 ? 0.25 : 0.19);
   // Removes the spare line height of the large digits, which is greater in Amiri.
   const countMargin = -countSize * (isRtl ? 0.3 : 0.12);
 
@@ -61,7 +65,7 @@ export function TapArea({ steps }: Props) {
                 allowFontScaling={false}
                 style={{ marginVertical: countMargin }}
               >
-                {formatNumber(count)}
+                {formatNumber(displayedCount)}
               </AppText>
               <AppText align="center" isBold={isRoundComplete} tone={isRoundComplete ? 'accent' : 'mutedText'}>
                 {goalText}

@@ -25,12 +25,17 @@ test('check 10: the 33rd tap shows the goal as reached and saves the session', a
 });
 
 test('57 taps are still there after the app is reopened', async ({ page }) => {
-  await submitGoal(page, '١٠٠');
   await tapCounter(page, 57);
 
   await reopenApp(page, '/tasbih');
 
   await expect(page.getByTestId('tasbih-count')).toHaveText('57');
+});
+
+test('a goal can be typed in Arabic-Indic digits', async ({ page }) => {
+  await submitGoal(page, '١٠٠');
+
+  await expect(page.getByTestId('tasbih-goal')).toContainText('Goal 100');
 });
 
 test('a goal out of range gets a message that names the range', async ({ page }) => {
