@@ -18,8 +18,7 @@ import { useAsync } from '../Hooks/useAsync';
 
 const FIRST_VERSE: VerseReference = { surah: 1, verse: 1 };
 
-async function loadPreviewTexts(surah: number | undefined): Promise<string[]> {
-  if (surah === undefined) return [];
+async function loadPreviewTexts(surah: number): Promise<string[]> {
   const { loadVerses, formatVerseMarker } = await import('../../Content/Quran/verses');
   return (await loadVerses(surah)).map(({ text, number }) => text + formatVerseMarker(number));
 }
@@ -32,9 +31,8 @@ export function ContinueQuranCard() {
   const { mode, surfaces } = useTheme();
   const savedPosition = useAppSelector(selectReadingPosition);
   const isPlaying = useAppSelector(selectIsRecitationPlaying);
-  const savedSurah = savedPosition?.surah;
-  const previewTexts = useAsync(useCallback(() => loadPreviewTexts(savedSurah), [savedSurah]));
   const position = savedPosition ?? FIRST_VERSE;
+  const previewTexts = useAsync(useCallback(() => loadPreviewTexts(position.surah), [position.surah]));
   const previewText = previewTexts.data?.[position.verse - 1];
   const verseLabel = formatVerseLabel(position, locale);
   const isDay = mode === 'day';
@@ -62,7 +60,8 @@ export function ContinueQuranCard() {
             </AppText>
             <AppText variant="heading">{verseLabel}</AppText>
           </View>
-          {previewText !== undefined && <VerseText size={21}>{createPreview(previewText)}</VerseText>}
+          {/* A no-break space holds the line's height while the verse loads. */}
+          <VerseText size={21}>{previewText ? createPreview(previewText) : '\u00A0'}</VerseText>
         </Touchable>
       </SurfaceContext>
       <IconButton

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
   scrollContent: { flexGrow: 1 },
   sheet: { flexGrow: 1, borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS },
-  cards: { padding: SCREEN_PADDING, gap: 16 },
+  cards: { flexGrow: 1, justifyContent: 'space-between', padding: SCREEN_PADDING, gap: 16 },
 });
