@@ -9,6 +9,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // Escaped, an Arabic letter takes six bytes; as UTF-8 it takes two.
+  config.transformer.minifierConfig.output.ascii_only = false;
   return config;
 }
 
