@@ -9,7 +9,13 @@ import { RemoteBadge } from './RemoteBadge';
 import { addSampleHistory } from './sampleHistory';
 import { devServices } from './services';
 
-Object.assign(globalThis, { zulfaDev: { ...devServices, getApp: () => startApp(devServices), addSampleHistory } });
+const devGlobals = { ...devServices, getApp: () => startApp(devServices), addSampleHistory };
+
+declare global {
+  var zulfaDev: typeof devGlobals;
+}
+
+globalThis.zulfaDev = devGlobals;
 
 function DevApp() {
   return (

@@ -58,7 +58,7 @@ export const more = {
     tagline: 'Zulfa means nearness.',
     version: 'Version {{version}}',
     review:
-      'The English of the adhkar and the Names, their transliterations, virtue lines and explanations, and the assistant’s summaries are model-written and not yet reviewed by a scholar.',
+      'The English and transliteration of the adhkar and the Names are model-written and not yet reviewed by a scholar. So are, in both languages, the virtue lines, the Names’ meanings and explanations, and the assistant’s summaries.',
     credits: 'Sources and credits',
   },
 };

@@ -25,7 +25,7 @@ export function AboutPage() {
             {t('more.about.version', { version: formatDigits(Constants.expoConfig?.version ?? '') })}
           </AppText>
         </View>
-        <Notice message={t('more.about.review')} />
+        <Notice testID="about-notice" message={t('more.about.review')} />
         <AppText role="heading" variant="title">
           {t('more.about.credits')}
         </AppText>

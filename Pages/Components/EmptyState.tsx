@@ -15,7 +15,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action, testID, children }: Props) {
+export function EmptyState({ icon, title, message, action, testID = 'empty-state', children }: Props) {
   return (
     <View testID={testID} style={styles.area}>
       <StarBadge icon={icon} size={88} tone="accent" />

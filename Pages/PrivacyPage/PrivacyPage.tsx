@@ -21,7 +21,7 @@ export function PrivacyPage() {
     <SheetScreen title={t('more.rows.Privacy.title')}>
       <ScrollContent>
         {SECTIONS.map(({ key, icon }) => (
-          <Card key={key}>
+          <Card key={key} testID={`privacy-${key}`}>
             <View style={styles.heading}>
               <StarBadge icon={icon} />
               <AppText role="heading" variant="heading" style={styles.title}>
