@@ -10,6 +10,8 @@ import type { AppThunk, RootState, StoreContext } from '../types';
 import { getAlertContent, getChannelNames } from './alertContent';
 
 const lastRebuilds = new WeakMap<StoreContext, Promise<void>>();
+/** The rebuilds that have not read the state yet. */
+const waitingRebuilds = new WeakSet<Promise<void>>();
 
 function selectPlanInput(state: RootState, now: number): AlertPlanInput {
   return {
@@ -76,11 +78,18 @@ function applyPlan(): AppThunk<Promise<AlertScheduleStatus>> {
   };
 }
 
-/** Runs after every earlier rebuild, with the state of that moment. Never rejects: the result is `scheduleStatus`. */
+/**
+ * Runs after every earlier rebuild, with the state of that moment, so requests share a rebuild that is still waiting.
+ * Never rejects: the result is `scheduleStatus`.
+ */
 export function rebuildAlerts({ shouldCancelAll = false } = {}): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
-    async function runRebuild(previousRebuild: Promise<void> | undefined) {
+    const previousRebuild = lastRebuilds.get(context);
+    if (previousRebuild && waitingRebuilds.has(previousRebuild) && !shouldCancelAll) return previousRebuild;
+
+    async function runRebuild(): Promise<void> {
       await previousRebuild;
+      waitingRebuilds.delete(rebuild);
       try {
         if (shouldCancelAll) await context.services.scheduler.cancelAll();
         dispatch(scheduleStatusChanged(await dispatch(applyPlan())));
@@ -89,7 +98,8 @@ export function rebuildAlerts({ shouldCancelAll = false } = {}): AppThunk<Promis
       }
     }
 
-    const rebuild = runRebuild(lastRebuilds.get(context));
+    const rebuild = runRebuild();
+    waitingRebuilds.add(rebuild);
     lastRebuilds.set(context, rebuild);
     return rebuild;
   };

@@ -80,6 +80,14 @@ describe('a rebuild', () => {
     expect(schedule.mock.calls.map(([id]) => id)).toEqual(Array(7).fill(expect.stringContaining('prayer-asr')));
   });
 
+  test('is shared by changes that arrive before it starts', async () => {
+    const app = await startCairoApp();
+    const readPending = jest.spyOn(app.services.scheduler, 'pending');
+    app.store.dispatch(locationChosen(LONDON));
+    await dispatchAndFlush(app, SILENCE_ASR);
+    expect(readPending).toHaveBeenCalledTimes(1);
+  });
+
   test('that overlaps others ends with the plan of the latest state', async () => {
     const app = await startCairoApp();
     const { scheduler } = app.services;
