@@ -16,7 +16,7 @@ interface DhikrProgress {
   remaining: number;
 }
 
-const PROGRESS_RETENTION_DAYS = 30;
+const RETAINED_PROGRESS_DATE_COUNT = 30;
 
 /** Both dates are inclusive. */
 export async function loadCompletions(sql: Sql, firstDate: IsoDate, lastDate: IsoDate): Promise<DayCompletion[]> {
@@ -27,12 +27,17 @@ export async function loadCompletions(sql: Sql, firstDate: IsoDate, lastDate: Is
   return rows.filter(({ collection }) => isCollection(collection));
 }
 
-/** Returns the runs that `calculateStreak` needs: the longest, and those that end yesterday or later. */
+/**
+ * Returns the runs that `calculateStreak` needs: the longest, and those that end yesterday or later.
+ * julianday() is null for a malformed date, which skips its run.
+ */
 export function loadStreakRuns(sql: Sql, today: IsoDate): Promise<StreakRun[]> {
   return sql.getRows<StreakRun>(
-    `SELECT first_date AS firstDate, last_date AS lastDate FROM streak_run WHERE last_date >= ?
+    `SELECT first_date AS firstDate, last_date AS lastDate FROM streak_run
+     WHERE last_date >= ? AND julianday(first_date) <= julianday(last_date)
      UNION ALL
-     SELECT * FROM (SELECT * FROM streak_run ORDER BY julianday(last_date) - julianday(first_date) DESC LIMIT 1)`,
+     SELECT * FROM (SELECT * FROM streak_run ORDER BY julianday(last_date) - julianday(first_date) DESC LIMIT 1)
+     WHERE julianday(first_date) <= julianday(last_date)`,
     [addDays(today, -1)],
   );
 }
@@ -42,7 +47,8 @@ export async function loadAdhkarState(sql: Sql, today: IsoDate) {
   const yesterday = addDays(today, -1);
   const tomorrow = addDays(today, 1);
   const progressRows = await sql.getRows<DhikrProgress>(
-    'SELECT date, item_id AS itemId, remaining FROM dhikr_progress WHERE date BETWEEN ? AND ?',
+    `SELECT date, item_id AS itemId, remaining FROM dhikr_progress
+     WHERE date BETWEEN ? AND ? AND typeof(remaining) = 'integer'`,
     [yesterday, tomorrow],
   );
   const completions = await loadCompletions(sql, yesterday, tomorrow);
@@ -74,6 +80,11 @@ export function saveCompletion(sql: Sql, { date, collection }: DayCompletion, co
   );
 }
 
+/** Counts dates that have progress, not calendar days, so that a clock set far ahead does not delete the real day. */
 export function deleteOldProgress(sql: Sql, today: IsoDate): Promise<void> {
-  return sql.runStatement('DELETE FROM dhikr_progress WHERE date < ?', [addDays(today, -PROGRESS_RETENTION_DAYS)]);
+  return sql.runStatement(
+    `DELETE FROM dhikr_progress
+     WHERE date <= (SELECT DISTINCT date FROM dhikr_progress WHERE date <= ? ORDER BY date DESC LIMIT 1 OFFSET ?)`,
+    [today, RETAINED_PROGRESS_DATE_COUNT],
+  );
 }

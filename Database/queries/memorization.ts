@@ -1,4 +1,5 @@
 // Reads and writes memorization attempts.
+import { isValidVerseReference } from '../../Content/Quran/surahs';
 import type { MemorizationAttempt } from '../../Rules/memorization/history';
 import type { VerseRange } from '../../Rules/memorization/range';
 import { computeDisplayScore } from '../../Rules/memorization/score';
@@ -15,6 +16,10 @@ export interface RangeSummary extends VerseRange {
 const RANGE_COLUMNS = 'surah, from_verse AS fromVerse, to_verse AS toVerse';
 const RECENT_SCORE_COUNT = 5;
 
+function isValidRange({ surah, fromVerse, toVerse }: VerseRange): boolean {
+  return [fromVerse, toVerse].every((verse) => isValidVerseReference({ surah, verse }));
+}
+
 export function saveAttempt(sql: Sql, attempt: MemorizationAttempt): Promise<void> {
   const { id, surah, fromVerse, toVerse, score, diff, createdAt } = attempt;
   return sql.runStatement(
@@ -24,14 +29,14 @@ export function saveAttempt(sql: Sql, attempt: MemorizationAttempt): Promise<voi
   );
 }
 
-/** Newest first. */
+/** Newest first. Skips an attempt whose `diff` is not a JSON array, or whose range refers to no verse. */
 export async function loadRecentAttempts(sql: Sql, limit: number): Promise<MemorizationAttempt[]> {
   const rows = await sql.getRows<Omit<MemorizationAttempt, 'diff'> & { diff: string }>(
     `SELECT id, ${RANGE_COLUMNS}, score, diff, created_at AS createdAt
-     FROM memorization_attempt ORDER BY created_at DESC LIMIT ?`,
+     FROM memorization_attempt WHERE json_valid(diff) AND diff LIKE '[%' ORDER BY created_at DESC LIMIT ?`,
     [limit],
   );
-  return rows.map((row) => ({ ...row, diff: JSON.parse(row.diff) }));
+  return rows.filter(isValidRange).map((row) => ({ ...row, diff: JSON.parse(row.diff) }));
 }
 
 /** The most recently attempted range first. */
@@ -52,5 +57,5 @@ export async function loadRangeSummaries(sql: Sql, limit: number): Promise<Range
      ORDER BY lastAttemptAt DESC`,
     [RECENT_SCORE_COUNT, limit],
   );
-  return rows.map((row) => ({ ...row, recentScores: row.recentScores.split(',').map(Number) }));
+  return rows.filter(isValidRange).map((row) => ({ ...row, recentScores: row.recentScores.split(',').map(Number) }));
 }

@@ -1,4 +1,5 @@
 // Reads and writes the location and the prayer settings.
+import { getZonedTime } from '../../Rules/dates';
 import {
   ADJUSTMENT_MINUTES_RANGE,
   AMBIGUOUS_SETTINGS,
@@ -38,11 +39,20 @@ export async function loadPrayerState(sql: Sql) {
   const [settingsRow] = await sql.getRows<SettingsRow>('SELECT * FROM prayer_settings');
   const dismissedNames = String(settingsRow?.dismissed_invitations ?? '').split(',');
   return {
-    location: locationRow ? parseLocation(locationRow) : null,
+    location: locationRow && isKnownTimeZone(locationRow.time_zone) ? parseLocation(locationRow) : null,
     acknowledgedTimeZone: locationRow?.acknowledged_time_zone ?? null,
     settings: settingsRow ? parseSettings(settingsRow) : DEFAULT_PRAYER_SETTINGS,
     dismissedInvitations: AMBIGUOUS_SETTINGS.filter((setting) => dismissedNames.includes(setting)),
   };
+}
+
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getZonedTime(0, timeZone);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function parseLocation(row: LocationRow): Location {

@@ -3,6 +3,7 @@ import type { IsoDate } from '../../Rules/dates';
 import { EMPTY_COUNTER, type Counter, type TasbihSession } from '../../Rules/tasbih/counter';
 import { DEFAULT_PHRASE_ID, type TasbihPhrase } from '../../Rules/tasbih/phrases';
 import type { Sql } from '../../Services/Sql';
+import { parseNumberInRange } from '../storedValues';
 
 interface CounterRow {
   selectedId: string;
@@ -10,18 +11,19 @@ interface CounterRow {
   lastSessionId: string | null;
 }
 
-type SessionDayRow = Omit<TasbihSession, 'countsByDate'> & { date: IsoDate; dailyCount: number };
+type SessionDayRow = Omit<TasbihSession, 'count' | 'countsByDate'> & { date: IsoDate; dailyCount: number };
 
 async function loadSession(sql: Sql, sessionId: string): Promise<TasbihSession | null> {
   const rows = await sql.getRows<SessionDayRow>(
-    `SELECT session.id, phrase_id AS phraseId, phrase_text AS phraseText, session.count, goal,
+    `SELECT session.id, phrase_id AS phraseId, phrase_text AS phraseText, goal,
        started_at AS startedAt, ended_at AS endedAt, date, daily.count AS dailyCount
      FROM tasbih_session AS session JOIN tasbih_daily_count AS daily ON session_id = session.id
-     WHERE session.id = ? ORDER BY daily.id`,
+     WHERE session.id = ? AND typeof(daily.count) = 'integer' ORDER BY daily.id`,
     [sessionId],
   );
   if (!rows[0]) return null;
-  const { id, phraseId, phraseText, count, goal, startedAt, endedAt } = rows[0];
+  const { id, phraseId, phraseText, goal, startedAt, endedAt } = rows[0];
+  const count = rows.reduce((sum, row) => sum + row.dailyCount, 0);
   const countsByDate = Object.fromEntries(rows.map((row) => [row.date, row.dailyCount]));
   return { id, phraseId, phraseText, count, goal, startedAt, endedAt, countsByDate };
 }
@@ -36,8 +38,9 @@ export async function loadTasbihState(sql: Sql) {
   );
   if (!counterRow) return { storedPhrases, selectedId: DEFAULT_PHRASE_ID, counter: EMPTY_COUNTER };
 
-  const { selectedId, tapCount, lastSessionId } = counterRow;
+  const { selectedId, lastSessionId } = counterRow;
   const lastSession = lastSessionId ? await loadSession(sql, lastSessionId) : null;
+  const tapCount = parseNumberInRange(counterRow.tapCount, 0, Infinity, lastSession?.count ?? 0);
   return { storedPhrases, selectedId, counter: { tapCount, sessions: lastSession ? [lastSession] : [] } };
 }
 

@@ -33,12 +33,12 @@ async function loadTotalsByDate(sql: Sql, firstDate: IsoDate, lastDate: IsoDate)
   return new Map(rows.map(({ date, total }) => [date, total]));
 }
 
-/** Returns the entries that follow `cursor`, the last entry of the previous page, newest first. */
+/** Returns the entries that follow `cursor`, the last entry of the previous page, newest first. Skips malformed dates. */
 export async function loadHistoryPage(sql: Sql, cursor = FIRST_PAGE_CURSOR): Promise<HistoryEntry[]> {
   const rows = await sql.getRows<Omit<HistoryEntry, 'dayTotal'>>(
     `SELECT daily.id, date, daily.count AS dailyCount, phrase_text AS phraseText, session.count, goal, ended_at AS endedAt
      FROM tasbih_daily_count AS daily JOIN tasbih_session AS session ON session.id = session_id
-     WHERE (date, daily.id) < (?, ?) ORDER BY date DESC, daily.id DESC LIMIT ?`,
+     WHERE (date, daily.id) < (?, ?) AND date = date(date) ORDER BY date DESC, daily.id DESC LIMIT ?`,
     [cursor.date, cursor.id, HISTORY_PAGE_SIZE],
   );
   const newestRow = rows[0];

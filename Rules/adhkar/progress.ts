@@ -15,8 +15,9 @@ export interface DayProgress {
 
 export const EMPTY_DAY_PROGRESS: DayProgress = { remainingById: {}, completedCollections: [] };
 
+/** A stored count can exceed `card.repeat` after an update lowers the card's repeat count. */
 export function getRemainingCount(card: CountedCard, progress: DayProgress): number {
-  return progress.remainingById[card.id] ?? card.repeat;
+  return Math.min(progress.remainingById[card.id] ?? card.repeat, card.repeat);
 }
 
 export function countFinishedCards(cards: CountedCard[], progress: DayProgress): number {

@@ -12,7 +12,7 @@ export interface TasbihSession {
   startedAt: number;
   /** Null while the session is being counted. */
   endedAt: number | null;
-  /** `count` split by the date of each tap. */
+  /** `count` split by the date of each tap. A tap moves its date to the last key, which undo decrements. */
   countsByDate: Record<IsoDate, number>;
 }
 
@@ -80,8 +80,8 @@ function createSession({ id, text, goal }: TasbihPhrase, { newSessionId, timesta
 }
 
 function addToSession(session: TasbihSession, date: IsoDate, increment: number): TasbihSession {
-  const countsByDate = { ...session.countsByDate, [date]: (session.countsByDate[date] ?? 0) + increment };
-  if (countsByDate[date] === 0) delete countsByDate[date];
+  const { [date]: previousCount = 0, ...countsByDate } = session.countsByDate;
+  if (previousCount + increment > 0) countsByDate[date] = previousCount + increment;
   return { ...session, count: session.count + increment, countsByDate, endedAt: null };
 }
 
