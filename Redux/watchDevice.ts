@@ -6,6 +6,7 @@ import type { Unsubscribe } from '../Services/types';
 import {
   appBackgrounded,
   appForegrounded,
+  clockSetBack,
   connectionChanged,
   dayChanged,
   systemLocaleRead,
@@ -33,6 +34,18 @@ export function refreshDeviceState(): AppThunk {
   };
 }
 
+function watchClock(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { services: { clock } }) => {
+    let previousTime = clock.getTime();
+    return watchClockTicks(clock, MINUTE_MS, () => {
+      dispatch(refreshDeviceState());
+      const time = clock.getTime();
+      if (time < previousTime) dispatch(clockSetBack());
+      previousTime = time;
+    });
+  };
+}
+
 export function watchDevice(): AppThunk<Unsubscribe> {
   return (dispatch, getState, { services }) => {
     let stopClockTicks: Unsubscribe | undefined;
@@ -41,7 +54,7 @@ export function watchDevice(): AppThunk<Unsubscribe> {
       stopClockTicks?.();
       if (isForeground) {
         dispatch(refreshDeviceState());
-        stopClockTicks = watchClockTicks(services.clock, MINUTE_MS, () => dispatch(refreshDeviceState()));
+        stopClockTicks = dispatch(watchClock());
       }
       if (isForeground !== getState().device.isForeground) {
         dispatch(isForeground ? appForegrounded() : appBackgrounded());

@@ -10,7 +10,7 @@ import {
   prayerAlertChanged,
   reminderChanged,
 } from '../slices/alerts';
-import { appForegrounded } from '../slices/device';
+import { appForegrounded, clockSetBack } from '../slices/device';
 import { selectLocale } from '../slices/preferences';
 import type { RootState, StartListening } from '../types';
 
@@ -25,7 +25,7 @@ const PLAN_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
   selectLocale,
 ];
 
-const isRebuildAction = isAnyOf(appForegrounded, alertPermissionAnswered, dataReset);
+const isRebuildAction = isAnyOf(appForegrounded, clockSetBack, alertPermissionAnswered, dataReset);
 
 export function addAlertsListeners(startListening: StartListening): void {
   startListening({

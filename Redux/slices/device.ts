@@ -1,5 +1,5 @@
 // What the device currently reports: date, zone, language, connection and foreground state. None of it is stored.
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { IsoDate } from '../../Rules/dates';
 import type { Language } from '../../Rules/preferences';
 
@@ -22,6 +22,8 @@ const initialState: DeviceState = {
   isOnline: true,
   isForeground: false,
 };
+
+export const clockSetBack = createAction('device/clockSetBack');
 
 export const deviceSlice = createSlice({
   name: 'device',
