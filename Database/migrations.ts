@@ -10,7 +10,7 @@ import { QURAN_SCHEMA } from './schema/quran';
 import { RECITATION_SCHEMA } from './schema/recitation';
 import { TASBIH_SCHEMA } from './schema/tasbih';
 
-const MIGRATIONS: { version: number; scripts: string[] }[] = [
+export const MIGRATIONS: { version: number; scripts: string[] }[] = [
   {
     version: 1,
     scripts: [
