@@ -9,6 +9,9 @@ import { hasSoundAsset } from './alertSoundAssets';
 /** Android fixes a channel's sound at creation. Increment the version when a sound's file name changes. */
 const CHANNEL_IDS: Record<AlertSound, string> = { adhan: 'adhan-v1', tone: 'tone-v1', silent: 'silent-v1' };
 
+/** Without a sound or a pattern, expo-notifications suppresses the channel's vibration and banner on Android. */
+const VIBRATION_PATTERN_MS = [0, 250, 250, 250];
+
 /** Stored with each request, because iOS returns neither the trigger's date nor the sound's file name. */
 type AlertData = { timestamp: number; sound: AlertSound; link: string };
 
@@ -43,6 +46,7 @@ async function scheduleAlert({ id, date, sound, content }: ScheduledAlert): Prom
       body: content.body,
       data,
       sound: getSoundFileName(playedSound) ?? false,
+      vibrate: VIBRATION_PATTERN_MS,
       priority: Notifications.AndroidNotificationPriority.HIGH,
       interruptionLevel: 'timeSensitive',
     },

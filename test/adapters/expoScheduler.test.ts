@@ -76,6 +76,10 @@ describe('schedule', () => {
       trigger: { channelId },
     });
   });
+
+  test('gives a silent alert a vibration pattern', async () => {
+    expect((await captureRequest('android', 'silent')).content.vibrate?.length).toBeGreaterThan(1);
+  });
 });
 
 test('creates a high-importance Android channel for each sound', async () => {
