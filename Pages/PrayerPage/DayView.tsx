@@ -12,6 +12,7 @@ import { PrayerPrompt } from '../Components/PrayerPrompt';
 import { ScrollContent } from '../Components/ScrollContent';
 import { usePrayerSchedule } from '../Hooks/usePrayerSchedule';
 import { AlertStatusRow } from './Alerts/AlertStatusRow';
+import { WholeAdhanOffer } from './Alerts/WholeAdhanOffer';
 import { TimeRow } from './TimeRow';
 
 interface Props {
@@ -30,6 +31,7 @@ export function DayView({ location }: Props) {
 
   return (
     <ScrollContent contentContainerStyle={styles.content}>
+      <WholeAdhanOffer />
       <PrayerPrompt location={location} />
       <View>
         {TIME_NAMES.map((name) => (
