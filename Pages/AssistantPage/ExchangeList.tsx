@@ -33,7 +33,8 @@ export function ExchangeList({ isDisabled, onRetry }: Props) {
     const contentKey = `${messages.at(-1)?.id} ${requestStatus}`;
     if (contentKey === scrolledContentKey.current) return;
     scrolledContentKey.current = contentKey;
-    scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    // Android runs a scroll command before it mounts this layout, and would clamp `y` to the previous content height.
+    requestAnimationFrame(() => scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated: false }));
   }
 
   function showEarlierMessages() {
