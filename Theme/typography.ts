@@ -1,5 +1,5 @@
 // The type scale: Amiri for titles and all Arabic, Hafs for verses, the system font for English body text.
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import type { Language } from '../Rules/preferences';
 import { FONT_FAMILY } from './fonts';
 
@@ -36,6 +36,12 @@ interface TypeOptions {
   scale?: number;
 }
 
+/** iOS shortens a line from the top only, which raises its text. Android and browsers shorten both sides equally. */
+function getAmiriOffsetStyle(fontSize: number, lineHeightRatio: number): TextStyle {
+  const missingHeight = fontSize * (ARABIC_LINE_HEIGHT - lineHeightRatio);
+  return Platform.OS === 'ios' && missingHeight > 0 ? { top: Math.round(missingHeight / 2) } : {};
+}
+
 export function getTypeStyle(variant: TextVariant, script: Language, options: TypeOptions = {}): TextStyle {
   const definition: VariantDefinition = VARIANTS[variant];
   const isBold = options.isBold ?? definition.isBold ?? false;
@@ -45,7 +51,8 @@ export function getTypeStyle(variant: TextVariant, script: Language, options: Ty
 
   if (variant === 'verse') return { ...metrics, fontFamily: FONT_FAMILY.verse };
   if (script === 'ar' || definition.isSerif) {
-    return { ...metrics, fontFamily: isBold ? FONT_FAMILY.bold : FONT_FAMILY.regular };
+    const fontFamily = isBold ? FONT_FAMILY.bold : FONT_FAMILY.regular;
+    return { ...metrics, ...getAmiriOffsetStyle(fontSize, lineHeightRatio), fontFamily };
   }
   return { ...metrics, fontWeight: isBold ? '700' : '400' };
 }

@@ -53,7 +53,14 @@ export function AppText({
     writingDirection: textScript === 'ar' ? 'rtl' : 'ltr',
   };
   return (
-    <Text maxFontSizeMultiplier={1.5} accessibilityLanguage={textScript} style={[textStyle, style]} {...textProps} />
+    <Text
+      maxFontSizeMultiplier={1.5}
+      accessibilityLanguage={textScript}
+      // The native Text ignores aria-live.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
+      style={[textStyle, style]}
+      {...textProps}
+    />
   );
 }
 

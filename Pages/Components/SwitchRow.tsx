@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, testID, ...rowProps }: Props) {
         <LeftToRightOnWeb>
           <Switch
             testID={testID}
-            aria-label={rowProps.title}
+            // The native Switch ignores aria-label.
+            accessibilityLabel={rowProps.title}
             value={value}
             onValueChange={onChange}
             hitSlop={10}
