@@ -32,6 +32,12 @@ const DUPLICATE_DISTANCE_KM = 5;
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW'];
 // Phones with a time zone database from before 2023 reject these names. Each replacement has the same rules today.
 const COMPATIBLE_TIME_ZONES: Record<string, string> = {
+  'America/Punta_Arenas': 'America/Argentina/Rio_Gallegos',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Saratov': 'Europe/Samara',
   'Europe/Kyiv': 'Europe/Kiev',
   'America/Ciudad_Juarez': 'America/Denver',
 };
