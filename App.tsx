@@ -2,15 +2,13 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createLocale } from './Language/locale';
 import { LocaleProvider } from './Language/LocaleProvider';
-import { Navigation } from './Navigation';
 import { ICON_FONT_SOURCES } from './Pages/Components/Icon';
 import { showToast, ToastHost } from './Pages/Components/Toast';
-import { DatabaseErrorPage } from './Pages/DatabaseErrorPage/DatabaseErrorPage';
 import { useAsync } from './Pages/Hooks/useAsync';
 import { AppContext, useActionListener, useAppDispatch, useAppSelector } from './Redux/hooks';
 import { writeFailed } from './Redux/persistence';
@@ -21,7 +19,16 @@ import { startApp } from './start';
 import { FONT_SOURCES } from './Theme/fonts';
 import { ThemeProvider } from './Theme/ThemeProvider';
 
-function StartedApp() {
+// Imported here, the screens' code is evaluated while the database and the fonts load on other threads.
+async function importRootScreens() {
+  const [{ Navigation }, { DatabaseErrorPage }] = await Promise.all([
+    import('./Navigation'),
+    import('./Pages/DatabaseErrorPage/DatabaseErrorPage'),
+  ]);
+  return { Navigation, DatabaseErrorPage };
+}
+
+function StartedApp({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const { theme, accent, fontScale } = useAppSelector((state) => state.preferences);
   const locale = useAppSelector(selectLocale);
@@ -32,7 +39,7 @@ function StartedApp() {
   return (
     <ThemeProvider choice={theme} accent={accent} fontScale={fontScale}>
       <LocaleProvider locale={locale}>
-        <Navigation onReady={hideSplashScreen} />
+        {children}
         <ToastHost />
       </LocaleProvider>
     </ThemeProvider>
@@ -46,7 +53,8 @@ interface Props {
 export function App({ services }: Props) {
   const app = useAsync(useCallback(() => startApp(services), [services]));
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...ICON_FONT_SOURCES });
-  const canRender = areFontsLoaded || fontError !== null;
+  const screens = useAsync(importRootScreens).data;
+  const canRender = screens !== undefined && (areFontsLoaded || fontError !== null);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -54,14 +62,16 @@ export function App({ services }: Props) {
       {canRender && app.status === 'ready' && (
         <AppContext value={app.data}>
           <Provider store={app.data.store}>
-            <StartedApp />
+            <StartedApp>
+              <screens.Navigation onReady={hideSplashScreen} />
+            </StartedApp>
           </Provider>
         </AppContext>
       )}
       {canRender && app.status === 'failed' && (
         <ThemeProvider choice="system" accent="teal" fontScale={1}>
           <LocaleProvider locale={createLocale(services.device.getLanguage(), false)}>
-            <DatabaseErrorPage
+            <screens.DatabaseErrorPage
               error={app.error}
               sqlFile={services.sqlFile}
               onRetry={app.reload}

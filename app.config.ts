@@ -30,6 +30,7 @@ const createConfig = ({ projectRoot }: ConfigContext): ExpoConfig => ({
   slug: 'zulfa',
   version: '1.0.0',
   scheme: 'zulfa',
+  experiments: { reactCompiler: true },
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

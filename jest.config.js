@@ -26,6 +26,8 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
+      // Looking up Math through the sandbox's global proxy dominates the astronomical calculations.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/adapters/'],
     },

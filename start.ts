@@ -13,8 +13,8 @@ export interface RunningApp extends StoreContext {
 const runningApps = new WeakMap<Services, Promise<RunningApp>>();
 
 async function createApp(services: Services): Promise<RunningApp> {
-  const database = await openDatabase(services.sqlFile);
-  const { today } = readDeviceSettings(services);
+  // The first zone lookup is slow, so it runs while the database opens on its own thread.
+  const [database, { today }] = await Promise.all([openDatabase(services.sqlFile), readDeviceSettings(services)]);
   const storedState = await database.runQuery((sql) => loadStoredState(sql, today));
   return { services, database, store: createAppStore({ services, database }, storedState) };
 }

@@ -1,7 +1,5 @@
 // The i18next instance, with typed keys and numbers written in the digits of each language.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/ar.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
+import './pluralRules';
 import { createInstance, type FormatterModule } from 'i18next';
 import type { Language } from '../Rules/preferences';
 import { ar } from './ar';

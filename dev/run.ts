@@ -15,7 +15,7 @@ const { result } = concurrently(
     },
     {
       name: 'server',
-      command: 'tsx server/main.ts',
+      command: 'npm run --silent server',
       env: { PORT: SERVER_PORT, ALLOWED_ORIGINS: `http://localhost:${APP_PORT},http://127.0.0.1:${APP_PORT}` },
     },
     { name: 'recitation', command: 'tsx dev/recitationHost.ts', env: { PORT: RECITATION_PORT } },

@@ -5,10 +5,6 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // expo-sqlite is WebAssembly in a browser.
   config.resolver.assetExts.push('wasm');
-  // Inline requires evaluate a module at its first use, which shortens start-up.
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
-  });
   // Escaped, an Arabic letter takes six bytes; as UTF-8 it takes two.
   config.transformer.minifierConfig.output.ascii_only = false;
   return config;

@@ -10,6 +10,7 @@ interface Props {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;

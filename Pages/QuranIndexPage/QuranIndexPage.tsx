@@ -1,5 +1,5 @@
 // The Quran tab: surahs, juz and bookmarks under one search box.
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { preloadSearchIndexes } from '../../Content/Quran/search';
 import { useLocale } from '../../Language/LocaleProvider';
@@ -23,10 +23,6 @@ export function QuranIndexPage() {
   const [tab, setTab] = useState<Tab>('surahs');
   const [query, setQuery] = useState('');
   const TabList = TAB_LISTS[tab];
-
-  useEffect(() => {
-    void preloadSearchIndexes();
-  }, []);
 
   function selectTab(selectedTab: Tab) {
     setTab(selectedTab);
@@ -53,6 +49,7 @@ export function QuranIndexPage() {
         placeholder={t('quran.search.placeholder')}
         value={query}
         onChangeText={setQuery}
+        onFocus={() => void preloadSearchIndexes()}
         style={styles.searchField}
       />
       {query.trim() === '' ? <TabList /> : <SearchResults query={query} onClear={() => setQuery('')} />}

@@ -1,6 +1,6 @@
 // The virtualized text of a surah in either view, with long-press selection and the verse action bar.
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useCallback, useDeferredValue, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ReaderView } from '../../Rules/quran/readerSettings';
@@ -28,6 +28,9 @@ interface Props {
   onOpenSurah: (surah: number) => void;
   onOpenVerseModal: (request: VerseModalRequest) => void;
 }
+
+/** How far beyond the viewport rows are rendered, in dp. */
+const DRAW_DISTANCE = 300;
 
 function getRowType(row: ReaderRow): string {
   return row.kind;
@@ -58,6 +61,8 @@ export function VerseList({
     view === 'verses' && initialVerse > 1 ? findRowIndex(rows, initialVerse) : undefined,
   );
   const { selection, selectVerse, clearSelection, handlePressIn, longPressGesture } = useVerseSelection(scroller, view);
+  // The first frame renders only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   const highlightedVerse = selection?.verse ?? destinationVerse;
   useImperativeHandle(scrollerRef, () => scroller, [scroller]);
 
@@ -132,6 +137,7 @@ export function VerseList({
             ref={listRef}
             testID="verse-list"
             data={rows}
+            drawDistance={drawDistance}
             renderItem={renderRow}
             getItemType={getRowType}
             keyExtractor={getRowKey}

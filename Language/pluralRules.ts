@@ -1,0 +1,2 @@
+// Browsers and Node have Intl.PluralRules. Phones load pluralRules.native.ts.
+export {};
