@@ -75,7 +75,7 @@ function addBookmark(sql: Sql, { index, date, timestamp }: SampleDay): Promise<v
 /** Adds the `dayCount` days before today, skipping those that an earlier call added. */
 export function addSampleHistory(dayCount: number): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { today } = getState().device;
+    const { today, timeZone } = getState().device;
     await dispatch(
       persistChange(async (sql) => {
         const attemptRows = await sql.getRows<{ id: string }>('SELECT id FROM memorization_attempt');
@@ -84,7 +84,9 @@ export function addSampleHistory(dayCount: number): AppThunk<Promise<void>> {
           const date = addDays(today, -index);
           if (addedDates.has(date)) continue;
           const day = { index, date, timestamp: Date.parse(`${date}T06:00:00`) };
-          for (const collection of COLLECTIONS) await saveCompletion(sql, { date, collection }, day.timestamp);
+          for (const collection of COLLECTIONS) {
+            await saveCompletion(sql, { date, collection, timeZone }, day.timestamp);
+          }
           await addTasbihSessions(sql, day);
           await addAttempt(sql, day);
           await addChatExchange(sql, day);

@@ -50,7 +50,7 @@ async function writeSettings(sql: Sql): Promise<void> {
 
 async function writeAdhkar(sql: Sql): Promise<void> {
   for (const date of ['2026-12-01', '2026-12-02', '2026-12-03', '2027-01-07', '2027-01-08']) {
-    await saveCompletion(sql, { date, collection: 'morning' }, Date.parse(date));
+    await saveCompletion(sql, { date, collection: 'morning', timeZone: CAIRO.timeZone }, Date.parse(date));
   }
   await saveProgress(sql, { date: '2027-01-08', itemId: 'sleep:ikhlasAtBedtime', remaining: 0 });
   await saveProgress(sql, { date: '2027-01-08', itemId: 'sleep:falaqAtBedtime', remaining: 2 });

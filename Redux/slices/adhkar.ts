@@ -57,9 +57,17 @@ export const adhkarSlice = createSlice({
     streakRunsLoaded(state, { payload }: PayloadAction<StreakRun[]>) {
       state.streakRuns = payload;
     },
-    sessionOpened(state, { payload }: ActivityAction<{ collection: Collection; date: IsoDate }>) {
-      const { collection, date, timestamp } = payload;
-      state.session = { collection, date, cardIndex: 0, isAdvancing: false, lastActivityAt: timestamp, undoStack: [] };
+    sessionOpened(state, { payload }: ActivityAction<{ collection: Collection; date: IsoDate; timeZone: string }>) {
+      const { collection, date, timeZone, timestamp } = payload;
+      state.session = {
+        collection,
+        date,
+        timeZone,
+        cardIndex: 0,
+        isAdvancing: false,
+        lastActivityAt: timestamp,
+        undoStack: [],
+      };
       showUnfinishedCard(state);
     },
     sessionResumed({ session }, { payload }: ActivityAction) {
@@ -144,6 +152,10 @@ export function selectSessionProgress({ adhkar }: RootState): DayProgress {
 }
 
 export const selectStreak = createSelector(
-  [(state: RootState) => state.adhkar.streakRuns, (state: RootState) => state.device.today],
+  [
+    (state: RootState) => state.adhkar.streakRuns,
+    (state: RootState) => state.device.today,
+    (state: RootState) => state.device.timeZone,
+  ],
   calculateStreak,
 );

@@ -18,9 +18,9 @@ export function loadCurrentDays(): AppThunk<Promise<void>> {
 export function openSession(collection: Collection): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     dispatch(refreshDeviceState());
-    const date = getState().device.today;
+    const { today: date, timeZone } = getState().device;
     if (!getState().adhkar.progressByDate[date]) await dispatch(loadCurrentDays());
-    dispatch(sessionOpened({ collection, date, timestamp: services.clock.getTime() }));
+    dispatch(sessionOpened({ collection, date, timeZone, timestamp: services.clock.getTime() }));
   };
 }
 

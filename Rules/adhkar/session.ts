@@ -8,6 +8,8 @@ export interface DhikrSession {
   collection: Collection;
   /** The date that taps count for. It is the previous date while a session runs past midnight. */
   date: IsoDate;
+  /** The device's time zone when `date` was read. */
+  timeZone: string;
   /** Null on the completion screen. */
   cardIndex: number | null;
   /** True from the tap that finishes a card until the next card is shown. */

@@ -8,6 +8,7 @@ import { addDays, getIsoDate, HOUR_MS, type IsoDate } from '../../Rules/dates';
 import type { Sql } from '../../Services/Sql';
 import { createMemorySqlFile } from '../standIns/memorySqlFile';
 
+const TIME_ZONE = 'Africa/Cairo';
 const PROPERTY_OPTIONS = { seed: 1448, numRuns: 200 };
 // The ranges that start here cross a year's end, a leap day, and both daylight saving changes.
 const START_DATES = ['2027-12-20', '2028-02-20', '2027-03-10', '2027-10-20'];
@@ -25,13 +26,15 @@ beforeAll(async () => {
   sql = await createMemorySqlFile().openConnection();
 });
 
-async function replaceHistory(completions: { date: IsoDate; collection: Collection }[]): Promise<void> {
+async function replaceHistory(
+  completions: { date: IsoDate; collection: Collection; timeZone?: string }[],
+): Promise<void> {
   await recreateSchema(sql);
-  for (const completion of completions) await saveCompletion(sql, completion, 0);
+  for (const completion of completions) await saveCompletion(sql, { timeZone: TIME_ZONE, ...completion }, 0);
 }
 
 async function loadStreak(today: IsoDate): Promise<Streak> {
-  return calculateStreak(await loadStreakRuns(sql, today), today);
+  return calculateStreak(await loadStreakRuns(sql, today), today, TIME_ZONE);
 }
 
 function createCompletions(startDate: IsoDate, history: [number, Collection][]) {
@@ -90,6 +93,7 @@ test('no sequence of clock and zone changes makes a streak longer than the numbe
     const completions = moments.map(([hourOffset, timeZone, collection]) => ({
       date: getIsoDate(Date.parse('2027-03-12T00:00:00Z') + hourOffset * HOUR_MS, timeZone),
       collection,
+      timeZone,
     }));
     await replaceHistory(completions);
     const { best } = await loadStreak(completions.at(-1)!.date);
@@ -99,7 +103,8 @@ test('no sequence of clock and zone changes makes a streak longer than the numbe
 });
 
 test('travelling west into the previous date does not shorten the current streak', () => {
-  expect(calculateStreak([{ firstDate: '2027-01-05', lastDate: '2027-01-09' }], '2027-01-08').current).toBe(5);
+  const run = { firstDate: '2027-01-05', lastDate: '2027-01-09', dayCount: 5, lastUtcOffsetMs: 9 * HOUR_MS };
+  expect(calculateStreak([run], '2027-01-08', TIME_ZONE).current).toBe(5);
 });
 
 test('start-up reads two streak runs from ten years of history', async () => {

@@ -70,4 +70,8 @@ describe.each(SEEDS)('a year with seed %d', (seed) => {
   ] as const)('includes %s', (_title, fault) => {
     expect(year.faultCounts[fault]).toBeGreaterThan(0);
   });
+
+  test('includes a streak that continues across a skipped date', () => {
+    expect(year.skippedDateCount).toBeGreaterThan(0);
+  });
 });

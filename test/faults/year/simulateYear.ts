@@ -46,7 +46,7 @@ export async function simulateYear(seed: number) {
     checkpoints.push({
       label: `${new Date(clock.getTime()).toISOString()} in ${clock.getTimeZone()}, after ${event}`,
       actual: await readUserData(app),
-      expected: getExpectedUserData(model, getToday()),
+      expected: getExpectedUserData(model, getToday(), clock.getTimeZone()),
       ...findAlertErrors(model, await scheduler.pending(), clock),
     });
   }
@@ -62,15 +62,15 @@ export async function simulateYear(seed: number) {
   }
 
   function recordActions(actions: UserAction[]): void {
-    for (const action of actions) recordUserAction(model, action, getToday());
+    for (const action of actions) recordUserAction(model, action, getToday(), clock.getTimeZone());
   }
 
   /** A kill may lose the end of an activity, but never an earlier action or a part of one. */
   async function recordStoredActions(actions: UserAction[]): Promise<void> {
     const storedData = await readUserData(app);
     for (const action of actions) {
-      if (isDeepStrictEqual(storedData, getExpectedUserData(model, getToday()))) return;
-      recordUserAction(model, action, getToday());
+      if (isDeepStrictEqual(storedData, getExpectedUserData(model, getToday(), clock.getTimeZone()))) return;
+      recordUserAction(model, action, getToday(), clock.getTimeZone());
     }
   }
 
@@ -130,7 +130,7 @@ export async function simulateYear(seed: number) {
     }
     await restartApp();
     const history = { actual: await readHistory(app), expected: getExpectedHistory(model) };
-    return { checkpoints, deliveryPeriods, faultCounts, history };
+    return { checkpoints, deliveryPeriods, faultCounts, history, skippedDateCount: model.skippedDates.size };
   } finally {
     app.killProcess();
   }

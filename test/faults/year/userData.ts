@@ -34,14 +34,14 @@ export async function readUserData({ store, database }: TestApp) {
 
 export type UserData = Awaited<ReturnType<typeof readUserData>>;
 
-export function getExpectedUserData(model: UserModel, today: IsoDate): UserData {
+export function getExpectedUserData(model: UserModel, today: IsoDate, timeZone: string): UserData {
   const { position, preferences, location, prayerSettings, prayerAlerts, reminders } = model;
   const day = getDayModel(model, today);
   const weekTotals = WEEK_DAY_OFFSETS.map((offset) => getDayModel(model, shiftDate(today, offset)).tasbihTotal);
   return {
     remainingCounts: ALL_CARDS.map(({ id, repeat }) => repeat - (day.tapCountsByCardId[id] ?? 0)),
     completedCollections: [...day.completedCollections].sort(),
-    streak: getExpectedStreak(model, today),
+    streak: getExpectedStreak(model, today, timeZone),
     tasbih: { tapCount: model.tasbihTapCount, weekTotals },
     position,
     bookmarks: [...model.bookmarks].sort((first, second) => first.surah - second.surah || first.verse - second.verse),

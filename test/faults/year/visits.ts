@@ -25,10 +25,16 @@ const ITINERARY: [arrivalDate: string, location: Location][] = [
   ['2027-04-15', CAIRO], // Daylight saving starts at midnight on 30 April.
   ['2027-06-10', TROMSO], // The sun does not set.
   ['2027-07-01', HONOLULU],
-  ['2027-07-13', APIA], // Across the date line: the clock advances 23 hours.
-  ['2027-07-25', HONOLULU], // Back across it: a date repeats.
-  ['2027-08-06', APIA],
-  ['2027-08-18', HONOLULU],
+  ['2027-07-05', APIA], // Across the date line: the clock advances 23 hours.
+  ['2027-07-10', HONOLULU], // Back across it: a date repeats.
+  ['2027-07-15', APIA], // Repeated, so that some crossing has a completed day on both sides.
+  ['2027-07-20', HONOLULU],
+  ['2027-07-25', APIA],
+  ['2027-07-30', HONOLULU],
+  ['2027-08-05', APIA],
+  ['2027-08-10', HONOLULU],
+  ['2027-08-15', APIA],
+  ['2027-08-20', HONOLULU],
   ['2027-09-01', CAIRO], // Daylight saving ends at midnight on 28 October.
   ['2027-10-30', LONDON], // Daylight saving ends on 31 October.
 ];
