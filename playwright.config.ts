@@ -1,6 +1,6 @@
 // Runs the acceptance tests against the dev export, or against the app already served at APP_URL.
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM_LAUNCH_OPTIONS, PHONE_VIEWPORT } from './dev/chromium';
+import { CHROMIUM_LAUNCH_OPTIONS, PHONE_CONTEXT_OPTIONS } from './dev/chromium';
 import { RECITATION_PORT, SERVER_PORT } from './dev/ports';
 
 const EXPORT_PORT = 8789;
@@ -15,9 +15,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.APP_URL ?? exportUrl,
-    viewport: PHONE_VIEWPORT,
-    locale: 'en-US',
-    timezoneId: 'Africa/Cairo',
+    ...PHONE_CONTEXT_OPTIONS,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   webServer: process.env.APP_URL

@@ -6,4 +6,8 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
   args: ['--autoplay-policy=no-user-gesture-required', '--use-fake-device-for-media-stream'],
 };
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-US',
+  timezoneId: 'Africa/Cairo',
+};

@@ -69,9 +69,9 @@ export function MatchList({ surahs, verseMatches }: Props) {
     <IndexList
       ref={listRef}
       data={rows}
-      initialNumToRender={6}
-      maxToRenderPerBatch={6}
-      windowSize={5}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
       renderItem={renderRow}
     />
   );
