@@ -4,14 +4,16 @@ import { openApp, reopenApp } from './support';
 
 const EVENING_TIME = '2027-01-08T18:00:00+02:00';
 
+/** `dates` must be consecutive and in ascending order. */
 async function storeCompletedDays(page: Page, dates: string[]) {
   await page.evaluate(async (completedDates) => {
     const { database } = await globalThis.zulfaDev.getApp();
-    for (const date of completedDates) {
-      await database.runTransaction((sql) =>
-        sql.runStatement("INSERT INTO day_completion VALUES (?, 'morning', 0)", [date]),
-      );
-    }
+    await database.runTransaction(async (sql) => {
+      for (const date of completedDates) {
+        await sql.runStatement("INSERT INTO day_completion VALUES (?, 'morning', 0, 0)", [date]);
+      }
+      await sql.runStatement('INSERT INTO streak_run SELECT min(date), max(date), count(*) FROM day_completion');
+    });
   }, dates);
 }
 

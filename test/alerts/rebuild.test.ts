@@ -61,8 +61,9 @@ describe('a rebuild follows', () => {
   test('the completion of a collection', async () => {
     const app = await startCairoApp();
     const timestamp = app.services.clock.getTime();
+    const timeZone = app.services.clock.getTimeZone();
     await dispatchAndFlush(app, ENABLE_MORNING_REMINDER);
-    await dispatchAndFlush(app, sessionOpened({ collection: 'morning', date: '2027-01-07', timestamp }));
+    await dispatchAndFlush(app, sessionOpened({ collection: 'morning', date: '2027-01-07', timeZone, timestamp }));
     while (selectCompletedCollections(app.store.getState()).length === 0) {
       app.store.dispatch(cardCounted({ timestamp }));
       app.store.dispatch(cardAdvanced());
