@@ -8,6 +8,7 @@ import { SurfaceContext, useTheme } from '../../Theme/ThemeProvider';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { ScrollContent } from './ScrollContent';
+import { ModalToastHost } from './Toast';
 
 interface Props {
   title: string;
@@ -49,7 +50,7 @@ export function CapsuleModal({ title, onClose, closeLabel, action, hasOwnScroll,
               {hasOwnScroll ? (
                 <View style={styles.listContent}>{children}</View>
               ) : (
-                <ScrollContent>{children}</ScrollContent>
+                <ScrollContent contentContainerStyle={styles.content}>{children}</ScrollContent>
               )}
               <View style={styles.buttons}>
                 <Button
@@ -72,6 +73,7 @@ export function CapsuleModal({ title, onClose, closeLabel, action, hasOwnScroll,
               </View>
             </View>
           </View>
+          <ModalToastHost />
         </KeyboardAvoidingView>
       </SurfaceContext>
     </Modal>
@@ -102,7 +104,8 @@ const styles = StyleSheet.create({
     borderRadius: CAPSULE_OVERLAP,
   },
   panel: { flexShrink: 1, paddingTop: CAPSULE_OVERLAP, borderRadius: FRAME_RADIUS },
-  listContent: { flex: 1, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12, gap: 8 },
-  buttons: { flexDirection: 'row', gap: 10, paddingHorizontal: SCREEN_PADDING, paddingBottom: SCREEN_PADDING },
+  content: { paddingBottom: 8 },
+  listContent: { flex: 1, paddingHorizontal: SCREEN_PADDING, paddingTop: 12, gap: 8 },
+  buttons: { flexDirection: 'row', gap: 10, padding: SCREEN_PADDING, paddingTop: 12 },
   button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 // A compact player for a recitation whose surah is not on screen.
 import { useNavigation } from '@react-navigation/native';
+import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { formatVerseLabel } from '../../Language/quranLabels';
@@ -68,10 +69,18 @@ export function MiniPlayer() {
     showToast(t(`recitation.failures.${failure}`), { label: t('common.retry'), onPress: retryPreview });
   });
 
+  // Stopping unmounts the boundary, so the tabs stay usable and the next recitation gets a new card.
+  function handleRenderError() {
+    dispatch(recitationStopped());
+    showToast(t('recitation.failures.playback'));
+  }
+
   if (!playingVerse) return null;
   return (
     <View style={styles.dock}>
-      <MiniPlayerCard playingVerse={playingVerse} />
+      <ErrorBoundary fallback={null} onError={handleRenderError}>
+        <MiniPlayerCard playingVerse={playingVerse} />
+      </ErrorBoundary>
     </View>
   );
 }

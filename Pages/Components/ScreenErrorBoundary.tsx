@@ -11,7 +11,7 @@ function CrashMessage({ resetErrorBoundary }: FallbackProps) {
   const { t } = useLocale();
   const navigation = useNavigation();
   return (
-    <SheetScreen title={t('common.appName')}>
+    <SheetScreen title={t('common.appName')} hasBackButton={navigation.canGoBack()}>
       <EmptyState
         testID="screen-error"
         icon="alert-circle-outline"

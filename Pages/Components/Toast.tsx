@@ -1,15 +1,28 @@
 // Brief messages above the tab bar, each with an optional action such as undo.
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { CARD_RADIUS } from '../../Theme/metrics';
 import { SurfaceContext, useTheme } from '../../Theme/ThemeProvider';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Touchable } from './Touchable';
 
+let visibleToast: ToastShowParams | null = null;
+
 export function showToast(message: string, action?: ButtonAction): void {
-  Toast.show({ type: 'message', text1: message, props: { action }, visibilityTime: action ? 7000 : 4000 });
+  const toast: ToastShowParams = {
+    type: 'message',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? 7000 : 4000,
+    onHide: () => {
+      if (visibleToast === toast) visibleToast = null;
+    },
+  };
+  visibleToast = toast;
+  Toast.show(toast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -49,6 +62,19 @@ const TOAST_CONFIG: ToastConfig = { message: (params) => <ToastMessage {...param
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={insets.bottom + 84} />;
+}
+
+function restoreVisibleToast(): void {
+  if (visibleToast) Toast.show(visibleToast);
+}
+
+/**
+ * A modal covers the root host, so it mounts its own: the library shows a toast in the host that mounted last.
+ * When the modal closes, its toast moves to the host beneath it.
+ */
+export function ModalToastHost() {
+  useEffect(() => restoreVisibleToast, []);
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({

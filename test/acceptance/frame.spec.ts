@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openApp, reopenApp } from './support';
+import { dispatchAction, openApp, reopenApp } from './support';
 
 test('the language switches live, with the layout direction', async ({ page }) => {
   await openApp(page, '/settings');
@@ -69,4 +69,39 @@ test('a screen that throws offers a way home', async ({ page }) => {
   await page.getByTestId('more-tasbih').click();
   await page.getByTestId('screen-error').getByRole('button', { name: 'Go to Home' }).click();
   await expect(page.getByTestId('nav-today')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a mini player that throws leaves the tabs usable', async ({ page }) => {
+  await openApp(page, '/more');
+  await expect(page.getByTestId('more-tasbih')).toBeVisible();
+
+  // The mini player's label throws for a surah that does not exist.
+  await dispatchAction(page, { type: 'recitation/recitationRequested', payload: { surah: 999, verse: 2 } });
+
+  await expect(page.getByTestId('toast')).toHaveText('This verse could not be played.');
+  await page.getByTestId('nav-adhkar').click();
+  await expect(page.getByTestId('collection-morning')).toBeVisible();
+});
+
+test('a toast appears above an open modal', async ({ page }) => {
+  await openApp(page, '/quran/1');
+  await page.getByTestId('reader-options').click();
+  await page.evaluate(() => globalThis.zulfaDev.sqlFile.setDiskFull(true));
+
+  await page.getByRole('radio', { name: 'Pickthall' }).click();
+
+  await expect(page.getByRole('dialog').getByTestId('toast')).toBeInViewport();
+});
+
+test('a toast stays when the modal that showed it closes', async ({ page }) => {
+  const bookmark = { id: 'bookmark', surah: 2, verse: 255, note: null, createdAt: '2027-01-08T09:00:00.000Z' };
+  await openApp(page, '/quran');
+  await dispatchAction(page, { type: 'quran/bookmarkSaved', payload: bookmark });
+  await page.getByTestId('tab-bookmarks').click();
+  await page.getByRole('button', { name: 'Edit the note on Al-Baqarah, verse 255' }).click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete bookmark' }).click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByTestId('toast')).toContainText('Bookmark deleted');
 });
