@@ -7,6 +7,7 @@ import { findQuestionError, getQuestionLength, MAX_QUESTION_LENGTH } from '../..
 import { useColors } from '../../Theme/ThemeProvider';
 import { AppText } from '../Components/AppText';
 import { AppTextInput } from '../Components/AppTextInput';
+import { ErrorText } from '../Components/ErrorText';
 import { IconButton } from '../Components/IconButton';
 
 interface Props {
@@ -63,9 +64,9 @@ export function QuestionBox({ isDisabled, onAsk }: Props) {
         )}
       </View>
       <View style={styles.status}>
-        <AppText aria-live="polite" variant="caption" tone="danger" style={styles.error}>
-          {isTooLong && t('assistant.tooLong', { max: MAX_QUESTION_LENGTH })}
-        </AppText>
+        <View style={styles.error}>
+          <ErrorText message={isTooLong ? t('assistant.tooLong', { max: MAX_QUESTION_LENGTH }) : undefined} />
+        </View>
         <AppText testID="assistant-counter" variant="caption" tone={isTooLong ? 'danger' : 'mutedText'}>
           {t('assistant.counter', { length: getQuestionLength(draft), max: MAX_QUESTION_LENGTH })}
         </AppText>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type TextInputProps, type ViewStyle }
 import { useColors } from '../../Theme/ThemeProvider';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
+import { ErrorText } from './ErrorText';
 
 interface Props extends TextInputProps {
   label: string;
@@ -19,11 +20,7 @@ export function TextField({ label, error, containerStyle, style, ...inputProps }
         {label}
       </AppText>
       <AppTextInput aria-label={label} style={[styles.input, inputColors, style]} {...inputProps} />
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
-          {error}
-        </AppText>
-      ) : null}
+      <ErrorText message={error} />
     </View>
   );
 }

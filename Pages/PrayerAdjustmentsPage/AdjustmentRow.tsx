@@ -8,6 +8,7 @@ import { useColors } from '../../Theme/ThemeProvider';
 import { AppText } from '../Components/AppText';
 import { AppTextInput } from '../Components/AppTextInput';
 import { Card } from '../Components/Card';
+import { ErrorText } from '../Components/ErrorText';
 import { IconButton } from '../Components/IconButton';
 import { useNumberInput } from '../Hooks/useNumberInput';
 
@@ -70,11 +71,9 @@ export function AdjustmentRow({ name, timeText, minutes, onChange }: Props) {
           style={{ backgroundColor: colors.button }}
         />
       </View>
-      {isInvalid && (
-        <AppText role="alert" aria-live="polite" variant="caption" tone="danger">
-          {t('prayer.adjustments.error', { max: ADJUSTMENT_MINUTES_RANGE.max })}
-        </AppText>
-      )}
+      <ErrorText
+        message={isInvalid ? t('prayer.adjustments.error', { max: ADJUSTMENT_MINUTES_RANGE.max }) : undefined}
+      />
     </Card>
   );
 }

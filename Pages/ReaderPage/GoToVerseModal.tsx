@@ -40,6 +40,7 @@ export function GoToVerseModal({ surah, onSubmit, onClose }: Props) {
         autoFocus
         inputMode="numeric"
         enterKeyHint="go"
+        submitBehavior="submit"
         label={t('quran.goToVerse.label', { lastVerse })}
         value={input}
         error={isInvalid ? t('quran.goToVerse.invalid', { lastVerse }) : undefined}

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { parseTimeInput, type DayPeriod, type TimeOfDay } from '../../Rules/alerts/timeOfDay';
-import { AppText } from '../Components/AppText';
 import { CapsuleModal } from '../Components/CapsuleModal';
+import { ErrorText } from '../Components/ErrorText';
 import { LeftToRightOnWeb } from '../Components/LeftToRightOnWeb';
 import { SegmentedControl } from '../Components/SegmentedControl';
 import { TimeField } from './TimeField';
@@ -56,11 +56,7 @@ export function TimePickerModal({ title, initialTime, onSave, onClose }: TimePic
           onStep={(direction) => stepTime({ minutes: direction * MINUTE_STEP })}
         />
       </LeftToRightOnWeb>
-      {!time && (
-        <AppText role="alert" variant="caption" align="center" tone="danger">
-          {t('alerts.timePicker.invalid')}
-        </AppText>
-      )}
+      <ErrorText message={time ? undefined : t('alerts.timePicker.invalid')} />
       {!uses24HourClock && (
         <SegmentedControl
           label={t('alerts.timePicker.period')}
