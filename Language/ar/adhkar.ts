@@ -5,7 +5,7 @@ import type { adhkar as english } from '../en/adhkar';
 export const adhkar: ArabicStrings<typeof english> = {
   title: 'الأذكار',
   todayHeading: 'أذكار اليوم',
-  reminders: 'التذكيرات',
+  reminders: 'تذكيرات الأذكار',
   shortNames: { morning: 'الصباح', evening: 'المساء', sleep: 'النوم' },
   names: { morning: 'أذكار الصباح', evening: 'أذكار المساء', sleep: 'أذكار النوم' },
   fraction: '{{done}} من {{total}}',
@@ -18,8 +18,8 @@ export const adhkar: ArabicStrings<typeof english> = {
     chip_few: '{{count}} أيام متتالية',
     chip_many: '{{count}} يومًا متتاليًا',
     chip_other: '{{count}} يوم على التوالي',
-    current: 'الأيام المتتالية',
-    best: 'أطول مداومة',
+    current: 'المواظبة الحالية',
+    best: 'أطول مواظبة',
     rule: 'يُحتسب اليوم بإتمام أذكار الصباح أو المساء أو النوم.',
   },
   calendar: {

@@ -38,7 +38,7 @@ export const memorization: ArabicStrings<typeof english> = {
     checking: 'جارٍ تصحيح تلاوتك…',
   },
   aborted: {
-    microphoneDenied: 'يلزم إذن الميكروفون لسماع تلاوتك. اسمح به من الإعدادات.',
+    microphoneDenied: 'يلزم إذن الميكروفون لسماع تلاوتك. اسمح به من إعدادات الهاتف.',
     microphoneUnavailable: 'تعذّر التسجيل. أنهِ أي مكالمة أو تسجيل آخر، ثم أعد المحاولة.',
     nothingHeard: 'لم تُسمع تلاوة. قرّب الهاتف وأعد المحاولة.',
     invalidRecording: 'تعذّرت قراءة هذا التسجيل. أعد التسميع.',

@@ -17,6 +17,7 @@ export const names: ArabicStrings<typeof english> = {
   inConstruct: 'ورد الاسم في هذه الآية مضافًا.',
   openVerse: 'افتح في المصحف: {{verse}}',
   fromList: 'من الأسماء الواردة في رواية الترمذي (٣٥٠٧).',
+  notFoundTitle: 'لا يوجد اسم بهذا الرقم',
   notFound: 'الأسماء مرقّمة من ١ إلى ٩٩.',
   showAll: 'عرض كل الأسماء',
 };

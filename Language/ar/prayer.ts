@@ -79,15 +79,15 @@ export const prayer: ArabicStrings<typeof english> = {
     ramadanIsha: 'العشاء في رمضان بعد المغرب بساعتين.',
   },
   travel: {
-    message: 'تغيّرت المنطقة الزمنية في هاتفك، وما زالت المواقيت على {{place}}.',
+    message: 'تغيّرت المنطقة الزمنية في هاتفك، وما زالت المواقيت بحسب {{place}}.',
     update: 'تحديث الموقع',
-    keep: 'إبقاؤه',
+    keep: 'اتركه كما هو',
   },
   invitation: {
     method: 'تختلف المساجد هنا في زاويتي الفجر والعشاء، وقد بدأنا بحساب رابطة العالم الإسلامي.',
     asrSchool: 'تختلف المساجد هنا في وقت العصر. بدأنا بقول الجمهور، ووقته عند الحنفية متأخر عنه.',
     choose: 'اختيار',
-    keep: 'إبقاؤه',
+    keep: 'اتركه كما هو',
   },
   location: {
     title: 'الموقع',
@@ -98,7 +98,7 @@ export const prayer: ArabicStrings<typeof english> = {
     locating: 'جارٍ تحديد موقعك…',
     sources: { gps: 'من موقع هاتفك', manual: 'اخترته بنفسك' },
     failures: {
-      denied: 'لم يُسمح للتطبيق بمعرفة موقعك. ابحث عن مدينتك، أو امنحه الإذن من الإعدادات.',
+      denied: 'لم يُسمح للتطبيق بمعرفة موقعك. ابحث عن مدينتك، أو امنحه الإذن من إعدادات الهاتف.',
       noFix: 'تعذّر تحديد موقعك. ابحث عن مدينتك، أو شغّل خدمة الموقع وأعد المحاولة.',
     },
     searchPlaceholder: 'ابحث عن مدينة',
@@ -110,7 +110,7 @@ export const prayer: ArabicStrings<typeof english> = {
   },
   settings: {
     title: 'إعدادات المواقيت',
-    summary: { shafi: '{{method}} · العصر عند الجمهور', hanafi: '{{method}} · العصر عند الحنفية' },
+    summary: { shafi: '{{method}}، والعصر عند الجمهور', hanafi: '{{method}}، والعصر عند الحنفية' },
     automatic: 'تلقائي: {{value}}',
     automaticDetail: 'بحسب البلد الذي فيه موقعك',
     method: 'طريقة الحساب',

@@ -38,14 +38,14 @@ export const recitation: ArabicStrings<typeof english> = {
     unlimitedProgress: 'المرة {{iteration}}',
   },
   failures: {
-    notConfigured: 'التلاوة غير مفعّلة في هذه النسخة من زلفى.',
+    notConfigured: 'التلاوة غير مفعّلة في هذه النسخة من زُلفى.',
     offline: 'الاستماع يحتاج إلى اتصال بالإنترنت.',
     unreachable: 'تعذّر الوصول إلى التلاوة. تحقّق من اتصالك.',
     notFound: 'لم يُعثر على تسجيل إحدى الآيات. حاول لاحقًا.',
     hostError: 'حدث خلل في خادم التلاوة. حاول بعد قليل.',
     timeout: 'توقّف تحميل التلاوة. تحقّق من اتصالك.',
     invalidAudio: 'ما وصل ليس ملفًا صوتيًا. إن كنت على شبكة عامة فسجّل الدخول إليها أولًا.',
-    storage: 'تعذّر حفظ التلاوة. وفّر بعض المساحة على الهاتف.',
+    storage: 'تعذّر حفظ التلاوة. أفرغ بعض المساحة في الهاتف.',
     playback: 'تعذّر تشغيل هذه الآية.',
   },
   download: {
@@ -81,6 +81,6 @@ export const recitation: ArabicStrings<typeof english> = {
     deleteMessage: 'هل تريد حذف تلاوة سورة {{surah}} ({{size}})؟ ستحتاج إلى اتصال لسماعها مرة أخرى.',
     deleteAll: 'حذف كل التلاوات',
     deleteAllMessage: 'هل تريد حذف كل التلاوات المحمَّلة ({{size}})؟ سيبقى نص المصحف وعلاماتك.',
-    deleteFailed: 'تعذّر حذف التلاوة. حاول مرة أخرى.',
+    deleteFailed: 'تعذّر حذف التلاوة. أعد المحاولة.',
   },
 };

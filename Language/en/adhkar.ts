@@ -2,7 +2,7 @@
 export const adhkar = {
   title: 'Adhkar',
   todayHeading: 'Today’s adhkar',
-  reminders: 'Reminders',
+  reminders: 'Adhkar reminders',
   shortNames: { morning: 'Morning', evening: 'Evening', sleep: 'Sleep' },
   names: { morning: 'Morning adhkar', evening: 'Evening adhkar', sleep: 'Sleep adhkar' },
   fraction: '{{done}}/{{total}}',

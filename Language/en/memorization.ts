@@ -31,7 +31,7 @@ export const memorization = {
     checking: 'Checking your recitation…',
   },
   aborted: {
-    microphoneDenied: 'Zulfa needs the microphone to hear you recite. Allow it in Settings.',
+    microphoneDenied: 'Zulfa needs the microphone to hear you recite. Allow it in the phone’s settings.',
     microphoneUnavailable: 'The microphone could not record. End any call or other recording, then try again.',
     nothingHeard: 'No recitation was heard. Hold the phone closer and try again.',
     invalidRecording: 'This recording could not be read. Please recite again.',

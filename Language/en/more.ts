@@ -2,17 +2,17 @@
 export const more = {
   rows: {
     Tasbih: { title: 'Tasbih', subtitle: 'Count toward a goal' },
-    Names: { title: 'The Names of Allah', subtitle: '99 Names and their meanings' },
+    Names: { title: 'The Beautiful Names', subtitle: '99 Names of Allah, with meanings' },
     Assistant: { title: 'Assistant', subtitle: 'Answers with their sources' },
-    Memorize: { title: 'Memorization', subtitle: 'Recite and check your words' },
-    Reminders: { title: 'Reminders', subtitle: 'Morning, evening and sleep adhkar' },
+    Memorize: { title: 'Memorize', subtitle: 'Recite and check your words' },
+    Reminders: { title: 'Adhkar reminders', subtitle: 'Morning, evening and sleep' },
     Settings: { title: 'Settings', subtitle: 'Theme, text size and language' },
-    Storage: { title: 'Storage', subtitle: 'Downloaded recitation' },
+    Storage: { title: 'Storage', subtitle: 'Downloaded recitations' },
     Privacy: { title: 'Privacy', subtitle: 'What leaves your phone, and when' },
     About: { title: 'About', subtitle: 'Sources and credits' },
   },
   settings: {
-    previewTranslation: 'Translations appear at this size.',
+    previewTranslation: 'Translation text',
     fontSize: 'Text size',
     fontPercent: '{{percent}}%',
     smaller: 'Smaller text',
@@ -22,7 +22,7 @@ export const more = {
     accent: 'Colour',
     accents: { teal: 'Teal', green: 'Green', blue: 'Blue', indigo: 'Indigo', plum: 'Plum', brown: 'Brown' },
     language: 'Language',
-    prayer: 'Prayer times',
+    prayer: 'Prayer settings',
     prayerDetail: 'Location, calculation method and Asr',
     consent: 'Send questions and recordings',
     consentDetail: 'Only the assistant and the memorization check need this.',
@@ -39,7 +39,7 @@ export const more = {
     },
     location: {
       title: 'Location',
-      body: 'Your position is read only when you ask for it. Prayer times, the Qibla and the name of your city are worked out on the phone. Zulfa sends your position nowhere.',
+      body: 'Your location is read only when you ask for it. Prayer times, the Qibla and the name of your city are worked out on the phone. Zulfa sends your location nowhere.',
     },
     recitation: {
       title: 'Recitation',
@@ -47,7 +47,7 @@ export const more = {
     },
     remote: {
       title: 'Questions and recordings',
-      body: 'After you agree, a question to the assistant or a recording for the memorization check is sent to the Zulfa server, which sees your internet address. It replies, and stores and logs none of it. The recording is deleted from the phone after scoring. You can withdraw your agreement in Settings.',
+      body: 'After you agree, a question to the assistant or a recording for the memorization check is sent to the Zulfa server, which sees your internet address. It replies, and stores and logs none of it. The recording is deleted from the phone after scoring. You can withdraw your consent in Settings.',
     },
     alerts: {
       title: 'Alerts',

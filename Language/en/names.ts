@@ -14,6 +14,7 @@ export const names = {
   inConstruct: 'Here the Name is joined to the words after it.',
   openVerse: 'Open {{verse}} in the reader',
   fromList: 'From the list of Names in Tirmidhi 3507.',
+  notFoundTitle: 'No Name has this number',
   notFound: 'The Names are numbered from 1 to 99.',
   showAll: 'Show all Names',
 };

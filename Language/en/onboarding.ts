@@ -5,7 +5,7 @@ export const onboarding = {
   skip: 'Skip for now',
   position: {
     title: 'Prayer times where you are',
-    message: 'Zulfa reads your position once to work out prayer times and the Qibla. It never leaves your phone.',
+    message: 'Zulfa reads your location once to work out prayer times and the Qibla. It never leaves your phone.',
     chooseCity: 'Choose a city instead',
   },
   city: { title: 'Choose your city' },

@@ -23,8 +23,8 @@ export const qibla = {
   atKaaba: { title: 'You are at the Kaaba', message: 'Face the Kaaba itself from where you stand.' },
   meccaCity: {
     title: 'You are in Mecca',
-    message: 'Here the direction of the Kaaba changes from street to street, so it needs your exact position.',
+    message: 'Here the direction of the Kaaba changes from street to street, so it needs your exact location.',
   },
-  nearKaaba: 'This close to the Kaaba, the direction changes as you move. Update your position if you have moved.',
-  updateLocation: 'Update my position',
+  nearKaaba: 'This close to the Kaaba, the direction changes as you move. Update your location if you have moved.',
+  updateLocation: 'Update my location',
 };

@@ -10,7 +10,7 @@ import { ScrollContent } from '../Components/ScrollContent';
 import { SheetScreen } from '../Components/SheetScreen';
 
 export function AboutPage() {
-  const { t, language, formatDigits } = useLocale();
+  const { t, language } = useLocale();
   return (
     <SheetScreen title={t('more.rows.About.title')}>
       <ScrollContent>
@@ -22,7 +22,8 @@ export function AboutPage() {
           />
           <AppText variant="heading">{t('more.about.tagline')}</AppText>
           <AppText variant="caption" tone="mutedText">
-            {t('more.about.version', { version: formatDigits(Constants.expoConfig?.version ?? '') })}
+            {/* Latin digits in both languages: an Arabic-Indic zero looks like the dots around it. */}
+            {t('more.about.version', { version: Constants.expoConfig?.version ?? '' })}
           </AppText>
         </View>
         <Notice testID="about-notice" message={t('more.about.review')} />

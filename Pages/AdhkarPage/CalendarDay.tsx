@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     minHeight: 40,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingBottom: 3,
     borderRadius: 14,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -1,4 +1,4 @@
-// The "Use my position" button, which shows its progress until there is a fix or a failure.
+// The "Use my location" button, which shows its progress until there is a fix or a failure.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import type { DeviceLocationResult } from '../../Redux/deviceLocation';

@@ -24,6 +24,7 @@ export function NamePage({ navigation, route }: StackPageProps<'Name'>) {
       <PageScreen title={t('names.title')}>
         <EmptyState
           icon="magnify"
+          title={t('names.notFoundTitle')}
           message={t('names.notFound')}
           action={{ label: t('names.showAll'), onPress: () => navigation.popTo('Names') }}
         />

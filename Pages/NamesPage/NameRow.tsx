@@ -33,7 +33,7 @@ export function NameRow({ name, onPress }: Props) {
   return (
     <Touchable testID={`name-${name.number}`} onPress={onPress} style={[styles.row, { borderColor: colors.divider }]}>
       <StarBadge number={name.number} />
-      <View style={styles.mainColumn}>
+      <View style={[styles.mainColumn, !hasTwoColumns && styles.singleColumn]}>
         {primaryName}
         {!hasTwoColumns && secondaryName}
         <AppText variant="caption" tone="mutedText" isScaled>
@@ -48,6 +48,7 @@ export function NameRow({ name, onPress }: Props) {
 const styles = StyleSheet.create({
   row: { minHeight: 70, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6, borderBottomWidth: 1 },
   mainColumn: { flex: 1 },
+  singleColumn: { paddingVertical: 8 },
   endColumn: { maxWidth: '38%' },
   arabic: { paddingTop: 4 },
 });

@@ -1,4 +1,5 @@
 // Moves the Hijri date by up to two days, showing today's result.
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { formatHijriDate, formatSignedNumber } from '../../Language/prayerLabels';
 import { HIJRI_OFFSET_DAYS_RANGE } from '../../Rules/prayer/settings';
@@ -22,7 +23,7 @@ export function HijriOffsetCard({ offsetDays, onChange }: Props) {
   return (
     <Card>
       <AppText>{t('prayer.settings.hijriOffset')}</AppText>
-      <AppText variant="caption" tone="mutedText" aria-live="polite">
+      <AppText variant="caption" tone="mutedText" aria-live="polite" style={styles.detail}>
         {t('prayer.settings.hijriOffsetDetail', { date: formatHijriDate(today, offsetDays, locale) })}
       </AppText>
       <SegmentedControl
@@ -34,3 +35,7 @@ export function HijriOffsetCard({ offsetDays, onChange }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  detail: { marginBottom: 6 },
+});

@@ -35,6 +35,7 @@ function Schedule({ location }: { location: Location }) {
           remainingTime: formatRemainingTime(next.time - currentTime, locale),
         })}
         onPress={() => navigation.navigate('Tabs', { screen: 'Prayer', params: { tab: undefined } })}
+        style={styles.main}
       >
         <AppText variant="display" align="center">
           {formatTimeName(next.prayer, next.day.date, locale)}
@@ -57,22 +58,26 @@ function MissingLocation() {
   return (
     <>
       <LocationDateRow location={null} date={today} />
-      <AppText role="heading" variant="title" align="center">
-        {t('prayer.title')}
-      </AppText>
-      <AppText align="center">{t('prayer.location.missing')}</AppText>
-      <Button
-        testID="set-location"
-        icon="map-marker-outline"
-        label={t('prayer.location.set')}
-        onPress={() => navigation.navigate('Location')}
-        style={styles.locationButton}
-      />
+      <View style={[styles.main, styles.missingLocation]}>
+        <AppText role="heading" variant="title" align="center">
+          {t('prayer.title')}
+        </AppText>
+        <AppText align="center">{t('prayer.location.missing')}</AppText>
+        <Button
+          testID="set-location"
+          icon="map-marker-outline"
+          label={t('prayer.location.set')}
+          onPress={() => navigation.navigate('Location')}
+          style={styles.locationButton}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 10, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 16 },
+  header: { flexGrow: 1, gap: 10, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 16 },
+  main: { flexGrow: 1, justifyContent: 'center' },
+  missingLocation: { gap: 10 },
   locationButton: { alignSelf: 'center', marginVertical: 8 },
 });

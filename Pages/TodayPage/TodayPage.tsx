@@ -17,7 +17,7 @@ export function TodayPage() {
     <View style={[styles.page, { backgroundColor: palette.header, paddingTop: insets.top }]}>
       <HeaderOrnament />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <View style={CONTENT_COLUMN}>
+        <View style={[CONTENT_COLUMN, styles.header]}>
           <NextPrayerHeader />
         </View>
         <View style={[styles.sheet, { backgroundColor: palette.sheet }]}>
@@ -35,6 +35,7 @@ export function TodayPage() {
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden' },
   scrollContent: { flexGrow: 1 },
+  header: { flexGrow: 1 },
   sheet: { flexGrow: 1, borderTopLeftRadius: SHEET_RADIUS, borderTopRightRadius: SHEET_RADIUS },
-  cards: { flexGrow: 1, justifyContent: 'space-between', padding: SCREEN_PADDING, gap: 16 },
+  cards: { flexGrow: 1, justifyContent: 'space-around', padding: SCREEN_PADDING, gap: 16 },
 });

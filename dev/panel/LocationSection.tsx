@@ -36,7 +36,7 @@ function setLocatorState(state: LocatorState) {
 }
 
 export function LocationSection() {
-  const [status, setStatus] = useState('"Use my position" in the app reads the choice above.');
+  const [status, setStatus] = useState('"Use my location" in the app reads the choice above.');
 
   async function applyPosition() {
     const { store } = await startApp(devServices);

@@ -60,7 +60,7 @@ test('no fix in 10 seconds leads to city search', async ({ page }) => {
     globalThis.zulfaDev.locator.setPosition('pending');
   });
   await page.getByTestId('onboarding-next').click();
-  await expect(page.getByText('Finding your position')).toBeVisible();
+  await expect(page.getByText('Finding your location')).toBeVisible();
   await page.clock.fastForward('10');
   await expect(page.getByTestId('location-failure')).toContainText('could not be found');
   await expect(page.getByTestId('city-search')).toBeVisible();

@@ -1,6 +1,7 @@
 // The Qibla tab: a compass where one can be trusted, and otherwise the bearing in degrees.
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '../../../Language/LocaleProvider';
 import { useAppSelector, useServices } from '../../../Redux/hooks';
 import type { Location } from '../../../Rules/prayer/types';
@@ -48,7 +49,7 @@ export function QiblaView({ location }: Props) {
   const hasSensors = availability.data === true;
   const figures = <QiblaFigures qibla={qibla} isNearKaaba={proximity === 'nearKaaba'} />;
   return (
-    <ScrollContent>
+    <ScrollContent contentContainerStyle={styles.content}>
       {proximity === 'nearKaaba' && (
         <Notice icon="map-marker-outline" message={t('qibla.nearKaaba')} action={updateLocationAction} />
       )}
@@ -64,3 +65,7 @@ export function QiblaView({ location }: Props) {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'space-evenly' },
+});
