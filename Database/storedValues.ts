@@ -1,4 +1,6 @@
 // Reads stored values defensively: an unknown one gives the default and never stops the app.
+import { isNumberInRange, type NumberRange } from '../Rules/numberRange';
+
 export function parseEnum<Value extends string, Fallback = Value>(
   storedValue: unknown,
   allowedValues: readonly Value[],
@@ -7,6 +9,6 @@ export function parseEnum<Value extends string, Fallback = Value>(
   return allowedValues.find((value) => value === storedValue) ?? fallback;
 }
 
-export function parseNumberInRange(storedValue: unknown, min: number, max: number, fallback: number): number {
-  return typeof storedValue === 'number' && storedValue >= min && storedValue <= max ? storedValue : fallback;
+export function parseNumberInRange(storedValue: unknown, range: NumberRange, fallback: number): number {
+  return isNumberInRange(storedValue, range) ? storedValue : fallback;
 }

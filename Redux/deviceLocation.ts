@@ -2,8 +2,8 @@
 import { loadCities } from '../Content/Cities/cities';
 import { describeCoordinates } from '../Rules/cities/nearestCity';
 import { SECOND_MS } from '../Rules/dates';
-import type { Location } from '../Rules/prayer/types';
-import type { Locator, Position } from '../Services/Locator';
+import type { Coordinates, Location } from '../Rules/prayer/types';
+import type { Locator } from '../Services/Locator';
 import type { AppThunk } from './types';
 
 export const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
@@ -25,7 +25,7 @@ export function findDeviceLocation(): AppThunk<Promise<DeviceLocationResult>> {
   };
 }
 
-function getPositionWithTimeout(locator: Locator): Promise<Position> {
+function getPositionWithTimeout(locator: Locator): Promise<Coordinates> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error(`No fix in ${POSITION_TIMEOUT_MS} ms.`)), POSITION_TIMEOUT_MS);
     locator

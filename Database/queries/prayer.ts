@@ -68,19 +68,18 @@ function parseLocation(row: LocationRow): Location {
 }
 
 function parseSettings(row: SettingsRow): PrayerSettings {
-  const parseNumber = (column: string, { min, max }: { min: number; max: number }, fallback: number) =>
-    parseNumberInRange(row[column], min, max, fallback);
+  const defaultAngles = DEFAULT_PRAYER_SETTINGS.customAngles;
   return {
     method: parseEnum(row.method, METHODS, null),
     asrSchool: parseEnum(row.asr_school, ASR_SCHOOLS, null),
     highLatitudeRule: parseEnum(row.high_latitude_rule, HIGH_LATITUDE_RULES, null),
     customAngles: {
-      fajr: parseNumber('custom_fajr_angle', CUSTOM_ANGLE_RANGE, DEFAULT_PRAYER_SETTINGS.customAngles.fajr),
-      isha: parseNumber('custom_isha_angle', CUSTOM_ANGLE_RANGE, DEFAULT_PRAYER_SETTINGS.customAngles.isha),
+      fajr: parseNumberInRange(row.custom_fajr_angle, CUSTOM_ANGLE_RANGE, defaultAngles.fajr),
+      isha: parseNumberInRange(row.custom_isha_angle, CUSTOM_ANGLE_RANGE, defaultAngles.isha),
     },
-    adjustments: mapTimeNames((name) => parseNumber(`${name}_adjustment`, ADJUSTMENT_MINUTES_RANGE, 0)),
+    adjustments: mapTimeNames((name) => parseNumberInRange(row[`${name}_adjustment`], ADJUSTMENT_MINUTES_RANGE, 0)),
     isRamadanIshaEnabled: row.is_ramadan_isha_enabled !== 0,
-    hijriOffsetDays: parseNumber('hijri_offset_days', HIJRI_OFFSET_DAYS_RANGE, 0),
+    hijriOffsetDays: parseNumberInRange(row.hijri_offset_days, HIJRI_OFFSET_DAYS_RANGE, 0),
   };
 }
 

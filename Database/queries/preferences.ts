@@ -16,7 +16,7 @@ export async function loadPreferences(sql: Sql): Promise<Preferences> {
   return {
     theme: parseEnum(row.theme, THEME_CHOICES, DEFAULT_PREFERENCES.theme),
     accent: parseEnum(row.accent, ACCENTS, DEFAULT_PREFERENCES.accent),
-    fontScale: parseNumberInRange(row.font_scale, FONT_SCALE.min, FONT_SCALE.max, FONT_SCALE.initial),
+    fontScale: parseNumberInRange(row.font_scale, FONT_SCALE, FONT_SCALE.initial),
     language: parseEnum(row.language, LANGUAGES, null),
     isOnboarded: row.is_onboarded === 1,
     hasRemoteConsent: row.has_remote_consent === 1,

@@ -40,7 +40,7 @@ export async function loadTasbihState(sql: Sql) {
 
   const { selectedId, lastSessionId } = counterRow;
   const lastSession = lastSessionId ? await loadSession(sql, lastSessionId) : null;
-  const tapCount = parseNumberInRange(counterRow.tapCount, 0, Infinity, lastSession?.count ?? 0);
+  const tapCount = parseNumberInRange(counterRow.tapCount, { min: 0, max: Infinity }, lastSession?.count ?? 0);
   return { storedPhrases, selectedId, counter: { tapCount, sessions: lastSession ? [lastSession] : [] } };
 }
 

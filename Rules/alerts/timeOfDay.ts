@@ -1,5 +1,6 @@
 // A clock time stored as HH:mm.
 import { parseInteger } from '../digits';
+import { isNumberInRange } from '../numberRange';
 
 export type DayPeriod = 'am' | 'pm';
 
@@ -28,7 +29,7 @@ export function serializeTimeOfDay({ hour, minute }: TimeOfDay): string {
 export function parseTimeInput(hourText: string, minuteText: string, period: DayPeriod | null): TimeOfDay | null {
   const hour = parseInteger(hourText);
   const minute = parseInteger(minuteText);
-  if (hour === null || hour < 0 || hour > 23 || minute === null || minute < 0 || minute > 59) return null;
+  if (!isNumberInRange(hour, { min: 0, max: 23 }) || !isNumberInRange(minute, { min: 0, max: 59 })) return null;
   if (period === null || hour === 0 || hour > 12) return { hour, minute };
   return { hour: (hour % 12) + (period === 'pm' ? 12 : 0), minute };
 }

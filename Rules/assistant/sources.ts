@@ -1,9 +1,8 @@
 // A cited source and its string form, such as "Quran 2:183-185" or "Bukhari 1933".
-export interface QuranSource {
+import type { VerseRange } from '../quran/verseReference';
+
+export interface QuranSource extends VerseRange {
   collection: 'Quran';
-  surah: number;
-  fromVerse: number;
-  toVerse: number;
 }
 
 export interface HadithSource {

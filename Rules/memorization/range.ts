@@ -1,11 +1,8 @@
 // The verse range of a recitation, and whether it fits one recording.
+import type { VerseRange } from '../quran/verseReference';
 import type { VerseSpellings } from './expectedWords';
 
-export interface VerseRange {
-  surah: number;
-  fromVerse: number;
-  toVerse: number;
-}
+export type { VerseRange };
 
 /** A range whose missing bounds `resolveRange` fills in. */
 export type RangeRequest = Pick<VerseRange, 'surah'> & Partial<VerseRange>;

@@ -1,7 +1,6 @@
 // Reduces a word to its letters, and lists the spellings under which a correctly recited word can be transcribed.
 import { normalizeArabic } from '../arabic';
-
-type Rewrite = [pattern: RegExp, replacement: string];
+import { applyRewrites, type Rewrite } from '../rewrites';
 
 // Marks that stand for a letter. Stripping them would turn كِتَٰب into كتب, which is another word.
 const LETTER_MARK_REWRITES: Rewrite[] = [
@@ -51,10 +50,6 @@ const FINAL_LETTER_VARIANTS: Record<string, string[]> = {
 
 // إلى and إلا differ in their final letter alone, and are different words.
 const ILA_OR_ILLA = /^[وف]?ال[اى]$/;
-
-function applyRewrites(text: string, rewrites: Rewrite[]): string {
-  return rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
-}
 
 /** Returns the Arabic letters of `word`, with dagger alefs written out and hamza seats unified. */
 export function toComparisonKey(word: string): string {

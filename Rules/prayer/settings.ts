@@ -1,5 +1,6 @@
 // The default prayer settings, their limits, and the presets that apply in each country until the user chooses.
 import { parseDecimal, parseInteger } from '../digits';
+import { isNumberInRange } from '../numberRange';
 import { mapTimeNames, type AsrSchool, type HighLatitudeRule, type Method, type PrayerSettings } from './types';
 
 export const ADJUSTMENT_MINUTES_RANGE = { min: -60, max: 60 } as const;
@@ -83,14 +84,12 @@ export function findUnchosenSetting(countryCode: string, settings: PrayerSetting
 
 /** Returns null unless `input` is a whole number of minutes within `ADJUSTMENT_MINUTES_RANGE`. */
 export function parseAdjustmentMinutes(input: string): number | null {
-  return filterByRange(parseInteger(input), ADJUSTMENT_MINUTES_RANGE);
+  const minutes = parseInteger(input);
+  return isNumberInRange(minutes, ADJUSTMENT_MINUTES_RANGE) ? minutes : null;
 }
 
 /** Returns null unless `input` is within `CUSTOM_ANGLE_RANGE`. A decimal comma is accepted, as some keypads have no point. */
 export function parseCustomAngle(input: string): number | null {
-  return filterByRange(parseDecimal(input.replace(/[,،]/, '.')), CUSTOM_ANGLE_RANGE);
-}
-
-function filterByRange(value: number | null, { min, max }: { min: number; max: number }): number | null {
-  return value !== null && value >= min && value <= max ? value : null;
+  const angle = parseDecimal(input.replace(/[,،]/, '.'));
+  return isNumberInRange(angle, CUSTOM_ANGLE_RANGE) ? angle : null;
 }

@@ -1,14 +1,14 @@
 // Verifies that the sun is at a given altitude at the time that adhan reports for it.
 import { DAY_MS, SECOND_MS } from '../dates';
+import { toDegrees, toRadians } from '../radians';
 import type { Coordinates } from './types';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const J2000_TIMESTAMP = Date.UTC(2000, 0, 1, 12);
 // Three times the error of calculateSunAltitude; about 15 seconds of the sun's motion at middle latitudes.
 const ALTITUDE_TOLERANCE_DEGREES = 0.05;
 
-const sinDegrees = (degrees: number) => Math.sin(degrees * RADIANS_PER_DEGREE);
-const cosDegrees = (degrees: number) => Math.cos(degrees * RADIANS_PER_DEGREE);
+const sinDegrees = (degrees: number) => Math.sin(toRadians(degrees));
+const cosDegrees = (degrees: number) => Math.cos(toRadians(degrees));
 
 /** Returns the altitude of the sun's centre in degrees, from the standard low-precision solar coordinates. */
 export function calculateSunAltitude(timestamp: number, { lat, lng }: Coordinates): number {
@@ -18,15 +18,15 @@ export function calculateSunAltitude(timestamp: number, { lat, lng }: Coordinate
   const eclipticLongitude = meanLongitude + 1.915 * sinDegrees(meanAnomaly) + 0.02 * sinDegrees(2 * meanAnomaly);
   const obliquity = 23.439 - 0.00000036 * dayCount;
 
-  const declination = Math.asin(sinDegrees(obliquity) * sinDegrees(eclipticLongitude)) / RADIANS_PER_DEGREE;
-  const rightAscension =
-    Math.atan2(cosDegrees(obliquity) * sinDegrees(eclipticLongitude), cosDegrees(eclipticLongitude)) /
-    RADIANS_PER_DEGREE;
+  const declination = toDegrees(Math.asin(sinDegrees(obliquity) * sinDegrees(eclipticLongitude)));
+  const rightAscension = toDegrees(
+    Math.atan2(cosDegrees(obliquity) * sinDegrees(eclipticLongitude), cosDegrees(eclipticLongitude)),
+  );
   const hourAngle = 280.46061837 + 360.98564736629 * dayCount + lng - rightAscension;
 
   const altitudeSine =
     sinDegrees(lat) * sinDegrees(declination) + cosDegrees(lat) * cosDegrees(declination) * cosDegrees(hourAngle);
-  return Math.asin(altitudeSine) / RADIANS_PER_DEGREE;
+  return toDegrees(Math.asin(altitudeSine));
 }
 
 /** The interval between solar noon and the solar midnight before or after it, in epoch milliseconds. */

@@ -1,11 +1,4 @@
 // Arithmetic on compass angles, in degrees clockwise.
-export function toRadians(degrees: number): number {
-  return (degrees * Math.PI) / 180;
-}
-
-export function toDegrees(radians: number): number {
-  return (radians * 180) / Math.PI;
-}
 
 /** Returns the equivalent angle in [0, 360). */
 export function normalizeAngle(degrees: number): number {

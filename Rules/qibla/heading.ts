@@ -1,5 +1,6 @@
 // The tilt-compensated magnetic heading of the device.
-import { normalizeAngle, toDegrees } from './angles';
+import { toDegrees } from '../radians';
+import { normalizeAngle } from './angles';
 import { getCrossProduct, getMagnitude, scaleVector, type Vector } from './vector';
 
 export interface CompassSample {

@@ -1,5 +1,6 @@
 // Finds surahs by name, in Arabic, in English or in any usual transliteration.
 import { containsArabic, normalizeSearchText } from '../arabic';
+import { applyRewrites, type Rewrite } from '../rewrites';
 
 export interface SurahSearchEntry {
   /** The result of `createNameKey` for each Arabic and transliterated name. */
@@ -14,7 +15,7 @@ const MIN_SUBSTRING_LENGTH = 5;
 const MIN_CONSONANT_COUNT = 3;
 
 // Applied in order. Each rule merges spellings of one Arabic sound: Yaseen and Ya-Sin, Kausar and Kawthar.
-const TRANSLITERATION_RULES: [RegExp, string][] = [
+const TRANSLITERATION_RULES: Rewrite[] = [
   [/[ey]/g, 'i'],
   [/[ow]/g, 'u'],
   [/q/g, 'k'],
@@ -32,9 +33,7 @@ export function stripSurahWord(name: string): string {
 
 export function createNameKey(name: string): string {
   const letters = stripSurahWord(name).replace(/[ ء]/g, '');
-  return containsArabic(letters)
-    ? letters
-    : TRANSLITERATION_RULES.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), letters);
+  return containsArabic(letters) ? letters : applyRewrites(letters, TRANSLITERATION_RULES);
 }
 
 /** Returns `name` as written, without its article, and with an unassimilated one: An-Nas, Nas and Al-Nas. */

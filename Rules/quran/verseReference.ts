@@ -4,6 +4,13 @@ export interface VerseReference {
   verse: number;
 }
 
+/** Consecutive verses of one surah. Both bounds are inclusive. */
+export interface VerseRange {
+  surah: number;
+  fromVerse: number;
+  toVerse: number;
+}
+
 /** Returns the customary notation, such as "2:255". */
 export function formatVerseReference({ surah, verse }: VerseReference): string {
   return `${surah}:${verse}`;

@@ -1,6 +1,7 @@
 // Full-text search over verse texts that were normalized at build time.
 import { containsArabic, normalizeSearchText } from '../arabic';
 import { toWesternDigits } from '../digits';
+import { applyRewrites, type Rewrite } from '../rewrites';
 
 /** `phrase` is exact, `spelling` ignores alefs, hamzas and spaces, and `words` takes the words in any order. */
 export type MatchMode = 'phrase' | 'spelling' | 'words';
@@ -35,7 +36,7 @@ const MIN_SPELLING_LETTER_COUNT = 3;
 const UTHMANI_CHARACTERS = /[\u0670\u0671\u06E1]/;
 
 // Words that the editions spell in two ways. The rules apply to normalized text, in which ة is ه and ئ is ي.
-const SPELLING_RULES: [RegExp, string][] = [
+const SPELLING_RULES: Rewrite[] = [
   [/((?:^| )[وفبل]*(?:رحم|نعم|امرا|لعن|كلم|سن|بقي|قر|فطر|بين|شجر|جن|ابن|معصي|غياب))ت(?= |$)/g, '$1ه'],
   [/(^| )اي(ذا|نا|نك)(?= |$)/g, '$1اا$2'],
   [/داوود/g, 'داود'],
@@ -43,10 +44,7 @@ const SPELLING_RULES: [RegExp, string][] = [
 ];
 
 function normalizeVerseText(text: string): string {
-  return SPELLING_RULES.reduce(
-    (normalizedText, [pattern, replacement]) => normalizedText.replace(pattern, replacement),
-    normalizeSearchText(text),
-  );
+  return applyRewrites(normalizeSearchText(text), SPELLING_RULES);
 }
 
 /** The leading space lets a matcher find the start of any word, including the first. */

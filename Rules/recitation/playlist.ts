@@ -1,15 +1,9 @@
 // The order in which verse files play: the basmala, repeats, and the end of a surah.
 import { findSurah, getSurah, hasBasmalaHeading } from '../../Content/Quran/surahs';
-import { formatAudioKey, type VerseReference } from '../quran/verseReference';
+import { formatAudioKey, type VerseRange, type VerseReference } from '../quran/verseReference';
 import type { RecitationSettings } from './settings';
 
 const BASMALA_AUDIO_KEY = formatAudioKey({ surah: 1, verse: 1 });
-
-export interface VerseRange {
-  surah: number;
-  fromVerse: number;
-  toVerse: number;
-}
 
 export type Repeat = { mode: 'off' | 'verse' | 'surah' } | { mode: 'range'; range: VerseRange };
 

@@ -1,6 +1,7 @@
 // Tasbih phrases and the validation of their text and goal.
 import { normalizeSearchText } from '../arabic';
 import { parseInteger } from '../digits';
+import { isNumberInRange } from '../numberRange';
 
 export const GOAL_RANGE = { min: 1, max: 10_000 } as const;
 export const MAX_PHRASE_LENGTH = 300;
@@ -19,7 +20,7 @@ export type PhraseTextError = 'empty' | 'tooLong';
 /** Returns null unless `input` is an integer within GOAL_RANGE, in Western or Arabic digits. */
 export function parseGoal(input: string): number | null {
   const goal = parseInteger(input);
-  return goal !== null && goal >= GOAL_RANGE.min && goal <= GOAL_RANGE.max ? goal : null;
+  return isNumberInRange(goal, GOAL_RANGE) ? goal : null;
 }
 
 export function cleanPhraseText(input: string): string {

@@ -1,9 +1,10 @@
 // A locator whose permission and position tests and the dev panel can set.
-import type { Locator, Position } from '../../Services/Locator';
+import type { Coordinates } from '../../Rules/prayer/types';
+import type { Locator } from '../../Services/Locator';
 import type { PermissionStatus } from '../../Services/types';
 
 /** `pending` never settles, like a device without a fix. `unavailable` rejects, like disabled location services. */
-export type FakePosition = Position | 'pending' | 'unavailable';
+export type FakePosition = Coordinates | 'pending' | 'unavailable';
 
 export interface FakeLocator extends Locator {
   /** Null restores the base locator's permission. */
@@ -24,7 +25,7 @@ export function createFakeLocator(baseLocator: Locator = DEFAULT_LOCATOR): FakeL
     requestPermission: async () => permissionOverride ?? baseLocator.requestPermission(),
     async getPosition() {
       if (positionOverride === 'pending') {
-        return new Promise<Position>(() => {});
+        return new Promise<Coordinates>(() => {});
       }
       if (positionOverride === 'unavailable') {
         throw new Error('Location services are disabled.');

@@ -1,7 +1,8 @@
 // Computes what ideal sensors read for a given device orientation and geomagnetic field.
-import { toRadians } from '../../Rules/qibla/angles';
+import type { GeomagneticField } from '../../Rules/qibla/geomagneticField';
 import type { CompassSample } from '../../Rules/qibla/heading';
 import type { Vector } from '../../Rules/qibla/vector';
+import { toRadians } from '../../Rules/radians';
 
 /** Degrees. */
 export interface DeviceOrientation {
@@ -13,14 +14,7 @@ export interface DeviceOrientation {
   roll?: number;
 }
 
-export interface SimulatedField {
-  /** Degrees east of true north. */
-  declination: number;
-  /** Degrees below the horizontal plane. */
-  inclination: number;
-  /** Microtesla. */
-  strength: number;
-}
+type SimulatedField = Omit<GeomagneticField, 'isCompassUsable'>;
 
 /** Returns the coordinates of a fixed point after its two axes rotate counterclockwise by `degrees`. */
 function rotateAxes(first: number, second: number, degrees: number): [number, number] {

@@ -1,13 +1,14 @@
 // Corrects a misspelt word to a word of a given vocabulary.
 import SearchableMap from 'minisearch/SearchableMap';
 import type { Language } from '../../../Rules/preferences';
+import { applyRewrites, type Rewrite } from '../../../Rules/rewrites';
 
 // Arabic words are short and dense: one edit to a short word usually gives another real word.
 const MIN_LENGTH_FOR_ONE_EDIT: Record<Language, number> = { ar: 6, en: 5 };
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
 // Letters that dialects pronounce alike, variants of transliteration, and repeated letters.
-const SOUND_FOLDS: [RegExp, string][] = [
+const SOUND_FOLDS: Rewrite[] = [
   [/ظ/g, 'ض'],
   [/ذ/g, 'ز'],
   [/ث/g, 'س'],
@@ -20,7 +21,7 @@ const SOUND_FOLDS: [RegExp, string][] = [
 ];
 
 function createSoundKey(word: string): string {
-  return SOUND_FOLDS.reduce((key, [pattern, replacement]) => key.replace(pattern, replacement), word);
+  return applyRewrites(word, SOUND_FOLDS);
 }
 
 function sortLetters(word: string): string {
