@@ -3,6 +3,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { AlertSounds } from '../Services/AlertSounds';
 import { getSoundAsset, hasSoundAsset } from './alertSoundAssets';
+import { AUDIO_MODE } from './audioMode';
 
 export function createExpoAlertSounds(): AlertSounds {
   let stopCurrentPlayback: (() => void) | null = null;
@@ -37,9 +38,10 @@ export function createExpoAlertSounds(): AlertSounds {
         }
 
         stopCurrentPlayback = stopPlayback;
-        // The user asked for this sound, so it ignores the silent switch and continues when the screen locks.
-        setAudioModeAsync({ playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' })
-          .then(() => isCurrentPlayback() && player.play())
+        setAudioModeAsync(AUDIO_MODE)
+          .then(() => {
+            if (isCurrentPlayback()) player.play();
+          })
           .catch(failPlayback);
       });
     },

@@ -1,6 +1,5 @@
 // The Player service on expo-audio. It reuses one AudioPlayer, because AudioPlaylist has no lock-screen controls.
 import {
-  type AudioMode,
   type AudioPlayer,
   type AudioStatus,
   clearPreloadedSource,
@@ -9,16 +8,10 @@ import {
   setAudioModeAsync,
 } from 'expo-audio';
 import type { Player, PlayerEvent } from '../Services/Player';
+import { AUDIO_MODE } from './audioMode';
 
 export const LOAD_TIMEOUT_MS = 15_000;
 const END_TOLERANCE_SECONDS = 0.05;
-
-// `doNotMix` makes a call pause playback, and the lock-screen controls require it.
-const AUDIO_MODE: Partial<AudioMode> = {
-  playsInSilentMode: true,
-  shouldPlayInBackground: true,
-  interruptionMode: 'doNotMix',
-};
 
 type PlayerState = 'idle' | 'loading' | 'starting' | 'playing' | 'paused' | 'finished';
 

@@ -10,6 +10,7 @@ import {
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { SILENCE_LEVEL_DB, type Recorder } from '../Services/Recorder';
+import { AUDIO_MODE } from './audioMode';
 
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
@@ -77,12 +78,7 @@ export function createExpoRecorder(): Recorder {
 }
 
 function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
-  return setAudioModeAsync({
-    allowsRecording,
-    playsInSilentMode: true,
-    shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
-  });
+  return setAudioModeAsync({ ...AUDIO_MODE, allowsRecording });
 }
 
 async function releaseRecorder(recorder: AudioRecorder): Promise<void> {

@@ -1,6 +1,7 @@
 // The RecitationHost service over HTTP.
 import { RecitationError } from '../Rules/recitation/failure';
 import type { RecitationHost } from '../Services/RecitationHost';
+import { normalizeBaseUrl } from './baseUrl';
 
 const IDLE_TIMEOUT_MS = 15_000;
 // The longest verse, 2:282, lasts under 5 minutes, which is 12 MB at the highest MP3 bit rate.
@@ -46,7 +47,7 @@ async function fetchBytes(url: string, signal: AbortSignal, onChunk: () => void)
 
 /** A request fails with `timeout` once no bytes have arrived for `idleTimeoutMs`, however long the whole file takes. */
 export function createHttpRecitationHost(baseUrl: string | undefined, idleTimeoutMs = IDLE_TIMEOUT_MS): RecitationHost {
-  const directoryUrl = baseUrl?.trim().replace(/\/+$/, '') ?? '';
+  const directoryUrl = normalizeBaseUrl(baseUrl);
   const getAudioUrl = (audioKey: string) => `${directoryUrl}/${audioKey}`;
 
   return {

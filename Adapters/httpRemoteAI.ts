@@ -6,6 +6,7 @@ import {
   type RemoteResult,
   type Transcript,
 } from '../Services/RemoteAI';
+import { normalizeBaseUrl } from './baseUrl';
 
 type JsonObject = Record<string, unknown>;
 
@@ -54,7 +55,7 @@ async function readResponse<Value>(
 }
 
 export function createHttpRemoteAI(baseUrl: string | undefined): RemoteAI {
-  const serverUrl = baseUrl?.trim().replace(/\/+$/, '');
+  const serverUrl = normalizeBaseUrl(baseUrl);
 
   async function sendRequest<Value>(
     path: string,
