@@ -4,7 +4,9 @@ import type { StoredState } from '../Database/storedState';
 import { addAdhkarListeners } from './listeners/adhkar';
 import { addAlertsListeners } from './listeners/alerts';
 import { addAssistantListeners } from './listeners/assistant';
+import { addDownloadListeners } from './listeners/downloads';
 import { addMemorizationListeners } from './listeners/memorization';
+import { addPlaybackListeners } from './listeners/playback';
 import { addPrayerListeners } from './listeners/prayer';
 import { addPreferencesListeners } from './listeners/preferences';
 import { addQuranListeners } from './listeners/quran';
@@ -24,6 +26,8 @@ export function createAppStore(context: StoreContext, storedState: StoredState) 
   addPrayerListeners(listeners.startListening);
   addPreferencesListeners(listeners.startListening);
   addQuranListeners(listeners.startListening);
+  addPlaybackListeners(listeners.startListening);
+  addDownloadListeners(listeners.startListening);
   addRecitationListeners(listeners.startListening);
   addTasbihListeners(listeners.startListening);
 

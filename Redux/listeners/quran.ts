@@ -7,6 +7,8 @@ import {
   saveRecentPositions,
 } from '../../Database/queries/quran';
 import type { Clock } from '../../Services/Clock';
+import type { Sql } from '../../Services/Sql';
+import { createCoalescingWriter } from '../coalescingWriter';
 import { persistChange } from '../persistence';
 import {
   bookmarkDeleted,
@@ -24,29 +26,28 @@ function getIsoTimestamp(clock: Clock): string {
 }
 
 export function addQuranListeners(startListening: StartListening): void {
+  // Both kinds of position write use one writer, so that a scroll never replaces a write queued before a jump.
+  const persistWrite = createCoalescingWriter();
+
   startListening({
     actionCreator: readingPositionChanged,
     effect: async ({ payload: position }, { dispatch, getState, extra }) => {
       const recentPositions = selectRecentPositions(getState());
-      await dispatch(
-        persistChange(async (sql) => {
-          await saveReadingPosition(sql, position, getIsoTimestamp(extra.services.clock));
-          await saveRecentPositions(sql, recentPositions);
-        }),
-      );
+
+      async function savePositions(sql: Sql): Promise<void> {
+        await saveReadingPosition(sql, position, getIsoTimestamp(extra.services.clock));
+        await saveRecentPositions(sql, recentPositions);
+      }
+
+      await dispatch(persistWrite({ key: null, mutation: savePositions }));
     },
   });
 
   startListening({
     actionCreator: readingPositionScrolled,
-    effect: async ({ payload: position }, { dispatch, extra, cancelActiveListeners, signal }) => {
-      // A fling passes verses faster than SQLite commits them, so a queued write is skipped once it is superseded.
-      cancelActiveListeners();
-      await dispatch(
-        persistChange(async (sql) => {
-          if (!signal.aborted) await saveReadingPosition(sql, position, getIsoTimestamp(extra.services.clock));
-        }),
-      );
+    effect: async ({ payload: position }, { dispatch, extra }) => {
+      const savePosition = (sql: Sql) => saveReadingPosition(sql, position, getIsoTimestamp(extra.services.clock));
+      await dispatch(persistWrite({ key: 'scrolledPosition', mutation: savePosition }));
     },
   });
 

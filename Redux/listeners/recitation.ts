@@ -17,8 +17,6 @@ import {
   selectPlayingVerse,
 } from '../slices/recitation';
 import type { StartListening } from '../types';
-import { addDownloadListeners } from './downloads';
-import { addPlaybackListeners } from './playback';
 
 function addPositionListeners(startListening: StartListening) {
   startListening({
@@ -58,8 +56,6 @@ function addAutomaticDownloadListener(startListening: StartListening) {
 }
 
 export function addRecitationListeners(startListening: StartListening): void {
-  addPlaybackListeners(startListening);
-  addDownloadListeners(startListening);
   addPositionListeners(startListening);
   addAutomaticDownloadListener(startListening);
 

@@ -56,6 +56,13 @@ describe('reading position', () => {
     expect((await getStateAfterRestart()).position).toEqual({ surah: 2, verse: 30 });
   });
 
+  test('a scroll that follows a queued scroll and a queued jump is stored last', async () => {
+    app.store.dispatch(readingPositionScrolled({ surah: 2, verse: 5 }));
+    movePosition('18:10');
+    app.store.dispatch(readingPositionScrolled({ surah: 18, verse: 11 }));
+    expect((await getStateAfterRestart()).position).toEqual({ surah: 18, verse: 11 });
+  });
+
   test('reverts to the stored position when the write fails', async () => {
     movePosition('5:20');
     await flushPromises();
