@@ -1,9 +1,9 @@
 // Reads the Qur'an QA questions and scores a ranked list of verses against their gold passages.
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseSource, type QuranSource } from '../../Rules/assistant/sources';
 import { formatVerseReference } from '../../Rules/quran/verseReference';
 import { listVerses } from '../../server/assistant/quranText';
+import { readRows } from '../../test/reference/referenceFiles';
 
 export interface ReferenceQuestion {
   question: string;
@@ -16,16 +16,13 @@ export interface ReferenceQuestion {
 const RANK_CUTOFF = 10;
 const NO_ANSWER_ID = '-1';
 
-function readRows(referenceDirectory: string, fileName: string): string[][] {
-  const lines = readFileSync(join(referenceDirectory, 'questions', fileName), 'utf8')
-    .trim()
-    .split(/\r?\n/);
-  return lines.map((line) => line.split('\t'));
+function readQuestionFile(referenceDirectory: string, fileName: string): string[][] {
+  return readRows(join(referenceDirectory, 'questions', fileName));
 }
 
 export function readReferenceQuestions(referenceDirectory: string): ReferenceQuestion[] {
-  const goldRows = readRows(referenceDirectory, 'gold.tsv');
-  return readRows(referenceDirectory, 'questions.tsv').map(([questionId, question = ''], index) => ({
+  const goldRows = readQuestionFile(referenceDirectory, 'gold.tsv');
+  return readQuestionFile(referenceDirectory, 'questions.tsv').map(([questionId, question = ''], index) => ({
     question,
     goldPassageIds: goldRows.flatMap(([id, , passageId = NO_ANSWER_ID]) =>
       id === questionId && passageId !== NO_ANSWER_ID ? [passageId] : [],
@@ -37,7 +34,7 @@ export function readReferenceQuestions(referenceDirectory: string): ReferenceQue
 /** Maps each verse, such as "2:184", to the passage that holds it, such as "2:183-186". */
 export function readPassageIds(referenceDirectory: string): Map<string, string> {
   return new Map(
-    readRows(referenceDirectory, 'passages.txt').flatMap(([passageId = '']) => {
+    readQuestionFile(referenceDirectory, 'passages.txt').flatMap(([passageId = '']) => {
       const verses = listVerses(parseSource(`Quran ${passageId}`) as QuranSource);
       return verses.map((reference) => [formatVerseReference(reference), passageId] as const);
     }),
@@ -53,5 +50,5 @@ export function scoreRanking(sources: QuranSource[], goldPassageIds: string[], p
     .slice(0, RANK_CUTOFF)
     .flatMap((id, index) => (id && goldPassageIds.includes(id) ? [index + 1] : []));
   const precisionSum = hitRanks.reduce((sum, rank, index) => sum + (index + 1) / rank, 0);
-  return { averagePrecision: precisionSum / goldPassageIds.length, reciprocalRank: 1 / (hitRanks[0] ?? Infinity) };
+  return { averagePrecision: precisionSum / goldPassageIds.length, reciprocalRank: hitRanks[0] ? 1 / hitRanks[0] : 0 };
 }

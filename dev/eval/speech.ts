@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
 import { compareRecitation } from '../../Rules/memorization/compare';
 import { listVerseWords, type VerseSpellings } from '../../Rules/memorization/expectedWords';
+import { encodeWav } from '../../scripts/adhan/wav';
 import type { RemoteAI } from '../../Services/RemoteAI';
 import { parseSettings } from '../../server/settings';
 import { startServer } from '../../server/startServer';
@@ -11,7 +12,7 @@ import { concatenateSamples, MAX_AUDIO_SECONDS, SAMPLE_RATE } from '../../server
 import { decodeAudio } from '../../server/transcribe/decodeAudio';
 import { createTranscribeEndpoint } from '../../server/transcribe/endpoint';
 import { readVerseTexts } from '../../test/memorization/verseTexts';
-import { encodeWav } from '../../test/memorization/wav';
+import { readRows } from '../../test/reference/referenceFiles';
 
 interface Clip {
   fileName: string;
@@ -32,13 +33,12 @@ const MIN_CORRECT_RATES: Record<string, number | undefined> = { studio: 0.97, ph
 const MIN_CUT_DETECTION_RATE = 0.9;
 const MAX_LATENCY_SECONDS = 10;
 
-function readTsvRows(path: string): string[][] {
-  const [, ...lines] = readFileSync(path, 'utf8').trim().split(/\r?\n/);
-  return lines.map((line) => line.split('\t'));
+function readDataRows(path: string): string[][] {
+  return readRows(path).slice(1);
 }
 
 function readClips(directory: string): Clip[] {
-  return readTsvRows(join(directory, 'manifest.tsv'))
+  return readDataRows(join(directory, 'manifest.tsv'))
     .filter((row) => !row.at(-1)?.startsWith('DELIBERATELY WRONG'))
     .map(([fileName = '', surah, fromVerse, toVerse, speaker = '', seconds]) => ({
       fileName,
@@ -73,7 +73,7 @@ async function cutInterval(clip: Clip, startMs: number, endMs: number): Promise<
 /** Returns whether each cut word is flagged. It skips a word that is flagged in the intact clip too. */
 async function evaluateCuts(remoteAI: RemoteAI, directory: string, results: ClipResult[]): Promise<boolean[]> {
   const isFlagged: boolean[] = [];
-  for (const [fileName, wordNumber, , startMs, endMs] of readTsvRows(join(directory, 'word_timings.tsv'))) {
+  for (const [fileName, wordNumber, , startMs, endMs] of readDataRows(join(directory, 'word_timings.tsv'))) {
     const wordIndex = Number(wordNumber) - 1;
     const intactResult = results.find((result) => result.fileName === fileName);
     if (!intactResult?.isWordCorrect[wordIndex]) continue;

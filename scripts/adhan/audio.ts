@@ -1,7 +1,12 @@
 // Decodes a recording to normalized mono audio, cuts its opening and encodes MP3. The codecs are WebAssembly.
 import decode from 'audio-decode';
 import { createMp3Encoder } from 'wasm-media-encoders';
-import type { MonoAudio } from './wav';
+
+interface MonoAudio {
+  /** Values in [-1, 1]. */
+  samples: Float32Array;
+  sampleRate: number;
+}
 
 const FADE_SECONDS = 1;
 

@@ -24,4 +24,4 @@ const samples = Float32Array.from({ length: SAMPLE_RATE * DURATION_SECONDS }, (_
   NOTES.reduce((sum, note) => sum + getNoteSample(note.frequency, index / SAMPLE_RATE - note.startSeconds), 0),
 );
 
-writeFileSync('assets/sounds/tone.wav', encodeWav({ samples, sampleRate: SAMPLE_RATE }));
+writeFileSync('assets/sounds/tone.wav', encodeWav(samples, SAMPLE_RATE));

@@ -61,7 +61,11 @@ async function main(): Promise<void> {
 
   const outputs = [
     { fileName: 'adhan.mp3', data: await encodeMp3(audio), durationSeconds: getDurationSeconds(audio) },
-    { fileName: 'adhan_opening.wav', data: encodeWav(opening), durationSeconds: getDurationSeconds(opening) },
+    {
+      fileName: 'adhan_opening.wav',
+      data: encodeWav(opening.samples, opening.sampleRate),
+      durationSeconds: getDurationSeconds(opening),
+    },
   ];
   await mkdir(options['output-directory'], { recursive: true });
   for (const { fileName, data, durationSeconds } of outputs) {

@@ -1,15 +1,10 @@
 // Encodes mono audio as 16-bit linear PCM WAV, a format that iOS and Android both accept for notifications.
-export interface MonoAudio {
-  /** Values in [-1, 1]. */
-  samples: Float32Array;
-  sampleRate: number;
-}
-
 const HEADER_BYTES = 44;
 const BYTES_PER_SAMPLE = 2;
 const MAX_SAMPLE_VALUE = 0x7fff;
 
-export function encodeWav({ samples, sampleRate }: MonoAudio): Buffer {
+/** `samples` must be in [-1, 1]. */
+export function encodeWav(samples: Float32Array, sampleRate: number): Buffer<ArrayBuffer> {
   const dataBytes = samples.length * BYTES_PER_SAMPLE;
   const wav = Buffer.alloc(HEADER_BYTES + dataBytes);
   wav.write('RIFF', 0);

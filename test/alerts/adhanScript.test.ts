@@ -1,14 +1,12 @@
 // Runs `npm run adhan` on a synthesized recording. Every run names its source, so none uses the default URL.
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createOggEncoder } from 'wasm-media-encoders';
 import { encodeWav } from '../../scripts/adhan/wav';
+import { startMockServer, type MockServer } from '../support/mockServer';
 
 const SAMPLE_RATE = 16_000;
 const RECORDING_SECONDS = 35;
@@ -21,12 +19,8 @@ interface ScriptResult {
 }
 
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'zulfa-adhan-'));
-const server = createServer((request, response) => {
-  if (request.url === '/adhan.ogg') response.end(recording);
-  else response.writeHead(404).end();
-});
+let server: MockServer;
 let recording: Buffer;
-let baseUrl: string;
 
 async function synthesizeRecording(): Promise<Buffer> {
   const samples = new Float32Array(RECORDING_SECONDS * SAMPLE_RATE).map((_, index) => 0.3 * Math.sin(index / 5));
@@ -64,12 +58,15 @@ function expectRefusal(result: ScriptResult, expectedMessage: string): void {
 
 beforeAll(async () => {
   recording = await synthesizeRecording();
-  await once(server.listen(Number(process.env.TEST_PORT ?? 0), '127.0.0.1'), 'listening');
-  baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  server = await startMockServer();
+  server.setHandler((response) => {
+    if (response.req.url === '/adhan.ogg') response.end(recording);
+    else response.writeHead(404).end();
+  });
 });
 
-afterAll(() => {
-  server.close();
+afterAll(async () => {
+  await server.close();
   rmSync(temporaryDirectory, { recursive: true });
 });
 
@@ -77,7 +74,11 @@ describe('a download with the expected checksum', () => {
   let result: ScriptResult;
 
   beforeAll(async () => {
-    result = await runScript(`${baseUrl}/adhan.ogg`, '--sha256', createHash('sha256').update(recording).digest('hex'));
+    result = await runScript(
+      `${server.url}/adhan.ogg`,
+      '--sha256',
+      createHash('sha256').update(recording).digest('hex'),
+    );
   });
 
   test('writes the whole recording as MP3', () => {
@@ -104,11 +105,11 @@ test('cuts a local file at --cut seconds plus the fade', async () => {
 });
 
 test('refuses a checksum mismatch', async () => {
-  expectRefusal(await runScript(`${baseUrl}/adhan.ogg`, '--sha256', '0'.repeat(64)), `expected ${'0'.repeat(64)}`);
+  expectRefusal(await runScript(`${server.url}/adhan.ogg`, '--sha256', '0'.repeat(64)), `expected ${'0'.repeat(64)}`);
 });
 
 test('reports a failed download', async () => {
-  expectRefusal(await runScript(`${baseUrl}/missing.ogg`), 'HTTP status 404');
+  expectRefusal(await runScript(`${server.url}/missing.ogg`), 'HTTP status 404');
 });
 
 test('refuses a file that is not audio', async () => {
@@ -116,10 +117,10 @@ test('refuses a file that is not audio', async () => {
 });
 
 test('refuses a silent recording', async () => {
-  const silence = encodeWav({ samples: new Float32Array(2 * SAMPLE_RATE), sampleRate: SAMPLE_RATE });
+  const silence = encodeWav(new Float32Array(2 * SAMPLE_RATE), SAMPLE_RATE);
   expectRefusal(await runScript(writeSourceFile('silence.wav', silence)), 'no audible samples');
 });
 
 test('refuses a cut that would exceed the limit of iOS', async () => {
-  expectRefusal(await runScript(`${baseUrl}/adhan.ogg`, '--cut', '30'), 'from 1 to 28');
+  expectRefusal(await runScript(`${server.url}/adhan.ogg`, '--cut', '30'), 'from 1 to 28');
 });

@@ -1,7 +1,8 @@
 // The text and links of scheduled alerts.
 import { locationChosen } from '../../Redux/slices/prayer';
 import { TROMSO } from '../prayer/locations';
-import { dispatchAndFlush, findPendingAlert, returnToForeground, startCairoApp } from './support';
+import { dispatchAndFlush } from '../support/testApp';
+import { findPendingAlert, returnToForeground, startCairoApp } from './support';
 
 const FAJR_ID = 'prayer-fajr-2027-01-07';
 

@@ -13,8 +13,8 @@ import { locationChosen, prayerSettingsChanged } from '../../Redux/slices/prayer
 import { preferencesChanged } from '../../Redux/slices/preferences';
 import { DAY_MS, SECOND_MS } from '../../Rules/dates';
 import { CAIRO, formatLocalTime, LONDON } from '../prayer/locations';
-import { flushPromises, startTestApp } from '../support/testApp';
-import { dispatchAndFlush, findPendingAlert, returnToForeground, startCairoApp } from './support';
+import { dispatchAndFlush, flushPromises, startTestApp } from '../support/testApp';
+import { findPendingAlert, returnToForeground, startCairoApp } from './support';
 
 const ASR_ID = 'prayer-asr-2027-01-07';
 const MORNING_ID = 'reminder-morning-2027-01-07';

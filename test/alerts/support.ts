@@ -1,14 +1,8 @@
 // Starts the real store in Cairo with notification permission, for the alert tests.
-import type { UnknownAction } from '@reduxjs/toolkit';
 import { locationChosen } from '../../Redux/slices/prayer';
 import { CAIRO } from '../prayer/locations';
-import { createTestServices, flushPromises, startTestApp, type TestApp } from '../support/testApp';
+import { createTestServices, dispatchAndFlush, flushPromises, startTestApp, type TestApp } from '../support/testApp';
 import type { PermissionStatus } from '../../Services/types';
-
-export async function dispatchAndFlush({ store }: TestApp, action: UnknownAction): Promise<void> {
-  store.dispatch(action);
-  await flushPromises();
-}
 
 export async function startCairoApp(permission: PermissionStatus = 'granted'): Promise<TestApp> {
   const services = createTestServices({ time: '2027-01-07T04:00:00+02:00' });

@@ -1,6 +1,6 @@
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
 import { REMOTE_TIMEOUT_MS } from '../../Services/RemoteAI';
-import { startMockServer, type MockServer } from './mockServer';
+import { startMockServer, type MockServer } from '../support/mockServer';
 
 const ANSWER = { answer: 'An answer', sources: ['Quran 2:183'] };
 

@@ -12,11 +12,10 @@ import {
 } from '../../Redux/slices/memorization';
 import { preferencesChanged } from '../../Redux/slices/preferences';
 import type { RootState } from '../../Redux/types';
-import { dispatchAndFlush } from '../alerts/support';
-import { startMockServer, type MockServer } from '../assistant/mockServer';
 import { createSilentMp3 } from '../standIns/fakeRecitationHost';
 import { createFakeRemoteAI, FIXED_ANSWER, FIXED_WORDS } from '../standIns/fakeRemoteAI';
-import { createTestServices, flushPromises, startTestApp, type TestApp } from '../support/testApp';
+import { startMockServer, type MockServer } from '../support/mockServer';
+import { createTestServices, dispatchAndFlush, flushPromises, startTestApp, type TestApp } from '../support/testApp';
 
 let server: MockServer;
 let app: TestApp;

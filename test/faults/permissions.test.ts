@@ -1,7 +1,7 @@
 // A refused permission that is later granted in the system settings. Notifications: test/alerts/rebuild.test.ts.
 import { findDeviceLocation } from '../../Redux/deviceLocation';
 import { recordingRequested, recordingStopped, selectCheck } from '../../Redux/slices/memorization';
-import { dispatchAndFlush } from '../alerts/support';
+import { dispatchAndFlush } from '../support/testApp';
 import { startFixtureApp } from './support';
 
 test('the location is found once its permission is granted', async () => {

@@ -10,26 +10,19 @@ import {
 import { preferencesChanged } from '../../Redux/slices/preferences';
 import { recitationRequested, selectIsRecitationPlaying } from '../../Redux/slices/recitation';
 import { SIMULATED_AUDIO_BYTES } from '../standIns/fakeRecorder';
-import { flushPromises, startTestApp, type TestApp } from '../support/testApp';
+import { dispatchAndFlush, flushPromises, startTestApp, type TestApp } from '../support/testApp';
 
 const IKHLAS = { surah: 112, fromVerse: 1, toVerse: 4 };
 
 let app: TestApp;
 
-async function dispatchAndFlush(...actions: { type: string }[]): Promise<void> {
-  for (const action of actions) {
-    app.store.dispatch(action);
-    await flushPromises();
-  }
-}
-
-const recordAndStop = () => dispatchAndFlush(recordingRequested(IKHLAS), recordingStopped());
+const recordAndStop = () => dispatchAndFlush(app, recordingRequested(IKHLAS), recordingStopped());
 const getCheck = () => selectCheck(app.store.getState());
 const loadAttempts = () => app.database.runQuery((sql) => loadRecentAttempts(sql, 10));
 
 beforeEach(async () => {
   app = await startTestApp();
-  await dispatchAndFlush(preferencesChanged({ hasRemoteConsent: true }));
+  await dispatchAndFlush(app, preferencesChanged({ hasRemoteConsent: true }));
   jest.useFakeTimers();
 });
 
@@ -62,7 +55,7 @@ test('an empty transcript is reported as nothing heard, and is not stored', asyn
 
 describe('recording', () => {
   test('stops at 120 s', async () => {
-    await dispatchAndFlush(recordingRequested(IKHLAS));
+    await dispatchAndFlush(app, recordingRequested(IKHLAS));
     await jest.advanceTimersByTimeAsync(119_900);
     expect(app.services.recorder.isRecording()).toBe(true);
     await jest.advanceTimersByTimeAsync(100);
@@ -70,9 +63,9 @@ describe('recording', () => {
   });
 
   test('pauses a playing recitation', async () => {
-    await dispatchAndFlush(recitationRequested({ surah: 1, verse: 1 }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
     expect(selectIsRecitationPlaying(app.store.getState())).toBe(true);
-    await dispatchAndFlush(recordingRequested(IKHLAS));
+    await dispatchAndFlush(app, recordingRequested(IKHLAS));
     expect(selectIsRecitationPlaying(app.store.getState())).toBe(false);
   });
 
@@ -81,12 +74,12 @@ describe('recording', () => {
     ['busy', 'microphoneUnavailable'],
   ] as const)('with a %s microphone aborts with %s', async (mode, abortReason) => {
     app.services.recorder.setMode(mode);
-    await dispatchAndFlush(recordingRequested(IKHLAS));
+    await dispatchAndFlush(app, recordingRequested(IKHLAS));
     expect(getCheck()).toEqual({ status: 'idle', abortReason });
   });
 
   test('requested twice yields one attempt', async () => {
-    await dispatchAndFlush(recordingRequested(IKHLAS));
+    await dispatchAndFlush(app, recordingRequested(IKHLAS));
     await recordAndStop();
     expect(await loadAttempts()).toHaveLength(1);
   });
@@ -99,7 +92,7 @@ describe('the recording file is deleted', () => {
   });
 
   test('on leaving', async () => {
-    await dispatchAndFlush(recordingRequested(IKHLAS), checkDiscarded());
+    await dispatchAndFlush(app, recordingRequested(IKHLAS), checkDiscarded());
     expect(app.services.recorder.fileCount).toBe(0);
   });
 
@@ -110,12 +103,12 @@ describe('the recording file is deleted', () => {
       app.store.dispatch(checkDiscarded());
       return startRecording();
     });
-    await dispatchAndFlush(recordingRequested(IKHLAS));
+    await dispatchAndFlush(app, recordingRequested(IKHLAS));
     expect([recorder.fileCount, getCheck().status]).toEqual([0, 'idle']);
   });
 
   test('on a data reset', async () => {
-    await dispatchAndFlush(recordingRequested(IKHLAS));
+    await dispatchAndFlush(app, recordingRequested(IKHLAS));
     await app.store.dispatch(resetData());
     await flushPromises();
     expect(app.services.recorder.fileCount).toBe(0);
@@ -130,7 +123,7 @@ describe('the recording file is deleted', () => {
 
 describe('nothing is sent', () => {
   test('without consent', async () => {
-    await dispatchAndFlush(preferencesChanged({ hasRemoteConsent: false }));
+    await dispatchAndFlush(app, preferencesChanged({ hasRemoteConsent: false }));
     await recordAndStop();
     expect(app.services.remoteAI.getCalls()).toEqual([]);
   });
@@ -142,7 +135,13 @@ describe('nothing is sent', () => {
   });
 
   test('for a discarded recording', async () => {
-    await dispatchAndFlush(recordingRequested(IKHLAS), checkDiscarded(), recordingStopped(), transcriptionRetried());
+    await dispatchAndFlush(
+      app,
+      recordingRequested(IKHLAS),
+      checkDiscarded(),
+      recordingStopped(),
+      transcriptionRetried(),
+    );
     expect(app.services.remoteAI.getCalls()).toEqual([]);
   });
 });
@@ -159,7 +158,7 @@ describe('transcription', () => {
     const transcribeAudio = jest.spyOn(app.services.remoteAI, 'transcribeAudio');
     transcribeAudio.mockResolvedValueOnce({ ok: false, failure: 'refused' });
     await recordAndStop();
-    await dispatchAndFlush(transcriptionRetried());
+    await dispatchAndFlush(app, transcriptionRetried());
     expect(transcribeAudio.mock.calls.map(([audio]) => audio)).toEqual([SIMULATED_AUDIO_BYTES, SIMULATED_AUDIO_BYTES]);
     expect(getCheck().status).toBe('scored');
   });
@@ -174,7 +173,7 @@ describe('transcription', () => {
     app.services.remoteAI.setMode('timeout');
     const transcribeAudio = jest.spyOn(app.services.remoteAI, 'transcribeAudio');
     await recordAndStop();
-    await dispatchAndFlush(checkDiscarded());
+    await dispatchAndFlush(app, checkDiscarded());
     expect(transcribeAudio.mock.calls[0]?.[1]?.aborted).toBe(true);
   });
 });

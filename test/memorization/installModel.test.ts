@@ -1,32 +1,37 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { installModel } from '../../server/transcribe/installModel';
+import { startMockServer, type MockServer } from '../support/mockServer';
 
 const ARCHIVE_BYTES = readFileSync(join(__dirname, 'fixtures/model.tar.bz2'));
 const ARCHIVE_SHA256 = createHash('sha256').update(ARCHIVE_BYTES).digest('hex');
 
-const server = createServer((request, response) => {
-  if (request.url === '/release') return response.writeHead(302, { Location: '/archive' }).end();
-  if (request.url === '/archive') return response.end(ARCHIVE_BYTES);
-  if (request.url === '/interrupted') return response.write(ARCHIVE_BYTES.subarray(0, 50), () => response.destroy());
-  return response.writeHead(404).end();
-});
+function handleRequest(response: ServerResponse): void {
+  const path = response.req.url;
+  if (path === '/release') response.writeHead(302, { Location: '/archive' }).end();
+  else if (path === '/archive') response.end(ARCHIVE_BYTES);
+  else if (path === '/interrupted') response.write(ARCHIVE_BYTES.subarray(0, 50), () => response.destroy());
+  else response.writeHead(404).end();
+}
+
+let server: MockServer;
 let parentDirectory: string;
 
-beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
-afterAll(() => once(server.close(), 'close'));
+beforeAll(async () => {
+  server = await startMockServer();
+  server.setHandler(handleRequest);
+});
+afterAll(() => server.close());
 beforeEach(() => {
   parentDirectory = mkdtempSync(join(tmpdir(), 'zulfa-models-'));
 });
 afterEach(() => rmSync(parentDirectory, { recursive: true }));
 
 function installFromPath(path: string, { sha256 = ARCHIVE_SHA256, onProgress = jest.fn() } = {}) {
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}${path}`;
+  const url = server.url + path;
   return installModel({ url, sha256, byteCount: ARCHIVE_BYTES.length }, join(parentDirectory, 'model'), onProgress);
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { encodeWav } from '../../scripts/adhan/wav';
 import { parseSettings } from '../../server/settings';
 import { startServer, type RunningServer } from '../../server/startServer';
 import { concatenateSamples, MAX_BODY_BYTES, SAMPLE_RATE } from '../../server/transcribe/audio';
@@ -7,7 +8,6 @@ import { createTranscribeEndpoint, DEFAULT_LIMITS, type TranscribeLimits } from 
 import { MODEL_FILE_NAME } from '../../server/transcribe/modelFiles';
 import { createToneModelDirectory, SECONDS_PER_CHARACTER, synthesizeTones } from './toneModel';
 import { createPerfectTranscript, readVerseTexts } from './verseTexts';
-import { encodeWav } from './wav';
 
 const FIXTURE_WORDS = ['قل', 'هو', 'الله'];
 const FIXTURE_SAMPLES = synthesizeTones(FIXTURE_WORDS.join(' '));

@@ -1,26 +1,25 @@
-import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import { createHttpRecitationHost, MAX_FILE_BYTES } from '../../Adapters/httpRecitationHost';
 import { createSilentMp3 } from '../standIns/fakeRecitationHost';
+import { startMockServer, type MockServer } from '../support/mockServer';
 
 const AUDIO = createSilentMp3(2000);
 const { signal } = new AbortController();
-let server: Server | undefined;
+let server: MockServer;
 
-async function startHost(handleRequest: RequestListener, idleTimeoutMs?: number) {
-  server = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return createHttpRecitationHost(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, idleTimeoutMs);
+function createHost(handleRequest: (response: ServerResponse) => void, idleTimeoutMs?: number) {
+  server.setHandler(handleRequest);
+  return createHttpRecitationHost(server.url, idleTimeoutMs);
 }
 
-afterEach(() => {
-  server?.closeAllConnections();
-  server?.close();
+beforeEach(async () => {
+  server = await startMockServer();
 });
 
+afterEach(() => server.close());
+
 test('fetchAudio returns the whole body', async () => {
-  const host = await startHost((_, response) => response.end(AUDIO));
+  const host = createHost((response) => response.end(AUDIO));
   expect(Buffer.compare(await host.fetchAudio('001001.mp3', signal), AUDIO)).toBe(0);
 });
 
@@ -29,12 +28,12 @@ test.each([
   [502, 'hostError'],
   [206, 'hostError'],
 ])('status %d fails as %s', async (status, failure) => {
-  const host = await startHost((_, response) => response.writeHead(status).end(AUDIO));
+  const host = createHost((response) => response.writeHead(status).end(AUDIO));
   await expect(host.fetchAudio('001001.mp3', signal)).rejects.toMatchObject({ failure });
 });
 
 test('a connection that closes before Content-Length bytes fails as unreachable', async () => {
-  const host = await startHost((_, response) => {
+  const host = createHost((response) => {
     response.writeHead(200, { 'Content-Length': AUDIO.length });
     response.write(AUDIO.subarray(0, 5000), () => response.destroy());
   });
@@ -42,23 +41,23 @@ test('a connection that closes before Content-Length bytes fails as unreachable'
 });
 
 test('a host that sends no headers fails as timeout', async () => {
-  const host = await startHost(() => {}, 50);
+  const host = createHost(() => {}, 50);
   await expect(host.fetchAudio('001001.mp3', signal)).rejects.toMatchObject({ failure: 'timeout' });
 });
 
 test('a body that stalls fails as timeout', async () => {
-  const host = await startHost((_, response) => response.write(AUDIO.subarray(0, 5000)), 200);
+  const host = createHost((response) => response.write(AUDIO.subarray(0, 5000)), 200);
   await expect(host.fetchAudio('001001.mp3', signal)).rejects.toMatchObject({ failure: 'timeout' });
 });
 
 test('a body over MAX_FILE_BYTES fails as invalidAudio', async () => {
-  const host = await startHost((_, response) => response.end(Buffer.alloc(MAX_FILE_BYTES + 1)));
+  const host = createHost((response) => response.end(Buffer.alloc(MAX_FILE_BYTES + 1)));
   await expect(host.fetchAudio('001001.mp3', signal)).rejects.toMatchObject({ failure: 'invalidAudio' });
 });
 
 test('aborting the signal ends the request', async () => {
   const controller = new AbortController();
-  const host = await startHost(() => controller.abort());
+  const host = createHost(() => controller.abort());
   await expect(host.fetchAudio('001001.mp3', controller.signal)).rejects.toMatchObject({ failure: 'unreachable' });
 });
 

@@ -9,12 +9,12 @@ import {
   selectPlayingVerse,
   versePreviewRequested,
 } from '../../Redux/slices/recitation';
-import { flushPromises } from '../support/testApp';
+import { dispatchAndFlush, flushPromises } from '../support/testApp';
 import { startRecitationApp } from './support';
 
 async function startPlayback(surah: number, verse: number) {
   const app = await startRecitationApp();
-  await app.dispatchAction(recitationRequested({ surah, verse }));
+  await dispatchAndFlush(app, recitationRequested({ surah, verse }));
   return app;
 }
 
@@ -29,7 +29,7 @@ describe('playback', () => {
   test('the first file plays before the next one has arrived', async () => {
     const app = await startRecitationApp();
     app.recitationHost.setResponse('001002.mp3', 'pending');
-    await app.dispatchAction(recitationRequested({ surah: 1, verse: 1 }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
     expect(app.player.isPlaying()).toBe(true);
   });
 
@@ -59,21 +59,21 @@ describe('playback', () => {
   test('the previous verse is silent while the requested one loads', async () => {
     const app = await startPlayback(1, 1);
     app.recitationHost.setResponse('112002.mp3', 'pending');
-    await app.dispatchAction(recitationRequested({ surah: 112, verse: 2 }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 112, verse: 2 }));
     expect(app.player.isPlaying()).toBe(false);
   });
 
   test('a pause during loading prevents playback', async () => {
     const app = await startRecitationApp();
     app.store.dispatch(recitationRequested({ surah: 1, verse: 3 }));
-    await app.dispatchAction(recitationPaused());
+    await dispatchAndFlush(app, recitationPaused());
     expect(app.listPlayedFiles()).toEqual([]);
   });
 
   test('resuming continues the paused file without restarting it', async () => {
     const app = await startPlayback(1, 3);
-    await app.dispatchAction(recitationPaused());
-    await app.dispatchAction(recitationResumed());
+    await dispatchAndFlush(app, recitationPaused());
+    await dispatchAndFlush(app, recitationResumed());
     expect(app.player.isPlaying()).toBe(true);
     expect(app.listPlayedFiles()).toEqual(['001003']);
   });
@@ -93,17 +93,17 @@ describe('playback', () => {
 
   test('a request outside the repeated range turns repeat off', async () => {
     const app = await startRecitationApp();
-    await app.dispatchAction(repeatChanged({ mode: 'range', range: { surah: 1, fromVerse: 2, toVerse: 3 } }));
-    await app.dispatchAction(recitationRequested({ surah: 1, verse: 5 }));
+    await dispatchAndFlush(app, repeatChanged({ mode: 'range', range: { surah: 1, fromVerse: 2, toVerse: 3 } }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 5 }));
     expect(app.store.getState().recitation.repeat).toEqual({ mode: 'off' });
   });
 
   test('the speed survives a restart', async () => {
     const app = await startRecitationApp();
-    await app.dispatchAction(recitationSettingsChanged({ speed: 1.5 }));
+    await dispatchAndFlush(app, recitationSettingsChanged({ speed: 1.5 }));
     app.player.setSpeed(1);
     const restartedApp = await startRecitationApp(app.services);
-    await restartedApp.dispatchAction(recitationRequested({ surah: 1, verse: 1 }));
+    await dispatchAndFlush(restartedApp, recitationRequested({ surah: 1, verse: 1 }));
     expect(app.player.getSpeed()).toBe(1.5);
   });
 
@@ -126,8 +126,8 @@ describe('reading position', () => {
 
   test('reading on after a pause ends playback', async () => {
     const app = await startPlayback(1, 1);
-    await app.dispatchAction(recitationPaused());
-    await app.dispatchAction(readingPositionScrolled({ surah: 1, verse: 5 }));
+    await dispatchAndFlush(app, recitationPaused());
+    await dispatchAndFlush(app, readingPositionScrolled({ surah: 1, verse: 5 }));
     expect(selectPlayingVerse(app.store.getState())).toBeNull();
   });
 });
@@ -135,7 +135,7 @@ describe('reading position', () => {
 describe('preview', () => {
   test('a preview fetches and plays only its verse', async () => {
     const app = await startRecitationApp();
-    await app.dispatchAction(versePreviewRequested({ surah: 112, verse: 1 }));
+    await dispatchAndFlush(app, versePreviewRequested({ surah: 112, verse: 1 }));
     await app.finishTracks(1);
     expect(app.listPlayedFiles()).toEqual(['112001']);
     expect(app.recitationHost.requestedKeys).toEqual(['112001.mp3']);
@@ -143,7 +143,7 @@ describe('preview', () => {
 
   test('a preview leaves the reading position unchanged', async () => {
     const app = await startPlayback(1, 3);
-    await app.dispatchAction(versePreviewRequested({ surah: 112, verse: 1 }));
+    await dispatchAndFlush(app, versePreviewRequested({ surah: 112, verse: 1 }));
     expect(selectReadingPosition(app.store.getState())).toEqual({ surah: 1, verse: 3 });
   });
 });
@@ -152,7 +152,7 @@ describe('failures', () => {
   test.each(['notFound', 'hostError', 'timeout'] as const)('%s stops on the verse that failed', async (failure) => {
     const app = await startRecitationApp();
     app.recitationHost.setResponse('001002.mp3', failure);
-    await app.dispatchAction(recitationRequested({ surah: 1, verse: 1 }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
     await app.finishTracks(1);
     expect(app.store.getState().recitation).toMatchObject({ status: 'failed', failure });
     expect(selectReadingPosition(app.store.getState())).toEqual({ surah: 1, verse: 2 });
@@ -161,23 +161,23 @@ describe('failures', () => {
   test('a full disk is reported', async () => {
     const app = await startRecitationApp();
     app.files.setCapacity(0);
-    await app.dispatchAction(recitationRequested({ surah: 1, verse: 1 }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
     expect(app.store.getState().recitation.failure).toBe('storage');
   });
 
   test('a retry plays the verse that failed', async () => {
     const app = await startRecitationApp();
     app.network.setOnline(false);
-    await app.dispatchAction(recitationRequested({ surah: 1, verse: 4 }));
+    await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 4 }));
     app.network.setOnline(true);
-    await app.dispatchAction(recitationResumed());
+    await dispatchAndFlush(app, recitationResumed());
     expect(app.listPlayedFiles()).toEqual(['001004']);
   });
 
   test('a retry downloads a file again if the player could not decode it', async () => {
     const app = await startPlayback(1, 4);
     await app.emitPlayerEvent('failed');
-    await app.dispatchAction(recitationResumed());
+    await dispatchAndFlush(app, recitationResumed());
     expect(app.recitationHost.requestedKeys.filter((audioKey) => audioKey === '001004.mp3')).toHaveLength(2);
   });
 });

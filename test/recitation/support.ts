@@ -1,15 +1,9 @@
 // Drives recitation in the real store, over the stand-in player, host and files.
-import type { UnknownAction } from '@reduxjs/toolkit';
 import type { PlayerEvent } from '../../Services/Player';
 import { createTestServices, flushPromises, startTestApp } from '../support/testApp';
 
 export async function startRecitationApp(services = createTestServices()) {
   const { store } = await startTestApp(services);
-
-  async function dispatchAction(action: UnknownAction) {
-    store.dispatch(action);
-    await flushPromises();
-  }
 
   async function emitPlayerEvent(event: PlayerEvent) {
     services.player.emitEvent(event);
@@ -27,5 +21,5 @@ export async function startRecitationApp(services = createTestServices()) {
     return player.playedTracks.map((track) => findPath(track.uri)?.match(/\d{6}/)?.[0]);
   }
 
-  return { ...services, services, store, dispatchAction, emitPlayerEvent, finishTracks, listPlayedFiles };
+  return { ...services, services, store, emitPlayerEvent, finishTracks, listPlayedFiles };
 }

@@ -8,6 +8,7 @@ import type { Book, Citation, Grading, QuranPassage } from '../../Content/Adhkar
 import { normalizeSearchText } from '../../Rules/arabic';
 import { SETTLED_DIFFERENCES } from './adhkar/settledDifferences';
 import { comparePrayer, readTranscriptions, splitWords } from './adhkar/transcriptions';
+import { readRecords } from './referenceFiles';
 
 const CHECKLIST_BOOKS: Record<Book, string> = {
   bukhari: 'Bukhari',
@@ -41,14 +42,6 @@ const cards = Object.values(CARDS)
   .map((card) => ({ ...card, ...getEntries(card.collection)[card.key] }));
 const prayers = cards.flatMap(({ text, ...card }) => ('arabic' in text ? [{ ...card, arabic: text.arabic }] : []));
 
-function readChecklist(): Record<string, string>[] {
-  const [columns, ...rows] = readFileSync(join(directory, 'adhkar-checklist.tsv'), 'utf8')
-    .split(/\r?\n/)
-    .filter(Boolean)
-    .map((line) => line.split('\t'));
-  return rows.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
-}
-
 function formatCitation({ book, number }: Citation): string {
   return `${CHECKLIST_BOOKS[book]} ${number}`;
 }
@@ -74,7 +67,7 @@ function getLetterSkeleton(text: string): string {
 }
 
 function checkAgainstChecklist(): void {
-  const rows = readChecklist();
+  const rows = readRecords(join(directory, 'adhkar-checklist.tsv'));
   assert.equal(cards.length, rows.length);
   cards.forEach(({ id, collection, order, repeat, text, evidence }, index) => {
     const row = rows[index];

@@ -4,14 +4,11 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { NAMES } from '../../Content/Names/names';
 import { stripArabicMarks } from '../../Rules/arabic';
+import { readRows } from './referenceFiles';
 
-const readReference = (path: string) => readFileSync(join(process.argv[2] ?? '', path), 'utf8');
-const readRows = (path: string) =>
-  readReference(path)
-    .trim()
-    .split('\n')
-    .slice(1)
-    .map((row) => row.split('\t'));
+const referenceDirectory = process.argv[2] ?? '';
+const readReference = (path: string) => readFileSync(join(referenceDirectory, path), 'utf8');
+const readDataRows = (path: string) => readRows(join(referenceDirectory, path)).slice(1);
 
 /** Removes differences of typography that leave the pronunciation unchanged. */
 function normalizeTypography(text: string): string {
@@ -25,7 +22,7 @@ function normalizeTypography(text: string): string {
 
 assert.deepEqual(
   NAMES.map((name) => stripArabicMarks(name.arabic)),
-  readRows('adhkar/names-checklist.tsv').map(([, arabic = '']) => normalizeTypography(arabic)),
+  readDataRows('adhkar/names-checklist.tsv').map(([, arabic = '']) => normalizeTypography(arabic)),
 );
 console.log(`names: ${NAMES.length} of 99 match the checklist in letters and order`);
 
@@ -45,7 +42,7 @@ for (const [collection, number] of [
   ['bukhari', '2736'],
   ['muslim', '2677b'],
 ]) {
-  const text = readRows(`hadith/${collection}.tsv`).find(([label]) => label === number)?.[1];
+  const text = readDataRows(`hadith/${collection}.tsv`).find(([label]) => label === number)?.[1];
   assert.ok(text?.includes(QUOTED_HADITH), `${collection} ${number} does not contain the quoted hadith`);
 }
 console.log('names: Bukhari 2736 and Muslim 2677 contain the quoted hadith');

@@ -1,15 +1,13 @@
 // Downloads real recitation files from a loopback server through the app's HTTP adapter and audio cache.
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { basename, join } from 'node:path';
 import { createHttpRecitationHost } from '../../Adapters/httpRecitationHost';
 import { createAudioCache } from '../../Rules/recitation/audioCache';
 import { isMp3Audio } from '../../Rules/recitation/mp3';
 import { listSurahAudioKeys } from '../../Rules/recitation/playlist';
 import { createMemoryFiles } from '../standIns/memoryFiles';
+import { startMockServer } from '../support/mockServer';
 
 const COMPLETE_SURAHS = [1, 112, 113, 114];
 const audioDirectory = join(process.argv[2] ?? '', 'quran/audio');
@@ -22,17 +20,19 @@ function checkMp3Detection() {
 }
 
 async function checkOfflineCache() {
-  const server = createServer((request, response) => response.end(readRecording(basename(request.url ?? ''))));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const server = await startMockServer();
+  server.setHandler((response) => response.end(readRecording(basename(response.req.url ?? ''))));
+  let isOnline = true;
   const cache = createAudioCache({
     files: createMemoryFiles(),
-    host: createHttpRecitationHost(`http://127.0.0.1:${(server.address() as AddressInfo).port}`),
-    isOnline: () => server.listening,
+    host: createHttpRecitationHost(server.url),
+    isOnline: () => isOnline,
     onFileStored() {},
   });
   const { signal } = new AbortController();
   for (const surah of COMPLETE_SURAHS) await cache.downloadSurah(surah, 1, signal);
-  server.close();
+  await server.close();
+  isOnline = false;
 
   for (const surah of COMPLETE_SURAHS) {
     for (const audioKey of listSurahAudioKeys(surah)) {

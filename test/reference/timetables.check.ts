@@ -1,12 +1,13 @@
 // Compares the calculated times with every day of the published timetables, using each country's preset method.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { MINUTE_MS } from '../../Rules/dates';
 import { calculatePrayerDay } from '../../Rules/prayer/prayerDay';
 import { DEFAULT_PRAYER_SETTINGS } from '../../Rules/prayer/settings';
 import { TIME_NAMES, type AsrSchool, type TimeName } from '../../Rules/prayer/types';
 import { createLocation, parseLocalDateTime } from '../prayer/locations';
+import { readRecords } from './referenceFiles';
 
 type TimetableRow = Record<'place' | 'lat' | 'lng' | 'zone' | 'method' | 'date' | TimeName, string> & {
   asr_school: AsrSchool;
@@ -27,14 +28,6 @@ const EXPECTATIONS: Record<string, { countryCode: string; toleranceMinutes: numb
   LondonUnified: { countryCode: 'GB', toleranceMinutes: null },
 };
 
-function readTimetable(path: string): TimetableRow[] {
-  const [columnNames = [], ...rows] = readFileSync(path, 'utf8')
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(','));
-  return rows.map((row) => Object.fromEntries(columnNames.map((name, index) => [name, row[index]])) as TimetableRow);
-}
-
 /** Returns calculated minus published minutes, in the order of `TIME_NAMES`. */
 function calculateDifferences(row: TimetableRow, countryCode: string): number[] {
   const location = createLocation(row.place, Number(row.lat), Number(row.lng), countryCode, row.zone);
@@ -48,7 +41,7 @@ const timetableDirectory = join(referenceDirectory, 'prayer/timetables');
 const failedFileNames: string[] = [];
 
 for (const fileName of readdirSync(timetableDirectory)) {
-  const rows = readTimetable(join(timetableDirectory, fileName));
+  const rows = readRecords(join(timetableDirectory, fileName), ',') as TimetableRow[];
   const expectation = EXPECTATIONS[rows[0]?.method ?? ''];
   assert(expectation, `${fileName} is empty or has an unknown method.`);
   const { countryCode, toleranceMinutes } = expectation;

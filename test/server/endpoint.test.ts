@@ -7,7 +7,7 @@ import { createAssistantEndpoint } from '../../server/assistant/endpoint';
 import { GUIDE_TOPICS } from '../../server/assistant/guide';
 import { parseSettings } from '../../server/settings';
 import { startServer, type RunningServer } from '../../server/startServer';
-import { startMockServer, type MockServer } from '../assistant/mockServer';
+import { startMockServer, type MockServer } from '../support/mockServer';
 
 // The guide offers Bukhari 1933 as P1 and Muslim 1155 as P2 for both questions.
 const QUESTION = 'I ate by mistake while fasting';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { startMockServer } from '../assistant/mockServer';
+import { startMockServer } from '../support/mockServer';
 import { startServerProcess } from './serverProcess';
 
 const MARKER = randomUUID().replaceAll('-', '');

@@ -1,4 +1,5 @@
 // Starts the real store and database over stand-ins, for Jest.
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { watchDevice } from '../../Redux/watchDevice';
 import { startApp } from '../../start';
 import { createFailingSqlFile } from '../standIns/failingSqlFile';
@@ -69,3 +70,11 @@ export async function startTestApp(services: TestServices = createTestServices()
 }
 
 export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
+
+/** Dispatches each of `actions` in order, and calls `flushPromises` after each. */
+export async function dispatchAndFlush({ store }: Pick<TestApp, 'store'>, ...actions: UnknownAction[]): Promise<void> {
+  for (const action of actions) {
+    store.dispatch(action);
+    await flushPromises();
+  }
+}
