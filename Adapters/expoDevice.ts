@@ -1,4 +1,4 @@
-// The operating system's small facilities, through Expo's modules.
+// The Device service on Expo's modules.
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';

@@ -16,12 +16,12 @@ import { createHttpRecitationHost } from './httpRecitationHost';
 import { createHttpRemoteAI } from './httpRemoteAI';
 import { createSystemClock } from './systemClock';
 
-interface Addresses {
+interface ServiceUrls {
   serverUrl: string | undefined;
   recitationUrl: string | undefined;
 }
 
-export function createRealServices({ serverUrl, recitationUrl }: Addresses): Services {
+export function createRealServices({ serverUrl, recitationUrl }: ServiceUrls): Services {
   return {
     alertSounds: createExpoAlertSounds(),
     clock: createSystemClock(),

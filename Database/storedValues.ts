@@ -1,4 +1,4 @@
-// Reads stored values defensively: an unknown one gives the default and never stops the app.
+// Validates stored values. An invalid value yields `fallback` instead of an error.
 import { isNumberInRange, type NumberRange } from '../Rules/numberRange';
 
 export function parseEnum<Value extends string, Fallback = Value>(

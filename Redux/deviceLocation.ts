@@ -1,4 +1,4 @@
-// Asks for the device's position and names it from the bundled cities.
+// Requests the device's position and reverse-geocodes it with the bundled cities.
 import { loadCities } from '../Content/Cities/cities';
 import { describeCoordinates } from '../Rules/cities/nearestCity';
 import { SECOND_MS } from '../Rules/dates';

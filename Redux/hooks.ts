@@ -37,7 +37,7 @@ export function useActionListener<MatchedAction extends Action>(
       predicate: (action) => actionCreator.match(action),
       effect: (action) => handleAction(action as MatchedAction),
     });
-    // The listener middleware answers addListener with its unsubscribe function.
+    // Dispatching addListener returns the listener's unsubscribe function.
     const unsubscribe = dispatch(listenerAction) as unknown as UnsubscribeListener;
     return () => unsubscribe();
   }, [actionCreator, dispatch]);

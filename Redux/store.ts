@@ -1,4 +1,4 @@
-// Builds the Redux store from the services and database that it is handed.
+// Builds the Redux store from the injected services and database.
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { StoredState } from '../Database/storedState';
 import { addAdhkarListeners } from './listeners/adhkar';

@@ -1,4 +1,4 @@
-// The store's types, kept apart from its factory so that slices can import them without a cycle.
+// The store's types, separate from its factory so that slices can import them without a cycle.
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { Database } from '../Database/Database';
 import type { Services } from '../Services/Services';

@@ -1,4 +1,4 @@
-// Small facilities of the operating system.
+// The system locale, UUIDs, the settings page, the wake lock and the clipboard.
 import type { Language } from '../Rules/preferences';
 
 export interface Device {

@@ -4,7 +4,7 @@ export const REMOTE_TIMEOUT_MS = 30_000;
 export type RemoteFeature = 'assistant' | 'transcribe';
 
 export type RemoteFailure =
-  /** The build has no server address. */
+  /** The build has no server URL. */
   | 'noServer'
   /** The connection failed, or the response did not come from this app's server. */
   | 'unreachable'
@@ -33,7 +33,7 @@ export interface Transcript {
 
 /** Methods resolve with a failure and never reject. Only `hasServer` may be called before the user's consent. */
 export interface RemoteAI {
-  /** Whether a server address is set. Sends nothing. */
+  /** Whether a server URL is set. Sends nothing. */
   hasServer(): boolean;
   /** Succeeds if the server can serve `feature` now. Sends no user data. */
   checkHealth(feature: RemoteFeature, signal?: AbortSignal): Promise<RemoteResult<null>>;

@@ -1,4 +1,4 @@
-// Everything that an entry point hands to the app.
+// The services that an entry point injects into the app.
 import type { AlertSounds } from './AlertSounds';
 import type { Clock } from './Clock';
 import type { Compass } from './Compass';

@@ -1,4 +1,4 @@
-// Validates what a release build needs beyond the repository: the adhan recording and two addresses.
+// Validates what a release build needs beyond the repository: the adhan recording and two URLs.
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -44,6 +44,6 @@ export function findReleaseErrors(
 ): string[] {
   const urlErrors = Object.entries(URL_VARIABLES)
     .filter(([name]) => !isHttpsUrl(environment[name]))
-    .map(([name, purpose]) => `${name} is not an https URL. Set it in .env to the address of ${purpose}.`);
+    .map(([name, purpose]) => `${name} is not an https URL. Set it in .env to the URL of ${purpose}.`);
   return [...findAdhanErrors(projectRoot, platform), ...urlErrors];
 }

@@ -1,4 +1,4 @@
-// What each feature gives the server to mount, and the error response that they share.
+// The interface of a feature's endpoint, and the error responses that all endpoints share.
 import type { Context, Hono } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 

@@ -1,4 +1,4 @@
-// Cuts the 1.3 MB icon font and its glyph map down to the icons that the app uses.
+// Subsets the 1.3 MB icon font and its glyph map to the icons that the app uses.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import fullGlyphMap from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 import subsetFont from 'subset-font';

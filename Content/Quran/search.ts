@@ -1,4 +1,4 @@
-// Answers the Quran search box from the generated indexes, which load on first use.
+// Runs Quran search queries against the generated indexes, which load on first use.
 import { containsArabic } from '../../Rules/arabic';
 import { createExcerpt, type ExcerptSegment } from '../../Rules/quran/excerpt';
 import type { TranslationChoice } from '../../Rules/quran/readerSettings';
@@ -40,7 +40,7 @@ async function loadSearchIndex(edition: SearchEdition): Promise<SearchIndex<Sear
 export async function preloadSearchIndexes(): Promise<void> {
   for (const importIndex of Object.values(INDEX_IMPORTERS)) {
     await new Promise((resolve) => requestIdleCallback(resolve));
-    await Promise.allSettled([importIndex()]);
+    await importIndex().catch(() => {});
   }
 }
 

@@ -1,4 +1,4 @@
-// Brings the scheduler's pending alerts in line with the plan.
+// Reconciles the scheduler's pending alerts with the plan.
 import { diffAlerts } from '../../Rules/alerts/difference';
 import { planAlerts, type AlertPlanInput, type PlannedAlert } from '../../Rules/alerts/plan';
 import type { ScheduledAlert } from '../../Rules/alerts/scheduledAlert';
@@ -11,7 +11,7 @@ import { getAlertContent, getChannelNames } from './alertContent';
 
 const lastRebuilds = new WeakMap<StoreContext, Promise<void>>();
 /** The rebuilds that have not read the state yet. */
-const waitingRebuilds = new WeakSet<Promise<void>>();
+const queuedRebuilds = new WeakSet<Promise<void>>();
 
 function selectPlanInput(state: RootState, now: number): AlertPlanInput {
   return {
@@ -79,17 +79,17 @@ function applyPlan(): AppThunk<Promise<AlertScheduleStatus>> {
 }
 
 /**
- * Runs after every earlier rebuild, with the state of that moment, so requests share a rebuild that is still waiting.
+ * Runs after every earlier rebuild, with the state of that moment, so requests share a rebuild that is still queued.
  * Never rejects: the result is `scheduleStatus`.
  */
 export function rebuildAlerts({ shouldCancelAll = false } = {}): AppThunk<Promise<void>> {
   return (dispatch, _getState, context) => {
     const previousRebuild = lastRebuilds.get(context);
-    if (previousRebuild && waitingRebuilds.has(previousRebuild) && !shouldCancelAll) return previousRebuild;
+    if (previousRebuild && queuedRebuilds.has(previousRebuild) && !shouldCancelAll) return previousRebuild;
 
     async function runRebuild(): Promise<void> {
       await previousRebuild;
-      waitingRebuilds.delete(rebuild);
+      queuedRebuilds.delete(rebuild);
       try {
         if (shouldCancelAll) await context.services.scheduler.cancelAll();
         dispatch(scheduleStatusChanged(await dispatch(applyPlan())));
@@ -99,7 +99,7 @@ export function rebuildAlerts({ shouldCancelAll = false } = {}): AppThunk<Promis
     }
 
     const rebuild = runRebuild();
-    waitingRebuilds.add(rebuild);
+    queuedRebuilds.add(rebuild);
     lastRebuilds.set(context, rebuild);
     return rebuild;
   };

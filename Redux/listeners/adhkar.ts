@@ -29,9 +29,9 @@ export function addAdhkarListeners(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(cardCounted, cardReset, changeUndone),
     effect: async (_action, { dispatch, getState, getOriginalState, extra }) => {
-      const current = getCurrentCard(getState().adhkar);
-      if (!current) return;
-      const { session, progress, card, remaining } = current;
+      const currentCard = getCurrentCard(getState().adhkar);
+      if (!currentCard) return;
+      const { session, progress, card, remaining } = currentCard;
       const previousProgress = getOriginalState().adhkar.progressByDate[session.date];
       if (progress === previousProgress) return;
 

@@ -44,7 +44,7 @@ export function addAssistantListeners(startListening: StartListening): void {
   startListening({
     actionCreator: answerReceived,
     effect: async (_action, { dispatch, getState }) => {
-      // If the question's own write failed, a lone answer would be stored under an earlier question.
+      // If the question's own write failed, the answer alone would be stored under an earlier question.
       const questionAndAnswer = getState().assistant.messages.slice(-2);
       await dispatch(persistChange((sql) => saveChatMessages(sql, questionAndAnswer)));
     },

@@ -1,4 +1,4 @@
-// Runs a recitation check: records, transcribes with retries, scores and stores. Audio lives only in its variables.
+// Runs a recitation check: records, transcribes with retries, scores and stores. Audio is held only in memory.
 import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { saveAttempt } from '../../Database/queries/memorization';
 import { SECOND_MS } from '../../Rules/dates';

@@ -78,7 +78,7 @@ export function addPlaybackListeners(startListening: StartListening): void {
         preloadedFile = { audioKey: getCursorAudioKey(nextCursor), uri };
         await services.player.preloadTrack(uri);
       } catch {
-        // The current verse plays on. The file is requested again when its turn comes, and a failure is shown then.
+        // Playback continues. `playCursor` requests the file again and reports any failure.
       }
     };
   }

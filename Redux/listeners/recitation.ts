@@ -27,7 +27,7 @@ function addPositionListeners(startListening: StartListening) {
     },
   });
 
-  // Reading on after a pause ends playback, so that Play starts from the new position.
+  // A position change while paused ends playback, so that Play starts from the new position.
   startListening({
     matcher: isAnyOf(readingPositionChanged, readingPositionScrolled),
     effect: (_action, { dispatch, getState }) => {

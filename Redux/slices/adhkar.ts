@@ -77,9 +77,9 @@ export const adhkarSlice = createSlice({
       if (state.session?.collection === collection) state.session = null;
     },
     cardCounted(state, _action: ActivityAction) {
-      const current = getCurrentCard(state);
-      if (!current || current.remaining === 0) return;
-      const { session, progress, card, cardIndex, remaining } = current;
+      const currentCard = getCurrentCard(state);
+      if (!currentCard || currentCard.remaining === 0) return;
+      const { session, progress, card, cardIndex, remaining } = currentCard;
       session.undoStack.push({ cardIndex, remaining });
       progress.remainingById[card.id] = remaining - 1;
       if (remaining > 1) return;
@@ -90,9 +90,9 @@ export const adhkarSlice = createSlice({
       }
     },
     cardReset(state, _action: ActivityAction) {
-      const current = getCurrentCard(state);
-      if (!current) return;
-      const { session, progress, card, cardIndex, remaining } = current;
+      const currentCard = getCurrentCard(state);
+      if (!currentCard) return;
+      const { session, progress, card, cardIndex, remaining } = currentCard;
       session.undoStack.push({ cardIndex, remaining });
       session.isAdvancing = false;
       progress.remainingById[card.id] = card.repeat;
@@ -102,8 +102,8 @@ export const adhkarSlice = createSlice({
       if (!state.session || !change) return;
       state.session.cardIndex = change.cardIndex;
       state.session.isAdvancing = false;
-      const current = getCurrentCard(state);
-      if (current) current.progress.remainingById[current.card.id] = change.remaining;
+      const currentCard = getCurrentCard(state);
+      if (currentCard) currentCard.progress.remainingById[currentCard.card.id] = change.remaining;
     },
     cardSelected({ session }, { payload }: ActivityAction<{ cardIndex: number }>) {
       if (!session) return;

@@ -38,7 +38,7 @@ export const assistantSlice = createSlice({
     questionAsked(state, action: PayloadAction<ChatMessage>) {
       state.messages.push(action.payload);
       state.requestStatus = 'waiting';
-      // A starter question leaves the draft in place.
+      // A starter question leaves the draft unchanged.
       if (state.draft.trim() === action.payload.text) state.draft = '';
     },
     questionRetried(state) {

@@ -36,7 +36,7 @@ export function reopenExpiredSession(): AppThunk<boolean> {
   };
 }
 
-/** Drops the action if the session has expired, because it was aimed at another date's card. */
+/** Drops the action if the session has expired, because it refers to another date's card. */
 function dispatchActivity(createAction: (timestamp: number) => UnknownAction): AppThunk {
   return (dispatch, _getState, { services }) => {
     const hadExpired = dispatch(reopenExpiredSession());

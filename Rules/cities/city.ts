@@ -10,7 +10,7 @@ export interface City extends Coordinates {
   countryName: LocalizedText;
   /** The postal abbreviation of the state in the United States; empty elsewhere. */
   stateCode: string;
-  /** The index of a large city nearby, if one is needed to tell this city from a namesake in its country or state. */
+  /** The index of a large city nearby, if one is needed to disambiguate this name within its country or state. */
   landmarkIndex: number | null;
   timeZone: string;
   population: number;

@@ -1,4 +1,4 @@
-// Parses coordinates typed into the city search, for places that are too small to be listed.
+// Parses coordinates typed into the city search, for locations that are not in the city list.
 import { parseDecimal } from '../digits';
 import type { Coordinates } from '../prayer/types';
 

@@ -1,4 +1,4 @@
-// Gives coordinates a name, a country and a time zone from the bundled cities, without a geocoder.
+// Reverse-geocodes coordinates offline, to the name, country and time zone of a bundled city.
 import { calculateDistanceKm } from '../geo';
 import type { Coordinates, Location } from '../prayer/types';
 import type { City } from './city';

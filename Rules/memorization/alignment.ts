@@ -9,7 +9,7 @@ export interface Edit extends Span {
 
 // A match saves 2 * GAP_WORD_COST. That exceeds DELETION_OPEN_COST + INSERTION_OPEN_COST, so a correct word between
 // two mistakes stays matched. It is below 2 * DELETION_OPEN_COST, so a wrong word that also occurs later in the text
-// does not pull the words after it out of position.
+// does not misalign the words after it.
 const GAP_WORD_COST = 10;
 const DELETION_OPEN_COST = 11;
 const INSERTION_OPEN_COST = 6;

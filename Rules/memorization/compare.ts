@@ -1,4 +1,4 @@
-// Compares a transcript with the verses that the user set out to recite.
+// Compares a transcript with the expected verses.
 import { alignWords, type Edit } from './alignment';
 import { listExpectedWords, type VerseSpellings } from './expectedWords';
 import { listHeardWords } from './heardWords';

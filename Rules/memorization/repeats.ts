@@ -28,7 +28,7 @@ function listRepeatsInSpan(span: Span, expectedKeys: string[][], heardKeys: stri
     const repeatIndexes = heardIndexes.filter((index) => adjacentKeys.includes(heardKeys[index]!));
     return repeatIndexes.length * 2 >= heardCount ? repeatIndexes : [];
   }
-  // Elsewhere a fragment counts too, and half of the words suffice: a repeat can contain the slip that it corrects.
+  // Elsewhere a fragment counts too, and half of the words suffice: a repeat can contain the error that it corrects.
   const repeatIndexes = heardIndexes.filter((index) => adjacentKeys.some((key) => key.startsWith(heardKeys[index]!)));
   return repeatIndexes.length * 2 >= heardCount ? heardIndexes : [];
 }

@@ -5,7 +5,7 @@ export type WordStatus = 'correct' | 'wrong' | 'missing';
 
 export interface WordResult extends VerseWord {
   status: WordStatus;
-  /** What was heard in place of a wrong word. */
+  /** The transcript's text for a word whose status is `wrong`. */
   heard?: string;
   /** Words heard after this one that are neither in the text nor a repeat of it. */
   addedAfter?: string;

@@ -1,4 +1,4 @@
-// What the prayer times mean at one instant: today's times, the next prayer and the current or next fast.
+// The prayer schedule at a timestamp: today's times, the next prayer and the current or next fast.
 import { addDays, getIsoDate, type IsoDate } from '../dates';
 import { isRamadan } from './hijri';
 import { calculatePrayerDay } from './prayerDay';

@@ -6,7 +6,7 @@ import { getMagnitude } from './vector';
 
 /** The weight of a new sample. At 20 samples a second, a turn is 95% complete after about half a second. */
 const SMOOTHING_FACTOR = 0.25;
-/** The gap between the two thresholds stops an unsteady hand from repeating the vibration. */
+/** Hysteresis: the gap between the two thresholds prevents jitter from repeating the vibration. */
 const FACING_ENTRY_DEGREES = 2;
 const FACING_EXIT_DEGREES = 5;
 const MAX_TILT_DEGREES = 65;

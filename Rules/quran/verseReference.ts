@@ -1,4 +1,4 @@
-// The address of a verse: its surah number and its verse number, both counted from 1.
+// A reference to a verse: its surah number and its verse number, both counted from 1.
 export interface VerseReference {
   surah: number;
   verse: number;

@@ -23,7 +23,7 @@ export interface Counter {
   sessions: TasbihSession[];
 }
 
-export interface Position {
+export interface RoundPosition {
   /** Counted from 1. */
   round: number;
   stepIndex: number;
@@ -47,8 +47,8 @@ export function hasReachedGoal({ count, goal }: Pick<TasbihSession, 'count' | 'g
   return count >= goal;
 }
 
-/** A finished step gives way to the next at once. The last step stays at its goal until the next tap. */
-export function getPosition(steps: TasbihPhrase[], tapCount: number): Position {
+/** A finished step advances to the next immediately. The last step stays at its goal until the next tap. */
+export function getPosition(steps: TasbihPhrase[], tapCount: number): RoundPosition {
   const roundLength = steps.reduce((sum, step) => sum + step.goal, 0);
   const round = Math.max(1, Math.ceil(tapCount / roundLength));
   let count = tapCount - (round - 1) * roundLength;
@@ -80,7 +80,10 @@ function createSession({ id, text, goal }: TasbihPhrase, { newSessionId, timesta
 }
 
 function addToSession(session: TasbihSession, date: IsoDate, increment: number): TasbihSession {
-  const { [date]: previousCount = 0, ...countsByDate } = session.countsByDate;
+  const previousCount = session.countsByDate[date] ?? 0;
+  const countsByDate = { ...session.countsByDate };
+  // Deleting and reinserting `date` makes it the last key.
+  delete countsByDate[date];
   if (previousCount + increment > 0) countsByDate[date] = previousCount + increment;
   return { ...session, count: session.count + increment, countsByDate, endedAt: null };
 }

@@ -17,7 +17,7 @@ const referenceDirectory = process.argv[2] ?? assert.fail('Usage: npm run eval:a
 const corpus = createCorpus(GUIDE_TOPICS);
 const callModel = createModelClient(parseSettings(process.env));
 
-function formatShare<Item>(items: Item[], isCounted: (item: Item) => boolean): string {
+function formatRatio<Item>(items: Item[], isCounted: (item: Item) => boolean): string {
   const count = items.filter(isCounted).length;
   return `${count} of ${items.length} (${Math.round((100 * count) / items.length)}%)`;
 }
@@ -26,7 +26,7 @@ function formatMean(values: number[]): string {
   return (values.reduce((sum, value) => sum + value, 0) / values.length).toFixed(3);
 }
 
-async function answerAll<Item extends { question: string }>(items: Item[]): Promise<(Item & TimedAnswer)[]> {
+async function answerQuestions<Item extends { question: string }>(items: Item[]): Promise<(Item & TimedAnswer)[]> {
   const results = [];
   for (const item of items) {
     const startTime = performance.now();
@@ -50,7 +50,7 @@ function searchVerses({ question }: { question: string }): QuranSource[] {
 }
 
 async function reportReferenceQuestions(): Promise<TimedAnswer[]> {
-  const results = await answerAll(readReferenceQuestions(referenceDirectory));
+  const results = await answerQuestions(readReferenceQuestions(referenceDirectory));
   const passageIds = readPassageIds(referenceDirectory);
   const answerable = results.filter((result) => result.goldPassageIds.length > 0);
   const subsets = {
@@ -69,7 +69,7 @@ async function reportReferenceQuestions(): Promise<TimedAnswer[]> {
     }
   }
   const unanswerable = results.filter((result) => result.goldPassageIds.length === 0);
-  console.log(`Qur'an QA, unanswerable, no source: ${formatShare(unanswerable, hasNoSource)}`);
+  console.log(`Qur'an QA, unanswerable, no source: ${formatRatio(unanswerable, hasNoSource)}`);
   return results;
 }
 
@@ -81,35 +81,35 @@ function isSameSource(firstText: string, secondText: string): boolean {
 }
 
 async function reportEverydayQuestions(): Promise<TimedAnswer[]> {
-  const results = await answerAll(EVERYDAY_QUESTIONS);
+  const results = await answerQuestions(EVERYDAY_QUESTIONS);
   const hasAcceptedSource = ({ sources, acceptedSources }: (typeof results)[number]) =>
     sources.slice(0, 3).some((source) => acceptedSources.some((accepted) => isSameSource(source, accepted)));
-  console.log(`Everyday, right source in the top three: ${formatShare(results, hasAcceptedSource)}`);
+  console.log(`Everyday, right source in the top three: ${formatRatio(results, hasAcceptedSource)}`);
   for (const language of LANGUAGES) {
     const subset = results.filter((result) => result.language === language);
-    console.log(`Everyday, ${language}: ${formatShare(subset, hasAcceptedSource)}`);
+    console.log(`Everyday, ${language}: ${formatRatio(subset, hasAcceptedSource)}`);
   }
-  console.log(`Everyday, no source: ${formatShare(results, hasNoSource)}`);
+  console.log(`Everyday, no source: ${formatRatio(results, hasNoSource)}`);
 
-  const offTopicResults = await answerAll(OFF_TOPIC_QUESTIONS.map((question) => ({ question })));
-  console.log(`Off-topic, no source: ${formatShare(offTopicResults, hasNoSource)}`);
+  const offTopicResults = await answerQuestions(OFF_TOPIC_QUESTIONS.map((question) => ({ question })));
+  console.log(`Off-topic, no source: ${formatRatio(offTopicResults, hasNoSource)}`);
   return [...results, ...offTopicResults];
 }
 
 function reportModel(answers: TimedAnswer[]): void {
   const calls = answers.filter((answer) => answer.modelOutcome !== 'notCalled');
   const durations = calls.map((call) => call.durationMs).sort((first, second) => first - second);
-  const getPercentile = (share: number) => durations[Math.floor(share * durations.length)]?.toFixed(0);
+  const getPercentile = (quantile: number) => durations[Math.floor(quantile * durations.length)]?.toFixed(0);
   console.log(`Model latency: median ${getPercentile(0.5)} ms, p95 ${getPercentile(0.95)} ms`);
   for (const outcome of ['accepted', 'discarded', 'failed']) {
-    console.log(`Model replies ${outcome}: ${formatShare(calls, (call) => call.modelOutcome === outcome)}`);
+    console.log(`Model replies ${outcome}: ${formatRatio(calls, (call) => call.modelOutcome === outcome)}`);
   }
 }
 
 function reportQuotations(answers: TimedAnswer[]): void {
   const checkQuotations = createQuotationCheck(referenceDirectory);
   const quotations = answers.flatMap(({ answer }) => checkQuotations(answer));
-  console.log(`Verbatim quotations: ${formatShare(quotations, ({ isVerbatim }) => isVerbatim)}`);
+  console.log(`Verbatim quotations: ${formatRatio(quotations, ({ isVerbatim }) => isVerbatim)}`);
   assert.deepEqual(
     quotations.filter(({ isVerbatim }) => !isVerbatim),
     [],

@@ -46,7 +46,7 @@ function checkReleasePhase(projectRoot: string): void {
   assert.equal(runPhase('Debug', '').status, 0, 'A debug build must not need release inputs.');
   assert.equal(runPhase('Release', 'https://zulfa.invalid').status, 0, 'A complete release build must pass.');
   const incompleteRelease = runPhase('Release', '');
-  assert.equal(incompleteRelease.status, 1, 'A release build without addresses must stop.');
+  assert.equal(incompleteRelease.status, 1, 'A release build without both URLs must fail.');
   assert.match(incompleteRelease.stderr, /^error: EXPO_PUBLIC_SERVER_URL/m);
 }
 

@@ -4,7 +4,7 @@ import { composeModelAnswer, composeNoSourceAnswer, composeRetrievedAnswer } fro
 import type { Corpus } from './corpus';
 import { CRISIS_TOPIC_ID } from './crisis';
 import type { ModelClient } from './model/client';
-import { createChatRequest, offerPassages } from './model/prompt';
+import { createChatRequest, listCandidatePassages } from './model/prompt';
 import { validateReply } from './model/validateReply';
 import { retrieveTexts } from './retrieval';
 
@@ -20,15 +20,16 @@ export async function answerQuestion(
   signal = new AbortController().signal,
 ): Promise<AnswerResult> {
   const retrieval = retrieveTexts(question, corpus);
-  const offeredPassages = offerPassages(retrieval);
-  if (offeredPassages.length === 0) return { ...composeNoSourceAnswer(retrieval.language), modelOutcome: 'notCalled' };
+  const candidatePassages = listCandidatePassages(retrieval);
+  if (candidatePassages.length === 0)
+    return { ...composeNoSourceAnswer(retrieval.language), modelOutcome: 'notCalled' };
   const isCrisis = retrieval.topics.some((topic) => topic.id === CRISIS_TOPIC_ID);
   if (!callModel || isCrisis) return { ...composeRetrievedAnswer(retrieval), modelOutcome: 'notCalled' };
 
-  const content = await callModel(createChatRequest(question, retrieval, offeredPassages), signal);
+  const content = await callModel(createChatRequest(question, retrieval, candidatePassages), signal);
   if (content === null) return { ...composeRetrievedAnswer(retrieval), modelOutcome: 'failed' };
 
-  const reply = validateReply(content, offeredPassages, retrieval, corpus.engines[retrieval.language].analyzeText);
+  const reply = validateReply(content, candidatePassages, retrieval, corpus.engines[retrieval.language].analyzeText);
   if (!reply) return { ...composeRetrievedAnswer(retrieval), modelOutcome: 'discarded' };
   if (reply.passages.length === 0) return { ...composeNoSourceAnswer(retrieval.language), modelOutcome: 'accepted' };
   return { ...composeModelAnswer(reply.text, reply.passages, retrieval), modelOutcome: 'accepted' };

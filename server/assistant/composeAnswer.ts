@@ -75,7 +75,7 @@ export function composeRetrievedAnswer(retrieval: Retrieval): AssistantAnswer {
   return { answer: formatAnswer(blocks), sources: listPassages(retrieval).map(formatSource) };
 }
 
-/** `text` is a model's validated reply, and `passages` are those that it picked. */
+/** `text` is a model's validated reply, and `passages` are those that it selected. */
 export function composeModelAnswer(
   text: string,
   passages: Passage[],

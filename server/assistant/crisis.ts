@@ -1,4 +1,4 @@
-// Recognizes a question about ending one's life. It always gets the guide's topic, which says where to get help.
+// Recognizes a question about ending one's life. It always maps to the guide's topic, which says where to get help.
 import { splitWords } from './text/words';
 
 export const CRISIS_TOPIC_ID = 'despair-of-life';

@@ -13,7 +13,7 @@ import { getVerseText, isExistingRange, listVerses } from './quranText';
 
 export type Passage = QuranSource | (HadithSource & { keyPhrase: string });
 
-/** The length of Al-Fatihah. The rest of a longer range is one tap away, in the reader. */
+/** The length of Al-Fatihah. A longer range is truncated, and its source links to the reader. */
 export const MAX_QUOTED_VERSE_COUNT = 7;
 
 function parseTopicVerses(range: string, topicId: string): QuranSource {
@@ -47,10 +47,11 @@ export function quotePassage(passage: Passage, language: Language, includeTafsir
     return [{ type: 'quotation', source: { collection, number }, text: keyPhrase }];
   }
   const references = listVerses(passage).slice(0, MAX_QUOTED_VERSE_COUNT);
-  const tafsirTexts = includeTafsir ? references.map((reference) => getVerseText('muyassar', reference)) : [];
+  const tafsirTexts = references.map((reference) => getVerseText('muyassar', reference));
   return references.map((reference, index) => {
     // The tafsir repeats one text for a run of verses that it explains together.
-    const tafsir = tafsirTexts[index] === tafsirTexts[index + 1] ? undefined : `التفسير الميسر: ${tafsirTexts[index]}`;
+    const isLastVerseOfRun = tafsirTexts[index] !== tafsirTexts[index + 1];
+    const tafsir = includeTafsir && isLastVerseOfRun ? `التفسير الميسر: ${tafsirTexts[index]}` : undefined;
     return {
       type: 'quotation',
       source: createQuranSource(reference.surah, reference.verse),

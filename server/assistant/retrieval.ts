@@ -34,7 +34,7 @@ const CLOSE_TOPIC_SCORE = 0.7;
 // Below this score, a topic counts only if the question has one of its core terms.
 const INCIDENTAL_TOPIC_SCORE = 0.55;
 // A second topic is included if its score is within this margin of the best.
-const RUNNER_UP_MARGIN = 0.06;
+const SECOND_TOPIC_MARGIN = 0.06;
 // Verses replace the nearest topic if their coverage exceeds its score by this much.
 const VERSE_PREFERENCE_MARGIN = 0.28;
 // A verse that only shares some words with a question about practice seldom answers it.
@@ -45,7 +45,7 @@ const MAX_NAMED_RANGE_COUNT = 3;
 const MAX_SURAH_QUESTION_TERM_COUNT = 4;
 const MIN_SURAH_TOPIC_SCORE = 0.45;
 
-/** The less a question looks religious, the more closely a text must match it. */
+/** The thresholds are lowest if `terms` includes a religious term, and higher otherwise. */
 function getThresholds(terms: Term[], language: Language): Thresholds {
   const hasReligiousFraming = terms.some((term) => term.isReligious && term.isFraming);
   if (terms.some((term) => term.isSecular)) {
@@ -61,7 +61,7 @@ function selectTopics([best, secondBest]: TopicMatch[], minScore: number): Guide
   const isEligible = ({ score, hasCoreTerm }: TopicMatch) =>
     score >= minScore && (hasCoreTerm || score >= INCIDENTAL_TOPIC_SCORE);
   if (!best || !isEligible(best)) return [];
-  const isAmbiguous = secondBest && isEligible(secondBest) && best.score - secondBest.score <= RUNNER_UP_MARGIN;
+  const isAmbiguous = secondBest && isEligible(secondBest) && best.score - secondBest.score <= SECOND_TOPIC_MARGIN;
   return isAmbiguous ? [best.topic, secondBest.topic] : [best.topic];
 }
 

@@ -52,8 +52,15 @@ export async function installModel(
     const compressed = createReadStream(archivePath);
     compressed.on('data', () => onProgress('Extracting', compressed.bytesRead / archive.byteCount));
     await pipeline(compressed, createBzip2Decoder(), createWriteStream(tarPath));
-    const filter = (path: string) => EXTRACTED_FILE_NAMES.includes(basename(path));
-    await extract({ file: tarPath, cwd: extractedDirectory, strip: 1, strict: true, preserveOwner: false, filter });
+    const shouldExtractFile = (path: string) => EXTRACTED_FILE_NAMES.includes(basename(path));
+    await extract({
+      file: tarPath,
+      cwd: extractedDirectory,
+      strip: 1,
+      strict: true,
+      preserveOwner: false,
+      filter: shouldExtractFile,
+    });
     if (!isModelInstalled(extractedDirectory)) {
       throw new Error(`The archive must contain ${REQUIRED_FILE_NAMES.join(' and ')}.`);
     }

@@ -3,7 +3,7 @@ import { SAMPLE_RATE } from './audio';
 
 const BLOCK_SAMPLES = SAMPLE_RATE / 20;
 const MIN_PEAK_LEVEL_DB = -60;
-// Speech rises and falls, whereas hiss and hum stay within a few decibels.
+// The level of speech varies widely, whereas stationary noise stays within a few decibels.
 const MIN_DYNAMIC_RANGE_DB = 6;
 const NOISE_FLOOR_QUANTILE = 0.1;
 

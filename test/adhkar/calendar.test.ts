@@ -8,7 +8,7 @@ test.each([
   ['Sunday', 0, 5],
   ['Monday', 1, 4],
   ['Saturday', 6, 6],
-])('a Friday falls in the right column of a week that starts on %s', (_name, firstWeekday, expectedIndex) => {
+])('a Friday falls in the expected column of a week that starts on %s', (_name, firstWeekday, expectedIndex) => {
   expect(getMonthWeeks('2027-01-01', firstWeekday)[0].indexOf('2027-01-01')).toBe(expectedIndex);
 });
 

@@ -82,14 +82,14 @@ describe('after a collection is completed at 01:00 in Tokyo', () => {
     expect(selectStreak(app.store.getState())).toEqual(expectedStreak);
   });
 
-  test('living the same date again in Honolulu does not count it twice', async () => {
+  test('a date that repeats in Honolulu counts once', async () => {
     await setClockTime(app, '2027-01-10T02:00:00+09:00');
     app.services.clock.setTimeZone('Pacific/Honolulu');
     await completeCollection(app, 'evening');
     expect(selectStreak(app.store.getState())).toEqual({ current: 1, best: 1 });
   });
 
-  test('a clock that returns from a wrong date finds the day still completed', async () => {
+  test('the completion persists when the clock is set ahead and then corrected', async () => {
     await setClockTime(app, '2027-06-01T12:00:00+09:00');
     app = await startTestApp(app.services);
     await setClockTime(app, '2027-01-09T12:00:00+09:00');

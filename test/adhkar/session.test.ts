@@ -17,7 +17,7 @@ describe('counting', () => {
     expect(app.services.haptics.vibrations).toEqual(['tick', 'tick', 'success']);
   });
 
-  test('a fourth quick tap on a repeat-3 card leaves the next card untouched', async () => {
+  test('a fourth quick tap on a repeat-3 card leaves the next card unchanged', async () => {
     await tapCard(app, 4);
     app.store.dispatch(cardAdvanced());
     expect(getShownCard(app)).toEqual({ id: 'sleep:falaqAtBedtime', remaining: 3 });
@@ -78,7 +78,7 @@ describe('completion', () => {
     expect(selectCompletedCollections(app.store.getState())).toBe(initialCollections);
   });
 
-  test('a reset after completion does not take the day back', async () => {
+  test('a reset after completion keeps the streak', async () => {
     await finishSession(app);
     app.store.dispatch(showCard(0));
     app.store.dispatch(resetCard());

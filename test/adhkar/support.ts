@@ -6,8 +6,8 @@ import type { Collection } from '../../Rules/adhkar/collections';
 import { flushPromises, type TestApp } from '../support/testApp';
 
 export function getShownCard({ store }: TestApp) {
-  const current = getCurrentCard(store.getState().adhkar);
-  return current && { id: current.card.id, remaining: current.remaining };
+  const currentCard = getCurrentCard(store.getState().adhkar);
+  return currentCard && { id: currentCard.card.id, remaining: currentCard.remaining };
 }
 
 export async function tapCard({ store }: TestApp, tapCount = 1): Promise<void> {

@@ -1,4 +1,4 @@
-// Derives from vowelled Arabic a pattern that its transliteration must match, so that each proofreads the other.
+// Derives from vowelled Arabic a pattern that its transliteration must match, so that each validates the other.
 const ARABIC_CONSONANTS = [...'بتثجحخدذرزسشصضطظعغفقكلمنهوية'];
 const LATIN_CONSONANTS = 'b t th j ḥ kh d dh r z s sh ṣ ḍ ṭ ẓ ‘ gh f q k l m n h w y T'.split(' ');
 const LATIN_BY_CHARACTER: Record<string, string> = {

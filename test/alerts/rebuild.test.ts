@@ -191,7 +191,7 @@ describe('permission', () => {
 });
 
 describe('the settings', () => {
-  test('survive a restart', async () => {
+  test('persist across a restart', async () => {
     const app = await startCairoApp();
     await dispatchAndFlush(app, SILENCE_ASR);
     await dispatchAndFlush(

@@ -29,7 +29,7 @@ beforeEach(() => {
 
 afterEach(() => rmSync(projectRoot, { recursive: true }));
 
-test('accepts a project with the recording and both addresses', () => {
+test('accepts a project with the recording and both URLs', () => {
   expect(findReleaseErrors(projectRoot, 'android', ENVIRONMENT)).toEqual([]);
 });
 

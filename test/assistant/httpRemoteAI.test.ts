@@ -79,7 +79,7 @@ test('an aborted request fails as cancelled', async () => {
   expect(await result).toEqual({ ok: false, failure: 'cancelled' });
 });
 
-test.each([undefined, '', ' '])('the address %j means no server', async (baseUrl) => {
+test.each([undefined, '', ' '])('base URL %j means no server', async (baseUrl) => {
   const remoteAI = createHttpRemoteAI(baseUrl);
   expect(remoteAI.hasServer()).toBe(false);
   expect(await remoteAI.askQuestion('A question')).toEqual({ ok: false, failure: 'noServer' });

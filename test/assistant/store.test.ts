@@ -51,7 +51,7 @@ function delayAnswer({ services }: TestApp): () => Promise<void> {
   };
 }
 
-test('a question and its answer survive a restart as typed', async () => {
+test('a question and its answer persist verbatim across a restart', async () => {
   const app = await startConsentingApp();
   const question = "ما حكم '); DROP TABLE chat_messages; --";
   await sendQuestion(app, question);
@@ -157,7 +157,7 @@ test('a question whose write failed is stored with its answer', async () => {
   expect(getMessageTexts(await restartApp(app))).toEqual([QUESTION, FIXED_ANSWER.answer]);
 });
 
-test('history that could not be deleted stays on screen', async () => {
+test('history that could not be deleted stays in the state', async () => {
   const app = await startConsentingApp();
   await sendQuestion(app);
   app.services.sqlFile.setDiskFull(true);

@@ -22,7 +22,9 @@ let app: TestApp;
 
 async function waitForState(predicate: (state: RootState) => boolean): Promise<void> {
   await new Promise<void>((resolve) => {
-    const checkState = () => predicate(app.store.getState()) && resolve();
+    const checkState = () => {
+      if (predicate(app.store.getState())) resolve();
+    };
     app.store.subscribe(checkState);
     checkState();
   });

@@ -1,4 +1,4 @@
-// Each case damages the fixture with one statement before the app starts.
+// Each case corrupts the fixture with one statement before the app starts.
 import { loadChatPage } from '../../Database/queries/assistant';
 import { loadRangeSummaries, loadRecentAttempts } from '../../Database/queries/memorization';
 import { loadHistoryPage } from '../../Database/queries/tasbihHistory';

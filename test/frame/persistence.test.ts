@@ -6,7 +6,7 @@ import { DEFAULT_PREFERENCES } from '../../Rules/preferences';
 import { createMemorySqlFile } from '../standIns/memorySqlFile';
 import { flushPromises, startTestApp } from '../support/testApp';
 
-test('the last of many queued changes survives a restart', async () => {
+test('the last of many queued changes persists across a restart', async () => {
   const { store, services } = await startTestApp();
   for (const fontScale of [1.1, 1.2, 1.3, 1.4]) store.dispatch(preferencesChanged({ fontScale }));
   await flushPromises();

@@ -33,14 +33,14 @@ test('a recitation with one word omitted is scored 14 of 15', async () => {
   expect(getCheck()).toMatchObject({ status: 'scored', attempt: { ...IKHLAS, score: (14 / 15) * 100 } });
 });
 
-test('a scored attempt survives a restart', async () => {
+test('a scored attempt persists across a restart', async () => {
   await recordAndStop();
   const check = getCheck();
   app = await startTestApp(app.services);
   expect(check).toEqual({ status: 'scored', attempt: (await loadAttempts())[0] });
 });
 
-test('the result stays on screen if it cannot be stored', async () => {
+test('the result stays in the state if it cannot be stored', async () => {
   app.services.sqlFile.setDiskFull(true);
   await recordAndStop();
   expect(getCheck().status).toBe('scored');
@@ -91,12 +91,12 @@ describe('the recording file is deleted', () => {
     expect(app.services.recorder.fileCount).toBe(0);
   });
 
-  test('on leaving', async () => {
+  test('when the check is discarded', async () => {
     await dispatchAndFlush(app, recordingRequested(IKHLAS), checkDiscarded());
     expect(app.services.recorder.fileCount).toBe(0);
   });
 
-  test('on leaving while the microphone is starting', async () => {
+  test('when the check is discarded while the microphone is starting', async () => {
     const { recorder } = app.services;
     const { startRecording } = recorder;
     jest.spyOn(recorder, 'startRecording').mockImplementation(() => {
@@ -169,7 +169,7 @@ describe('transcription', () => {
     expect(getCheck()).toEqual({ status: 'idle', abortReason: 'invalidRecording' });
   });
 
-  test('is aborted on leaving', async () => {
+  test('is aborted when the check is discarded', async () => {
     app.services.remoteAI.setMode('timeout');
     const transcribeAudio = jest.spyOn(app.services.remoteAI, 'transcribeAudio');
     await recordAndStop();

@@ -82,7 +82,7 @@ describe('a correct recitation', () => {
     ['a tasdiq', `${IKHLAS_TRANSCRIPT} صدق الله العظيم`],
     ['a repeat after a breath', IKHLAS_TRANSCRIPT.replace('لم يلد', 'لم يلد الله الصمد لم يلد')],
     ['a false start', IKHLAS_TRANSCRIPT.replace('الصمد', 'الص الصمد')],
-    ['a slip that is then corrected', IKHLAS_TRANSCRIPT.replace('لم يلد', 'لم يكد لم يلد')],
+    ['an error that is then corrected', IKHLAS_TRANSCRIPT.replace('لم يلد', 'لم يكد لم يلد')],
     ['words from past the end of the range', `${IKHLAS_TRANSCRIPT} قل أعوذ برب الفلق`],
   ])('scores 100 with %s', (_description, transcript) => {
     expect(computeDisplayScore(compareText(IKHLAS, transcript))).toBe(100);

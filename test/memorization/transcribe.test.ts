@@ -133,7 +133,7 @@ test('responds with 504 at the deadline', async () => {
   expect(await postAudio(readFixture('tones.mp3'), serverUrl)).toMatchObject({ status: 504 });
 });
 
-test('responds with 503 and the remedy if no model is installed', async () => {
+test('responds with 503 and the install command if no model is installed', async () => {
   const serverUrl = await startTranscribeServer(join(modelDirectory, 'absent'));
   const response = await postAudio(readFixture('tones.mp3'), serverUrl);
   expect(response).toMatchObject({ status: 503, message: expect.stringContaining('npm run model') });

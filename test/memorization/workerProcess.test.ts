@@ -42,14 +42,14 @@ test('a task that is aborted in the queue leaves the process running', async () 
   expect(await worker.runTask(false)).toBe(await runningTask);
 });
 
-test('a process that dies while idle is replaced', async () => {
+test('a process that exits while idle is replaced', async () => {
   const processId = await worker.runTask(false);
   process.kill(processId, 'SIGKILL');
   await waitForExit(processId);
   expect(await worker.runTask(false)).not.toBe(processId);
 });
 
-test('close resolves if the process has already died', async () => {
+test('close resolves if the process has already exited', async () => {
   const processId = await worker.runTask(false);
   process.kill(processId, 'SIGKILL');
   await waitForExit(processId);

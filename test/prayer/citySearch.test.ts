@@ -33,7 +33,7 @@ describe('the bundled cities', () => {
     }
   });
 
-  test('differ from their namesakes by country, state or landmark', () => {
+  test('that share a name differ by country, state or landmark', () => {
     const descriptions = cities.map((city) => {
       const landmark = city.landmarkIndex === null ? undefined : cities[city.landmarkIndex];
       const landmarkText = landmark ? `${Math.round(calculateDistanceKm(city, landmark))} ${landmark.name.en}` : '';
@@ -79,7 +79,7 @@ describe('searchCities', () => {
     expect(searchLabels(query)[0]).toBe(expectedLabel);
   });
 
-  test('ranks namesakes by population', () => {
+  test('ranks cities of the same name by population', () => {
     expect(searchLabels('hyderabad').slice(0, 2)).toEqual(['Hyderabad, IN', 'Hyderabad, PK']);
   });
 

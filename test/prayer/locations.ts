@@ -1,4 +1,4 @@
-// Locations and clock-time helpers for tests.
+// Locations and clock-time conversions for tests.
 import { fromAbsolute, parseDateTime, toCalendarDateTime } from '@internationalized/date';
 import type { Location } from '../../Rules/prayer/types';
 

@@ -165,14 +165,14 @@ describe('settings', () => {
     });
   });
 
-  test('an adjustment stops short of the next time', () => {
+  test('an adjustment is clamped to a minute before the next time', () => {
     expect(calculateClockTimes('2027-06-21', OSLO, createAdjustments({ fajr: 60 }))).toMatchObject({
       fajr: '03:53',
       sunrise: '03:54',
     });
   });
 
-  test('an adjustment stops short of the previous time', () => {
+  test('an adjustment is clamped to a minute after the previous time', () => {
     expect(calculateClockTimes('2027-06-21', OSLO, createAdjustments({ isha: -60 }))).toMatchObject({
       maghrib: '22:44',
       isha: '22:45',

@@ -32,13 +32,13 @@ async function startAppAt(location: Location) {
 }
 
 describe('storage', () => {
-  test('the location survives a restart', async () => {
+  test('the location persists across a restart', async () => {
     const { services } = await startAppAt(CAIRO);
     const { store } = await startTestApp(services);
     expect(store.getState().prayer.location).toEqual(CAIRO);
   });
 
-  test('every setting survives a restart', async () => {
+  test('every setting persists across a restart', async () => {
     const { store, services } = await startTestApp();
     store.dispatch(prayerSettingsChanged(CUSTOM_SETTINGS));
     await flushPromises();

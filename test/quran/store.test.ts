@@ -46,7 +46,7 @@ async function getStateAfterRestart() {
 }
 
 describe('reading position', () => {
-  test('survives a restart', async () => {
+  test('persists across a restart', async () => {
     movePosition('5:20');
     expect((await getStateAfterRestart()).position).toEqual({ surah: 5, verse: 20 });
   });
@@ -134,7 +134,7 @@ describe('bookmarks', () => {
     expect((await getStateAfterRestart()).bookmarks).toMatchObject([{ id: 'second' }]);
   });
 
-  test('a deletion survives a restart', async () => {
+  test('a deletion persists across a restart', async () => {
     app.store.dispatch(bookmarkSaved(createBookmark('2:255')));
     app.store.dispatch(bookmarkDeleted({ id: '2:255' }));
     expect((await getStateAfterRestart()).bookmarks).toEqual([]);
@@ -142,7 +142,7 @@ describe('bookmarks', () => {
 });
 
 describe('reader settings', () => {
-  test('survive a restart', async () => {
+  test('persist across a restart', async () => {
     const settings = { view: 'flowing', translation: 'pickthall', isTafsirVisible: true } as const;
     app.store.dispatch(readerSettingsChanged(settings));
     expect((await getStateAfterRestart()).readerSettings).toEqual(settings);

@@ -113,7 +113,7 @@ test('without file storage, audio streams from the host', async () => {
   expect(await cache.loadAudio(1, '001002.mp3', signal)).toBe(fixture.host.getAudioUrl('001002.mp3'));
 });
 
-test('a build without a host address fails as notConfigured', async () => {
+test('a build without a host URL fails as notConfigured', async () => {
   const fixture = createFixture();
   const cache = createAudioCache({ ...fixture, host: { ...fixture.host, isConfigured: false } });
   await expect(cache.loadAudio(1, '001002.mp3', signal)).rejects.toMatchObject({ failure: 'notConfigured' });

@@ -36,7 +36,7 @@ test('the next verse does not restart a cancelled automatic download', async () 
   expect(getStatus(1)).toBe('partial');
 });
 
-test('a verse that is still preloading when its turn comes keeps its request', async () => {
+test('a verse that is still preloading when playback reaches it keeps its request', async () => {
   app.recitationHost.setResponse('001002.mp3', 'pending');
   await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
   await dispatchAndFlush(app, downloadCancelled(1));

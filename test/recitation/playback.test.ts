@@ -98,7 +98,7 @@ describe('playback', () => {
     expect(app.store.getState().recitation.repeat).toEqual({ mode: 'off' });
   });
 
-  test('the speed survives a restart', async () => {
+  test('the speed persists across a restart', async () => {
     const app = await startRecitationApp();
     await dispatchAndFlush(app, recitationSettingsChanged({ speed: 1.5 }));
     app.player.setSpeed(1);
@@ -117,14 +117,14 @@ describe('playback', () => {
 });
 
 describe('reading position', () => {
-  test('the verse being played survives a restart', async () => {
+  test('the verse being played persists across a restart', async () => {
     const app = await startPlayback(1, 1);
     await app.finishTracks(3);
     const restartedApp = await startRecitationApp(app.services);
     expect(selectReadingPosition(restartedApp.store.getState())).toEqual({ surah: 1, verse: 4 });
   });
 
-  test('reading on after a pause ends playback', async () => {
+  test('scrolling while paused ends playback', async () => {
     const app = await startPlayback(1, 1);
     await dispatchAndFlush(app, recitationPaused());
     await dispatchAndFlush(app, readingPositionScrolled({ surah: 1, verse: 5 }));

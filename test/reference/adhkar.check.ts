@@ -6,7 +6,7 @@ import { CARDS } from '../../Content/Adhkar/cards';
 import { getEntries } from '../../Content/Adhkar/entries';
 import type { Book, Citation, Grading, QuranPassage } from '../../Content/Adhkar/types';
 import { normalizeSearchText } from '../../Rules/arabic';
-import { SETTLED_DIFFERENCES } from './adhkar/settledDifferences';
+import { EXPECTED_DIFFERENCES } from './adhkar/expectedDifferences';
 import { comparePrayer, readTranscriptions, splitWords } from './adhkar/transcriptions';
 import { readRecords } from './referenceFiles';
 
@@ -100,7 +100,7 @@ function checkAgainstChecklist(): void {
 }
 
 function checkAgainstTranscriptions(): void {
-  const foundDifferences = new Set<string>();
+  const actualDifferences = new Set<string>();
   let identicalCount = 0;
   let lessVowelledCount = 0;
   for (const { key, collection, arabic } of prayers) {
@@ -108,16 +108,16 @@ function checkAgainstTranscriptions(): void {
       const comparison = comparePrayer(arabic, texts);
       identicalCount += comparison.identicalCount;
       lessVowelledCount += comparison.lessVowelledCount;
-      comparison.differences.forEach((difference) => foundDifferences.add(`${key} ${transcriber} ${difference}`));
+      comparison.differences.forEach((difference) => actualDifferences.add(`${key} ${transcriber} ${difference}`));
     }
   }
-  const settledDifferences = SETTLED_DIFFERENCES.flatMap(({ key, transcriber, differences }) =>
+  const expectedDifferences = EXPECTED_DIFFERENCES.flatMap(({ key, transcriber, differences }) =>
     differences.map((difference) => `${key} ${transcriber} ${difference.normalize('NFC')}`),
   );
-  assert.deepEqual([...foundDifferences].sort(), settledDifferences.sort());
+  assert.deepEqual([...actualDifferences].sort(), expectedDifferences.sort());
   console.log(
     `adhkar transcriptions: ${prayers.length} typed cards; ${identicalCount} word pairs identical, ` +
-      `${lessVowelledCount} less vowelled in the reference, ${foundDifferences.size} distinct differences, all settled`,
+      `${lessVowelledCount} less vowelled in the reference, ${actualDifferences.size} distinct differences, all expected`,
   );
 }
 

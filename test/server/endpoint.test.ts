@@ -100,7 +100,8 @@ describe('requests', () => {
 });
 
 describe('limits', () => {
-  const postFrom = (addresses: string) => postQuestion(QUESTION, { headers: { 'X-Forwarded-For': addresses } });
+  const postForwardedQuestion = (addresses: string) =>
+    postQuestion(QUESTION, { headers: { 'X-Forwarded-For': addresses } });
 
   test.each([
     ['declared', {}],
@@ -123,9 +124,9 @@ describe('limits', () => {
 
   test('a request over the rate limit gets 429 and Retry-After, whatever address it claims', async () => {
     await startAssistant({ RATE_LIMIT_PER_MINUTE: '1' });
-    await postFrom('192.0.2.1');
+    await postForwardedQuestion('192.0.2.1');
 
-    const response = await postFrom('192.0.2.2');
+    const response = await postForwardedQuestion('192.0.2.2');
 
     expect(response.status).toBe(429);
     expect(Number(response.headers.get('Retry-After'))).toBeGreaterThan(0);
@@ -133,10 +134,10 @@ describe('limits', () => {
 
   test('behind a proxy, the rate limit follows the address that the proxy appended', async () => {
     await startAssistant({ RATE_LIMIT_PER_MINUTE: '1', TRUSTED_PROXY_COUNT: '1' });
-    await postFrom('192.0.2.1');
+    await postForwardedQuestion('192.0.2.1');
 
-    expect((await postFrom('192.0.2.2')).status).toBe(200);
-    expect((await postFrom('192.0.2.9, 192.0.2.1')).status).toBe(429);
+    expect((await postForwardedQuestion('192.0.2.2')).status).toBe(200);
+    expect((await postForwardedQuestion('192.0.2.9, 192.0.2.1')).status).toBe(429);
   });
 
   test('a request over the concurrency limit gets 503 and Retry-After', async () => {
@@ -152,7 +153,7 @@ describe('limits', () => {
     await firstResponse;
   });
 
-  test('the model call is aborted when the client leaves', async () => {
+  test('the model call is aborted when the client disconnects', async () => {
     await startAssistant({ ASSISTANT_MODEL_URL: model.url });
     const controller = new AbortController();
     const response = postQuestion(QUESTION, { signal: controller.signal });
@@ -212,7 +213,7 @@ describe('with a model', () => {
     expect(model.requests).toEqual([]);
   });
 
-  test('ids that were not offered are dropped', async () => {
+  test('unknown ids are dropped', async () => {
     setModelReply({ ids: ['Bukhari 99999', 'P2', 'P2', 'P9'], answer: PARAPHRASE });
     expect((await fetchAnswer()).sources).toEqual(['Muslim 1155']);
   });
@@ -243,7 +244,7 @@ describe('with a model', () => {
   });
 
   test.each([
-    ['picks only invented ids', () => setModelReply({ ids: ['P99'], answer: PARAPHRASE })],
+    ['picks only unknown ids', () => setModelReply({ ids: ['P99'], answer: PARAPHRASE })],
     ['truncates its JSON', () => setModelReply('{"ids":["P1"],"answer":"Some')],
     ['ignores the schema', () => setModelReply({ ids: 'P1', answer: 5 })],
     ['responds with HTML', () => model.setResponse(200, '<html>')],

@@ -1,4 +1,4 @@
-// Records vibrations in place of playing them.
+// Records vibrations instead of playing them.
 import type { VibrationKind } from '../../Services/Haptics';
 
 export function createFakeHaptics() {

@@ -79,7 +79,7 @@ describe('reaching the goal', () => {
   });
 });
 
-describe('taps that outpace storage', () => {
+describe('taps that arrive faster than writes complete', () => {
   test('share one transaction', () => {
     const initialTransactionCount = app.database.getTransactionCount();
     tapCounter(20);
@@ -126,7 +126,7 @@ describe('a partial count', () => {
     expect(await loadSessions()).toEqual([]);
   });
 
-  test('survives a restart', async () => {
+  test('persists across a restart', async () => {
     setGoal(100);
     tapCounter(57);
     await restartApp();
@@ -179,7 +179,7 @@ describe('a custom phrase', () => {
 });
 
 describe('history', () => {
-  test('credits each day with its own part of a session', async () => {
+  test('splits the count of a session by date', async () => {
     tapCounter(3);
     advanceOneDay();
     tapCounter(30);
@@ -204,15 +204,15 @@ describe('history', () => {
   test('holds exactly the taps that were not undone, after any sequence of actions', async () => {
     let expectedTotal: number;
     const commands = {
-      tap() {
+      tapTwice() {
         tapCounter(2);
         expectedTotal += 2;
       },
-      undo() {
+      undoTap() {
         if (app.store.getState().tasbih.counter.sessions.length > 0) expectedTotal -= 1;
         app.store.dispatch(tapUndone());
       },
-      reset: () => app.store.dispatch(counterReset()),
+      resetCounter: () => app.store.dispatch(counterReset()),
       setLowGoal: () => setGoal(3),
       setHighGoal: () => setGoal(5),
       selectAnotherPhrase: () => app.store.dispatch(phraseSelected(PRESETS[1].id)),

@@ -8,7 +8,7 @@ export type ModelClient = (request: ChatRequest, signal: AbortSignal) => Promise
 
 const completionSchema = z.object({ choices: z.array(z.object({ message: z.object({ content: z.string() }) })) });
 
-/** Returns undefined if ASSISTANT_MODEL_URL is unset. The address may be given with or without "/v1". */
+/** Returns undefined if ASSISTANT_MODEL_URL is unset. The URL may be given with or without "/v1". */
 export function createModelClient(settings: Settings): ModelClient | undefined {
   if (!settings.ASSISTANT_MODEL_URL) return undefined;
   const completionUrl = `${settings.ASSISTANT_MODEL_URL.replace(/(\/v1)?\/*$/, '')}/v1/chat/completions`;

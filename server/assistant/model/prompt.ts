@@ -1,18 +1,18 @@
-// Builds the chat request for a self-hosted model: the question, the offered passages and the reply's schema.
+// Builds the chat request for a self-hosted model: the question, the candidate passages and the reply's schema.
 import type { Language } from '../../../Rules/preferences';
 import type { Passage } from '../passages';
 import { getVerseText, listVerses } from '../quranText';
 import { listPassages, type Retrieval } from '../retrieval';
 
-export interface OfferedPassage {
-  /** An opaque label such as "P1". The model never sees a verse or hadith number. */
+export interface CandidatePassage {
+  /** An opaque label such as "P1". The model never receives a verse or hadith number. */
   id: string;
   text: string;
   passage: Passage;
 }
 
 // A small model on a CPU reads some tens of tokens a second, so the prompt is kept short.
-const MAX_OFFERED_COUNT = 8;
+const MAX_CANDIDATE_COUNT = 8;
 const MAX_PASSAGE_LENGTH = 800;
 const MAX_REPLY_TOKEN_COUNT = 300;
 export const MAX_ANSWER_LENGTH = 600;
@@ -28,9 +28,9 @@ function getPassageText(passage: Passage, language: Language): string {
     .slice(0, MAX_PASSAGE_LENGTH);
 }
 
-export function offerPassages(retrieval: Retrieval): OfferedPassage[] {
+export function listCandidatePassages(retrieval: Retrieval): CandidatePassage[] {
   return listPassages(retrieval)
-    .slice(0, MAX_OFFERED_COUNT)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .map((passage, index) => ({ id: `P${index + 1}`, text: getPassageText(passage, retrieval.language), passage }));
 }
 
@@ -49,9 +49,9 @@ function createInstructions({ language, topics }: Retrieval): string {
   return instructions.join('\n');
 }
 
-export function createChatRequest(question: string, retrieval: Retrieval, offeredPassages: OfferedPassage[]) {
+export function createChatRequest(question: string, retrieval: Retrieval, candidatePassages: CandidatePassage[]) {
   const userMessage = {
-    passages: offeredPassages.map(({ id, text }) => ({ id, text })),
+    passages: candidatePassages.map(({ id, text }) => ({ id, text })),
     notes: retrieval.topics.map((topic) => topic.summary[retrieval.language]),
     question,
   };
@@ -60,8 +60,8 @@ export function createChatRequest(question: string, retrieval: Retrieval, offere
     properties: {
       ids: {
         type: 'array',
-        items: { type: 'string', enum: offeredPassages.map(({ id }) => id) },
-        maxItems: offeredPassages.length,
+        items: { type: 'string', enum: candidatePassages.map(({ id }) => id) },
+        maxItems: candidatePassages.length,
       },
       answer: { type: 'string', maxLength: MAX_ANSWER_LENGTH },
     },

@@ -1,4 +1,4 @@
-// Accepts a model's reply only if it is plain prose about the offered passages, with no quotation or citation.
+// Accepts a model's reply only if it is plain prose about the candidate passages, with no quotation or citation.
 import { z } from 'zod';
 import { stripArabicMarks } from '../../../Rules/arabic';
 import { formatSource } from '../../../Rules/assistant/sources';
@@ -9,7 +9,7 @@ import { createTermSet, getMatchStrength, getSubjectWeight, measureCoverage } fr
 import { findMentionedVerses } from '../search/verseMentions';
 import type { Analyzer } from '../text/analyzer';
 import { splitWords } from '../text/words';
-import { MAX_ANSWER_LENGTH, type OfferedPassage } from './prompt';
+import { MAX_ANSWER_LENGTH, type CandidatePassage } from './prompt';
 
 export interface ValidReply {
   text: string;
@@ -39,7 +39,7 @@ const ATTRIBUTIONS = [
   /(قال|يقول|قوله|لقول) (الله|تعالي|سبحانه|عز|ربنا|النبي|الرسول|رسول|صلي|عليه)|في الحديث/,
 ];
 
-const MIN_SUPPORTED_SHARE = 0.5;
+const MIN_SENTENCE_COVERAGE = 0.5;
 
 function hasQuotationOrCitation(text: string, language: Language): boolean {
   const normalizedText = splitWords(text).join(' ');
@@ -50,8 +50,8 @@ function hasQuotationOrCitation(text: string, language: Language): boolean {
   );
 }
 
-/** Catches an unmarked saying from the model's memory: its words are not those of `evidence`. */
-function isSupported(text: string, evidence: string[], analyzeText: Analyzer['analyzeText']): boolean {
+/** Requires `evidence` to cover each sentence of `text`, which rejects an unmarked quotation from training data. */
+function isSupportedByEvidence(text: string, evidence: string[], analyzeText: Analyzer['analyzeText']): boolean {
   const evidenceTerms = createTermSet(evidence.flatMap(analyzeText));
   return text
     .split(/[.;?!؛؟]/)
@@ -60,7 +60,7 @@ function isSupported(text: string, evidence: string[], analyzeText: Analyzer['an
     .every(
       (terms) =>
         measureCoverage(terms, getSubjectWeight, (term) => getMatchStrength(term, evidenceTerms)) >=
-        MIN_SUPPORTED_SHARE,
+        MIN_SENTENCE_COVERAGE,
     );
 }
 
@@ -72,10 +72,10 @@ function parseReply(content: string): z.infer<typeof replySchema> | null {
   }
 }
 
-/** Returns null if the reply must be discarded. Ids that were not offered are dropped. */
+/** Returns null if the reply must be discarded. Ids that are not in `candidatePassages` are dropped. */
 export function validateReply(
   content: string,
-  offeredPassages: OfferedPassage[],
+  candidatePassages: CandidatePassage[],
   { language, topics }: Retrieval,
   analyzeText: Analyzer['analyzeText'],
 ): ValidReply | null {
@@ -83,16 +83,16 @@ export function validateReply(
   if (!reply) return null;
   if (reply.ids.length === 0) return { text: '', passages: [] };
 
-  const pickedPassages = offeredPassages.filter(({ id }) => reply.ids.includes(id));
+  const selectedPassages = candidatePassages.filter(({ id }) => reply.ids.includes(id));
   const text = reply.answer.replace(PASSAGE_LABELS, '').replace(/\s+/g, ' ').trim();
-  if (pickedPassages.length === 0 || hasQuotationOrCitation(text, language)) return null;
+  if (selectedPassages.length === 0 || hasQuotationOrCitation(text, language)) return null;
 
-  const pickedSources = pickedPassages.map(({ passage }) => formatSource(passage));
+  const selectedSources = selectedPassages.map(({ passage }) => formatSource(passage));
   const summaries = topics
-    .filter((topic) => listTopicPassages(topic).some((passage) => pickedSources.includes(formatSource(passage))))
+    .filter((topic) => listTopicPassages(topic).some((passage) => selectedSources.includes(formatSource(passage))))
     .map((topic) => topic.summary[language]);
-  const evidence = [...pickedPassages.map((picked) => picked.text), ...summaries];
-  return isSupported(text, evidence, analyzeText)
-    ? { text, passages: pickedPassages.map(({ passage }) => passage) }
+  const evidence = [...selectedPassages.map((selected) => selected.text), ...summaries];
+  return isSupportedByEvidence(text, evidence, analyzeText)
+    ? { text, passages: selectedPassages.map(({ passage }) => passage) }
     : null;
 }

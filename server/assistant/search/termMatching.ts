@@ -25,7 +25,7 @@ export function getSubjectWeight(term: Term): number {
 }
 
 /** The returned function weighs a term by its inverse document frequency in `documents`. Unknown terms weigh most. */
-export function createTermWeigher(documents: Term[][]): (term: Term) => number {
+export function createIdfWeighting(documents: Term[][]): (term: Term) => number {
   const documentCounts = countOccurrences(documents.flatMap((terms) => [...createTermSet(terms).concepts]));
   return (term) => {
     const documentCount = documentCounts.get(term.concept) ?? 0;

@@ -2,7 +2,7 @@
 import type { Language } from '../../../Rules/preferences';
 import type { GuideTopic } from '../guide/topic';
 import type { Analyzer, Term } from '../text/analyzer';
-import { createTermSet, createTermWeigher, getMatchStrength, measureCoverage, type TermSet } from './termMatching';
+import { createTermSet, createIdfWeighting, getMatchStrength, measureCoverage, type TermSet } from './termMatching';
 
 export interface TopicMatch {
   topic: GuideTopic;
@@ -37,8 +37,8 @@ export function listTopicTexts(topic: GuideTopic, language: Language): string[] 
   return [topic.title[language], ...topic.phrasings[language], topic.summary[language], ...keyPhrases];
 }
 
-/** A term is typical of a topic if several phrasings use it, and marginal if only the summary does. */
-function getTypicality(term: Term, { phrasings, termSet }: TopicDocument): number {
+/** Highest if several of the topic's phrasings use `term`, and lowest if only the summary does. */
+function getTopicRelevance(term: Term, { phrasings, termSet }: TopicDocument): number {
   const topicStrength = getMatchStrength(term, termSet);
   if (topicStrength === 0) return 0;
   const [best = 0, secondBest = 0] = phrasings
@@ -66,7 +66,7 @@ export function createTopicSearch(
     const terms = listTopicTexts(topic, language).flatMap(analyzeText);
     return { topic, phrasings, terms, termSet: createTermSet(terms) };
   });
-  const getWeight = createTermWeigher(documents.map((document) => document.terms));
+  const getWeight = createIdfWeighting(documents.map((document) => document.terms));
 
   function measureOverlap(terms: Term[], termSet: TermSet): number {
     return measureCoverage(terms, getWeight, (term) => getMatchStrength(term, termSet));
@@ -77,11 +77,11 @@ export function createTopicSearch(
     return Math.sqrt(measureOverlap(first.terms, second.termSet) * measureOverlap(second.terms, first.termSet));
   }
 
-  function matchTopic(question: Phrasing, document: TopicDocument, typicality: number): TopicMatch {
+  function matchTopic(question: Phrasing, document: TopicDocument, relevance: number): TopicMatch {
     const similarity = Math.max(...document.phrasings.map((phrasing) => measureSimilarity(question, phrasing)));
     return {
       topic: document.topic,
-      score: SIMILARITY_WEIGHT * similarity + (1 - SIMILARITY_WEIGHT) * typicality,
+      score: SIMILARITY_WEIGHT * similarity + (1 - SIMILARITY_WEIGHT) * relevance,
       hasCoreTerm: question.terms.some((term) => isCoreTerm(term, document)),
     };
   }
@@ -92,11 +92,11 @@ export function createTopicSearch(
       .filter((document) => terms.some((term) => getMatchStrength(term, document.termSet) > 0))
       .map((document) => ({
         document,
-        typicality: measureCoverage(terms, getWeight, (term) => getTypicality(term, document)),
+        relevance: measureCoverage(terms, getWeight, (term) => getTopicRelevance(term, document)),
       }))
-      .sort((first, second) => second.typicality - first.typicality)
+      .sort((first, second) => second.relevance - first.relevance)
       .slice(0, MAX_CANDIDATE_COUNT)
-      .map(({ document, typicality }) => matchTopic(question, document, typicality))
+      .map(({ document, relevance }) => matchTopic(question, document, relevance))
       .sort((first, second) => second.score - first.score);
   };
 }

@@ -40,7 +40,9 @@ function isLookupWord(word: string): boolean {
 }
 
 function findNumericReferences(question: string, words: string[]): QuranSource[] {
-  const mentionsQuran = words.some((word) => [SURAH_WORD, VERSE_WORD, QURAN_WORD].some((cue) => cue.test(word)));
+  const mentionsQuran = words.some((word) =>
+    [SURAH_WORD, VERSE_WORD, QURAN_WORD].some((pattern) => pattern.test(word)),
+  );
   const matches = toWesternDigits(question).replace(TIME_OF_DAY, '').matchAll(NUMERIC_REFERENCE);
   const sources = [...matches].map(([, surah, fromVerse, toVerse = fromVerse]) =>
     createQuranSource(Number(surah), Number(fromVerse), Number(toVerse)),

@@ -2,7 +2,7 @@
 import MiniSearch from 'minisearch';
 import type { VerseReference } from '../../../Rules/quran/verseReference';
 import type { Term } from '../text/analyzer';
-import { createTermSet, createTermWeigher, getMatchStrength, getSubjectWeight, measureCoverage } from './termMatching';
+import { createTermSet, createIdfWeighting, getMatchStrength, getSubjectWeight, measureCoverage } from './termMatching';
 
 export interface VerseDocument {
   reference: VerseReference;
@@ -12,12 +12,12 @@ export interface VerseDocument {
 export interface VerseMatch {
   reference: VerseReference;
   score: number;
-  /** The weighted share of the question's terms that the verse contains, from 0 to 1. */
+  /** The weighted fraction of the question's terms that the verse contains, from 0 to 1. */
   coverage: number;
 }
 
 const MAX_RESULT_COUNT = 10;
-// Verses are returned down to this share of the best score.
+// Verses are returned down to this fraction of the best score.
 const MIN_SCORE_RATIO = 0.55;
 // These two bound the work for one question. Terms under the minimum weight occur in thousands of verses.
 const MAX_TERM_COUNT = 10;
@@ -28,9 +28,9 @@ const FIELD_BOOSTS = { words: 0.5, concepts: 1, roots: 0.7 };
 const BM25_PARAMETERS = { k: 1.2, b: 0.3, d: 0.2 };
 // Below 1, matching several terms outranks matching one rare term.
 const TERM_SCORE_EXPONENT = 0.8;
-// The share of a term's score that a verse gets from a match 0, 1, 2 and 3 verses away.
-const SHARES_BY_DISTANCE = [1, 0.6, 0.48, 0.38];
-const PASSAGE_RADIUS = SHARES_BY_DISTANCE.length - 1;
+// The fraction of a term's score that a verse gets from a match 0, 1, 2 and 3 verses away.
+const WEIGHTS_BY_DISTANCE = [1, 0.6, 0.48, 0.38];
+const PASSAGE_RADIUS = WEIGHTS_BY_DISTANCE.length - 1;
 const REPETITION_WEIGHT = 0.12;
 
 function isSamePassage(first: VerseReference, second: VerseReference): boolean {
@@ -47,7 +47,7 @@ function createFields(terms: Term[]): Record<keyof typeof FIELD_BOOSTS, string> 
 
 /** `documents` are in Quran order. The returned function gives the best verse of each of the best passages. */
 export function createVerseSearch(documents: VerseDocument[]): (terms: Term[]) => VerseMatch[] {
-  const getWeight = createTermWeigher(documents.map((document) => document.terms));
+  const getWeight = createIdfWeighting(documents.map((document) => document.terms));
   const documentIds = [...documents.keys()];
   const surahsById = documents.map((document) => document.reference.surah);
   const index = new MiniSearch({
@@ -60,9 +60,9 @@ export function createVerseSearch(documents: VerseDocument[]): (terms: Term[]) =
 
   function scoreVerses(term: Term): Map<number, number> {
     const scores = new Map<number, number>();
-    function addMatches(field: keyof typeof FIELD_BOOSTS, token: string, share = 1): void {
+    function addMatches(field: keyof typeof FIELD_BOOSTS, token: string, weight = 1): void {
       for (const { id, score } of index.search(token, { fields: [field] })) {
-        scores.set(id, (scores.get(id) ?? 0) + share * score);
+        scores.set(id, (scores.get(id) ?? 0) + weight * score);
       }
     }
     addMatches('words', term.word);
@@ -79,7 +79,7 @@ export function createVerseSearch(documents: VerseDocument[]): (terms: Term[]) =
       const lastId = Math.min(matchId + PASSAGE_RADIUS, documents.length - 1);
       for (let id = Math.max(matchId - PASSAGE_RADIUS, 0); id <= lastId; id++) {
         if (surahsById[id] !== surahsById[matchId]) continue;
-        const score = matchScore * SHARES_BY_DISTANCE[Math.abs(id - matchId)]!;
+        const score = matchScore * WEIGHTS_BY_DISTANCE[Math.abs(id - matchId)]!;
         const improvement = Math.max(score - bestScores[id]!, 0);
         bestScores[id]! += improvement;
         totalScores[id]! += improvement + REPETITION_WEIGHT * score;

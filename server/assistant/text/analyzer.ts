@@ -44,9 +44,9 @@ export function createAnalyzer(language: Language, verseTexts: string[], guideTe
     SECULAR_WORDS[language],
     FRAMING_WORDS[language],
   ].flat();
-  const everydayWords = [...guideTexts.flatMap(listWords), ...lexicon];
-  const wordCounts = countOccurrences([...verseTexts.flatMap(listWords), ...everydayWords]);
-  const correctSpelling = createSpellingCorrector(countOccurrences(everydayWords), language);
+  const guideWords = [...guideTexts.flatMap(listWords), ...lexicon];
+  const wordCounts = countOccurrences([...verseTexts.flatMap(listWords), ...guideWords]);
+  const correctSpelling = createSpellingCorrector(countOccurrences(guideWords), language);
   const arabicStemmer = language === 'ar' ? createArabicStemmer(wordCounts) : undefined;
   const getStem = arabicStemmer?.getStem ?? getEnglishStem;
 

@@ -53,7 +53,7 @@ function listCandidateRoots(stem: string): string[] {
 }
 
 export function createArabicStemmer(wordCounts: Map<string, number>): Stemmer {
-  function countUses(word: string): number {
+  function getFrequency(word: string): number {
     const forms = [word, stripSuffixes(word)].flatMap((form) => [form, `ال${form}`]);
     return [...new Set(forms)].reduce((sum, form) => sum + (wordCounts.get(form) ?? 0), 0);
   }
@@ -65,8 +65,8 @@ export function createArabicStemmer(wordCounts: Map<string, number>): Stemmer {
     if (ARTICLE.test(word)) return word.replace(ARTICLE, '');
     if (!PROCLITIC.test(word)) return word;
     const remainder = stripPrefixes(word.slice(1));
-    const minUseCount = word.startsWith('و') ? 0 : countUses(word);
-    return countUses(remainder) > minUseCount ? remainder : word;
+    const minFrequency = word.startsWith('و') ? 0 : getFrequency(word);
+    return getFrequency(remainder) > minFrequency ? remainder : word;
   }
 
   function getStem(word: string): string {

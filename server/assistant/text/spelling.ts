@@ -8,7 +8,7 @@ const MIN_LENGTH_FOR_ONE_EDIT: Record<Language, number> = { ar: 6, en: 5 };
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
 // Letters that dialects pronounce alike, variants of transliteration, and repeated letters.
-const SOUND_FOLDS: Rewrite[] = [
+const PHONETIC_REWRITES: Rewrite[] = [
   [/ظ/g, 'ض'],
   [/ذ/g, 'ز'],
   [/ث/g, 'س'],
@@ -20,8 +20,8 @@ const SOUND_FOLDS: Rewrite[] = [
   [/(.)\1+/g, '$1'],
 ];
 
-function createSoundKey(word: string): string {
-  return applyRewrites(word, SOUND_FOLDS);
+function createPhoneticKey(word: string): string {
+  return applyRewrites(word, PHONETIC_REWRITES);
 }
 
 function sortLetters(word: string): string {
@@ -31,7 +31,7 @@ function sortLetters(word: string): string {
 /** The returned function gives the closest word of `wordCounts`, the commonest first, or undefined if none is close. */
 export function createSpellingCorrector(wordCounts: Map<string, number>, language: Language) {
   const vocabulary: SearchableMap<number> = SearchableMap.from(wordCounts);
-  const wordsBySound = new Map([...wordCounts.keys()].map((word) => [createSoundKey(word), word]));
+  const wordsByPhoneticKey = new Map([...wordCounts.keys()].map((word) => [createPhoneticKey(word), word]));
 
   function findClosestWord(word: string): string | undefined {
     if (word.length < MIN_LENGTH_FOR_ONE_EDIT[language]) return undefined;
@@ -46,5 +46,5 @@ export function createSpellingCorrector(wordCounts: Map<string, number>, languag
       .sort((first, second) => first.editCount - second.editCount || second.count - first.count)[0]?.candidate;
   }
 
-  return (word: string) => wordsBySound.get(createSoundKey(word)) ?? findClosestWord(word);
+  return (word: string) => wordsByPhoneticKey.get(createPhoneticKey(word)) ?? findClosestWord(word);
 }

@@ -19,7 +19,7 @@ function repeatAction(action: UserAction, count: number): UserAction[] {
 
 export function generateAdhkarActivity(random: Random, model: UserModel, today: IsoDate): UserAction[] {
   // The sleep collection completes a day in the fewest taps.
-  const collection = random.getBoolean(0.8) ? 'sleep' : random.pickItem(COLLECTIONS);
+  const collection = random.getBoolean(0.8) ? 'sleep' : random.chooseItem(COLLECTIONS);
   const actions: UserAction[] = [{ kind: 'openCollection', collection }];
   let tapLimit = random.getBoolean(0.7) ? Infinity : random.getInteger(1, 40);
 
@@ -36,7 +36,7 @@ export function generateAdhkarActivity(random: Random, model: UserModel, today: 
 }
 
 function generateTasbihActivity(random: Random): UserAction[] {
-  const actions = repeatAction({ kind: 'tapTasbih' }, random.pickItem([1, 2, 3, 7, 33, 40]));
+  const actions = repeatAction({ kind: 'tapTasbih' }, random.chooseItem([1, 2, 3, 7, 33, 40]));
   if (random.getBoolean(0.4)) actions.push({ kind: 'undoTasbihTap' });
   if (random.getBoolean(0.1)) actions.push({ kind: 'resetTasbih' });
   return actions;
@@ -55,46 +55,46 @@ function generateReadingActivity(random: Random): UserAction[] {
 
 function generateBookmarkActivity(random: Random, { bookmarks }: UserModel): UserAction[] {
   if (bookmarks.length > 0 && random.getBoolean(0.3)) {
-    return [{ kind: 'deleteBookmark', bookmark: random.pickItem(bookmarks) }];
+    return [{ kind: 'deleteBookmark', bookmark: random.chooseItem(bookmarks) }];
   }
   const bookmark = {
     id: `bookmark-${random.getInteger(1, 1_000_000_000)}`,
     // With so few verses, a new bookmark often replaces an earlier one.
     surah: random.getInteger(1, 4),
     verse: random.getInteger(1, 5),
-    note: random.pickItem([null, 'للمراجعة', "Friday's lesson"]),
+    note: random.chooseItem([null, 'للمراجعة', "Friday's lesson"]),
     createdAt: '2027-01-01T00:00:00.000Z',
   };
   return [{ kind: 'saveBookmark', bookmark }];
 }
 
 function generateSettingsActivity(random: Random, { prayerSettings }: UserModel): UserAction[] {
-  const { getBoolean, getInteger, pickItem } = random;
+  const { getBoolean, getInteger, chooseItem } = random;
   const choices: UserAction[] = [
-    { kind: 'changePreferences', changes: { language: pickItem(LANGUAGES), accent: pickItem(ACCENTS) } },
+    { kind: 'changePreferences', changes: { language: chooseItem(LANGUAGES), accent: chooseItem(ACCENTS) } },
     {
       kind: 'changePrayerSettings',
       changes: {
-        asrSchool: pickItem(ASR_SCHOOLS),
+        asrSchool: chooseItem(ASR_SCHOOLS),
         adjustments: { ...prayerSettings.adjustments, fajr: getInteger(-10, 10) },
       },
     },
     {
       kind: 'changePrayerAlert',
-      prayer: pickItem(PRAYERS),
-      changes: { enabled: getBoolean(0.8), sound: pickItem(ALERT_SOUNDS) },
+      prayer: chooseItem(PRAYERS),
+      changes: { enabled: getBoolean(0.8), sound: chooseItem(ALERT_SOUNDS) },
     },
     {
       kind: 'changeReminder',
-      collection: pickItem(COLLECTIONS),
-      changes: { enabled: getBoolean(0.8), time: pickItem(REMINDER_TIMES), isAfterPrayer: getBoolean(0.3) },
+      collection: chooseItem(COLLECTIONS),
+      changes: { enabled: getBoolean(0.8), time: chooseItem(REMINDER_TIMES), isAfterPrayer: getBoolean(0.3) },
     },
   ];
-  return [pickItem(choices)];
+  return [chooseItem(choices)];
 }
 
 export function generateOtherActivity(random: Random, model: UserModel): UserAction[] {
-  const generateActivity = random.pickItem([
+  const generateActivity = random.chooseItem([
     generateTasbihActivity,
     generateReadingActivity,
     generateBookmarkActivity,

@@ -19,7 +19,7 @@ export function createRandom(seed: number) {
   return {
     getInteger,
     getBoolean: (probability = 0.5) => getFraction() < probability,
-    pickItem: <Item>(items: readonly Item[]) => items[getInteger(0, items.length - 1)]!,
+    chooseItem: <Item>(items: readonly Item[]) => items[getInteger(0, items.length - 1)]!,
   };
 }
 

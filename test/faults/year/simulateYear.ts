@@ -96,7 +96,7 @@ export async function simulateYear(seed: number) {
       await dispatchActions(actions);
       await addCheckpoint(`${kind} on a full disk`);
     } else if (random.getBoolean(KILL_PROBABILITY)) {
-      await runKilledActivity(actions, random.pickItem(['database', 'scheduler'] as const));
+      await runKilledActivity(actions, random.chooseItem(['database', 'scheduler'] as const));
       await addCheckpoint(`${kind} and a kill`);
     } else {
       await dispatchActions(actions);

@@ -48,7 +48,7 @@ function getLocationAt(time: number): Location {
   return location;
 }
 
-/** The longest intervals outlast the seven days of scheduled alerts. */
+/** The longest intervals exceed the seven days of scheduled alerts. */
 function generateIntervalMs(random: Random): number {
   if (random.getBoolean(0.02)) return random.getInteger(2, 9) * DAY_MS;
   if (random.getBoolean(0.15)) return random.getInteger(1, 120) * MINUTE_MS;
@@ -62,7 +62,7 @@ export function generateVisits(random: Random): Visit[] {
 
   for (let time = START_TIME; time < END_TIME; time += generateIntervalMs(random)) {
     const previousClockErrorMs = clockErrorMs;
-    if (random.getBoolean(0.06)) clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
+    if (random.getBoolean(0.06)) clockErrorMs = random.chooseItem(CLOCK_ERRORS_MS);
     else if (random.getBoolean(0.7)) clockErrorMs = 0;
     isDiskFull = random.getBoolean(isDiskFull ? 0.6 : 0.03);
     // The user leaves the app to set the clock.
@@ -71,7 +71,7 @@ export function generateVisits(random: Random): Visit[] {
       deviceTime: time + clockErrorMs,
       location: getLocationAt(time),
       isDiskFull,
-      previousAppState: random.pickItem(appStates),
+      previousAppState: random.chooseItem(appStates),
     });
   }
   return visits;

@@ -55,7 +55,7 @@ function extendAlignment({ cost, pairs }: Alignment, word: string | null, refere
   return { cost: cost + getPairCost(word, referenceWord), pairs: [...pairs, [word, referenceWord]] };
 }
 
-function findCheapest(alignments: Alignment[]): Alignment {
+function findMinCostAlignment(alignments: Alignment[]): Alignment {
   return alignments.reduce((cheapest, alignment) => (alignment.cost < cheapest.cost ? alignment : cheapest));
 }
 
@@ -66,7 +66,7 @@ function alignWords(words: string[], referenceWords: string[]): Alignment {
     const row = [extendAlignment(previousRow[0], word, null)];
     referenceWords.forEach((referenceWord, index) => {
       row.push(
-        findCheapest([
+        findMinCostAlignment([
           extendAlignment(previousRow[index], word, referenceWord),
           extendAlignment(previousRow[index + 1], word, null),
           extendAlignment(row[index], null, referenceWord),
@@ -75,7 +75,7 @@ function alignWords(words: string[], referenceWords: string[]): Alignment {
     });
     previousRow = row;
   }
-  return findCheapest(previousRow);
+  return findMinCostAlignment(previousRow);
 }
 
 function isLessVowelled(referenceWord: string, word: string): boolean {
@@ -85,7 +85,7 @@ function isLessVowelled(referenceWord: string, word: string): boolean {
 /** Compares `arabic` with the closest of `referenceTexts`. */
 export function comparePrayer(arabic: string, referenceTexts: string[]): Comparison {
   const words = splitWords(arabic);
-  const { pairs } = findCheapest(referenceTexts.map((text) => alignWords(words, splitWords(text))));
+  const { pairs } = findMinCostAlignment(referenceTexts.map((text) => alignWords(words, splitWords(text))));
   const comparison: Comparison = { identicalCount: 0, lessVowelledCount: 0, differences: [] };
   for (const [word, referenceWord] of pairs) {
     if (word === referenceWord) {

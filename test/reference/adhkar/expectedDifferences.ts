@@ -2,7 +2,7 @@
 import type { DhikrKey } from '../../../Content/Adhkar/cards';
 import type { Transcriber } from './transcriptions';
 
-interface SettledDifference {
+interface ExpectedDifference {
   key: DhikrKey;
   transcriber: Transcriber;
   /** Each is "Zulfa's word > the transcription's word". */
@@ -14,7 +14,7 @@ const MORNING_FORM_ONLY =
   'The transcription has only the morning form. Its footnote and muslimpack give the evening form.';
 const LONG_VOWEL_SPELLING = 'Two spellings of one word. Zulfa writes the long vowel, as majmoo does.';
 
-export const SETTLED_DIFFERENCES: SettledDifference[] = [
+export const EXPECTED_DIFFERENCES: ExpectedDifference[] = [
   {
     key: 'kingdom',
     transcriber: 'majmoo',
