@@ -6,7 +6,6 @@ const untranspiledPackages = [
   '@expo',
   '@react-navigation',
   '@shopify/flash-list',
-  'reanimated-color-picker',
   '@formatjs',
   'immer',
   '@ghoran',

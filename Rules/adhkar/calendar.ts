@@ -2,7 +2,7 @@
 import { endOfMonth, parseDate, startOfMonth } from '@internationalized/date';
 import type { IsoDate } from '../dates';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 /** Returns the first day of the month that is `monthOffset` months after the month of `date`. */
 export function getMonthStart(date: IsoDate, monthOffset = 0): IsoDate {

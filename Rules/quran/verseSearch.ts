@@ -82,7 +82,7 @@ function createSpellingMatchers(phrase: string): Matcher[] {
 }
 
 /** A verse matches if every matcher does. The result is empty if `mode` does not apply to `query`. */
-export function createMatchers(query: string, mode: MatchMode): Matcher[] {
+function createMatchers(query: string, mode: MatchMode): Matcher[] {
   // No edition contains digits, and a pasted verse often ends with its number.
   const phrase = normalizeVerseText(toWesternDigits(query).replace(/\d/g, ' '));
   if (phrase.length < MIN_PHRASE_LENGTH) {

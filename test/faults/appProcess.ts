@@ -60,5 +60,3 @@ export async function startAppProcess(services: TestServices) {
     },
   };
 }
-
-export type AppProcess = Awaited<ReturnType<typeof startAppProcess>>;

@@ -1,24 +1,13 @@
-// An English, 12-hour device that records what is asked of it.
-export function createFakeDevice() {
-  const device = {
-    settingsOpenCount: 0,
-    wakeLockCount: 0,
-    clipboardText: '',
-    getLanguage: () => 'en' as const,
+// An English, 12-hour device whose settings page, wake lock and clipboard are no-ops.
+import type { Device } from '../../Services/Device';
+
+export function createFakeDevice(): Device {
+  return {
+    getLanguage: () => 'en',
     uses24HourClock: () => false,
     createUuid: () => crypto.randomUUID(),
-    openSettings() {
-      device.settingsOpenCount += 1;
-    },
-    keepScreenAwake() {
-      device.wakeLockCount += 1;
-      return () => {
-        device.wakeLockCount -= 1;
-      };
-    },
-    async copyText(text: string) {
-      device.clipboardText = text;
-    },
+    openSettings: () => {},
+    keepScreenAwake: () => () => {},
+    copyText: async () => {},
   };
-  return device;
 }

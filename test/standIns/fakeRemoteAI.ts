@@ -23,7 +23,6 @@ export interface FakeRemoteAI extends RemoteAI {
   getMode(): RemoteMode;
   setMode(mode: RemoteMode): void;
   subscribeToMode(listener: () => void): Unsubscribe;
-  setAnswer(answer: AssistantAnswer): void;
   setWords(words: string[]): void;
   /** Sets how long a call takes to fail in `timeout` mode. */
   setTimeoutMs(timeoutMs: number): void;
@@ -44,7 +43,6 @@ function waitForTimeout(timeoutMs: number, signal?: AbortSignal): Promise<Remote
 /** Starts in `real` mode if `realRemoteAI` is given, and in `fixed` mode otherwise. */
 export function createFakeRemoteAI(realRemoteAI?: RemoteAI): FakeRemoteAI {
   let mode: RemoteMode = realRemoteAI ? 'real' : 'fixed';
-  let answer = FIXED_ANSWER;
   let words = FIXED_WORDS;
   let timeoutMs = REMOTE_TIMEOUT_MS;
   const calls: (RemoteFeature | 'health')[] = [];
@@ -68,7 +66,7 @@ export function createFakeRemoteAI(realRemoteAI?: RemoteAI): FakeRemoteAI {
     },
     askQuestion(question, signal) {
       calls.push('assistant');
-      return getDelegate()?.askQuestion(question, signal) ?? createResult(answer, signal);
+      return getDelegate()?.askQuestion(question, signal) ?? createResult(FIXED_ANSWER, signal);
     },
     transcribeAudio(audio, signal) {
       calls.push('transcribe');
@@ -82,9 +80,6 @@ export function createFakeRemoteAI(realRemoteAI?: RemoteAI): FakeRemoteAI {
     subscribeToMode(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
-    },
-    setAnswer(nextAnswer) {
-      answer = nextAnswer;
     },
     setWords(nextWords) {
       words = nextWords;

@@ -7,8 +7,6 @@ import type { PermissionStatus } from '../../Services/types';
 export interface MemoryScheduler extends Scheduler {
   /** Changes the permission, as the user does in the system settings. */
   setPermission(permission: PermissionStatus): void;
-  /** Sets the user's answer to the permission prompt. The default is `granted`. */
-  setPromptResult(permission: PermissionStatus): void;
   /** Returns the alerts that were delivered since the previous call, oldest first. */
   takeDeliveredAlerts(): ScheduledAlert[];
   /** Sends the alert's link to the subscribers. Without a subscriber, it becomes the launch link. */
@@ -20,7 +18,6 @@ export function createMemoryScheduler(clock: Clock): MemoryScheduler {
   const deliveredAlerts: ScheduledAlert[] = [];
   const linkListeners = new Set<(link: string) => void>();
   let permission: PermissionStatus = 'undetermined';
-  let promptResult: PermissionStatus = 'granted';
   let launchLink: string | null = null;
 
   function getSortedAlerts(): ScheduledAlert[] {
@@ -61,7 +58,7 @@ export function createMemoryScheduler(clock: Clock): MemoryScheduler {
     configureChannels: async () => {},
     getPermission: async () => permission,
     async requestPermission() {
-      if (permission === 'undetermined') permission = promptResult;
+      if (permission === 'undetermined') permission = 'granted';
       return permission;
     },
     async getLaunchLink() {
@@ -76,9 +73,6 @@ export function createMemoryScheduler(clock: Clock): MemoryScheduler {
     setPermission(newPermission) {
       deliverDueAlerts();
       permission = newPermission;
-    },
-    setPromptResult(newPromptResult) {
-      promptResult = newPromptResult;
     },
     takeDeliveredAlerts() {
       deliverDueAlerts();

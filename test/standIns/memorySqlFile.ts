@@ -23,7 +23,6 @@ export function createMemorySqlFile(initialBytes?: Uint8Array) {
   }
 
   return {
-    killConnection,
     async openConnection(): Promise<Sql> {
       killConnection();
       const sqlJs = await initSqlJs();
