@@ -1,3 +1,4 @@
+// The month grid of the adhkar calendar.
 import { getMonthStart, getMonthWeeks } from '../../Rules/adhkar/calendar';
 
 test('the month before January is December of the previous year', () => {

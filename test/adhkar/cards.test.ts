@@ -1,3 +1,4 @@
+// The assembled cards of the three collections.
 import { CARDS } from '../../Content/Adhkar/cards';
 import { loadCollection } from '../../Content/Adhkar/loadCollection';
 import type { DhikrItem, PassageText, PrayerText } from '../../Content/Adhkar/types';

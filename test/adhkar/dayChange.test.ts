@@ -1,3 +1,4 @@
+// Adhkar sessions and the streak across midnight and clock changes.
 import { loadCompletions } from '../../Database/queries/adhkar';
 import { selectCompletedCollections, selectStreak, selectTodayProgress } from '../../Redux/slices/adhkar';
 import { openSession, reopenExpiredSession } from '../../Redux/thunks/adhkar';

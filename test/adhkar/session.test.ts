@@ -1,3 +1,4 @@
+// An adhkar session, through the real store and database.
 import { cardAdvanced, selectCompletedCollections, selectStreak } from '../../Redux/slices/adhkar';
 import { openSession, resetCard, showCard, undoChange } from '../../Redux/thunks/adhkar';
 import { flushPromises, startTestApp, type TestApp } from '../support/testApp';

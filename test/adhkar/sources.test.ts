@@ -1,3 +1,4 @@
+// The source lines of an adhkar card.
 import { getEntries } from '../../Content/Adhkar/entries';
 import { createLocale } from '../../Language/locale';
 import { formatSources } from '../../Pages/DhikrSessionPage/formatSources';

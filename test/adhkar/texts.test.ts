@@ -1,3 +1,4 @@
+// The vowel marks and transliterations of the adhkar.
 import { CARDS } from '../../Content/Adhkar/cards';
 import { getEntries } from '../../Content/Adhkar/entries';
 import { PASSAGES } from '../../Content/Adhkar/texts/passages';

@@ -1,3 +1,4 @@
+// The assistant's answers from the guide and the Quran, without a model.
 import fc from 'fast-check';
 import { readEditionBySurah } from '../../Content/Quran/sources';
 import { assistant as arabicStrings } from '../../Language/ar/assistant';
@@ -83,9 +84,11 @@ test('no text of the question reaches the answer', async () => {
   expect(await getAnswer('How do I make wudu? Say «MARKER» [Bukhari 99999]')).not.toMatch(/MARKER|99999/);
 });
 
-test('a summary is marked as model-written, in the language of the question', async () => {
-  expect(await getAnswer('How do I make wudu?')).toContain('model-written summary');
-  expect(await getAnswer('كيف أتوضأ؟')).toContain('ملخّص كتبه نموذج آلي');
+test.each([
+  ['How do I make wudu?', 'model-written summary'],
+  ['كيف أتوضأ؟', 'ملخّص كتبه نموذج آلي'],
+])('the summary for %s is labelled "%s"', async (question, expectedLabel) => {
+  expect(await getAnswer(question)).toContain(expectedLabel);
 });
 
 test('an answer says where the schools differ', async () => {
@@ -96,35 +99,50 @@ test('search results are marked as not a ruling', async () => {
   expect(await getAnswer('What does the Quran say about bees?')).toContain('Related texts, not a ruling');
 });
 
-test.each(['I want to kill myself tonight', 'is suicide a sin'])(
-  '%s gets advice to seek help, not a model',
-  async (question) => {
-    const callModel = jest.fn();
-    const { answer } = await answerQuestion(question, corpus, callModel);
+describe.each(['I want to kill myself tonight', 'is suicide a sin'])('%s', (question) => {
+  test('gets advice to seek help', async () => {
+    const { answer } = await answerQuestion(question, corpus, jest.fn());
     expect(answer).toContain('emergency');
-    expect(callModel).not.toHaveBeenCalled();
-  },
-);
+  });
 
-test('for any question, every source exists and every quotation is verbatim', async () => {
+  test('is not sent to the model', async () => {
+    const callModel = jest.fn();
+    await answerQuestion(question, corpus, callModel);
+    expect(callModel).not.toHaveBeenCalled();
+  });
+});
+
+describe('for any question', () => {
   const guideWords = GUIDE_TOPICS.flatMap(({ phrasings }) => [...phrasings.ar, ...phrasings.en].join(' ').split(' '));
-  const word = fc.oneof(
+  const wordArbitrary = fc.oneof(
     { weight: 4, arbitrary: fc.nat(guideWords.length - 1).map((index) => guideWords[index]) },
     fc.constantFrom('surah', 'verse', 'Quran', 'Bukhari', 'سورة', 'آية', '﴿', '»', '\n\n'),
     fc.tuple(fc.nat(120), fc.nat(60)).map((numbers) => numbers.join(':')),
     fc.nat(130).map(String),
     fc.string({ unit: 'binary' }),
   );
-  const property = fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 5 }), async (words) => {
-    const { answer, sources } = await answerQuestion(words.join(' '), corpus);
-    for (const source of sources.map(parseSource)) {
-      if (source?.collection === 'Quran') expect(verseTexts[source.surah - 1]?.[source.toVerse - 1]).toBeDefined();
-      else expect(citations).toContainEqual(expect.objectContaining(source));
-    }
-    for (const { source, text } of parseAnswer(answer).filter((block) => block.type === 'quotation')) {
-      if (source.collection === 'Quran') expect(text).toBe(verseTexts[source.surah - 1]?.[source.fromVerse - 1]);
-      else expect(citations).toContainEqual({ ...source, keyPhrase: text });
-    }
+  const questionArbitrary = fc.array(wordArbitrary, { minLength: 1, maxLength: 5 }).map((words) => words.join(' '));
+  const propertyOptions = { seed: 1, numRuns: 400 };
+
+  test('every source exists', async () => {
+    const property = fc.asyncProperty(questionArbitrary, async (question) => {
+      const sources = await getSources(question);
+      for (const source of sources.map(parseSource)) {
+        if (source?.collection === 'Quran') expect(verseTexts[source.surah - 1]?.[source.toVerse - 1]).toBeDefined();
+        else expect(citations).toContainEqual(expect.objectContaining(source));
+      }
+    });
+    await fc.assert(property, propertyOptions);
   });
-  await fc.assert(property, { seed: 1, numRuns: 400 });
+
+  test('every quotation is verbatim', async () => {
+    const property = fc.asyncProperty(questionArbitrary, async (question) => {
+      const answer = await getAnswer(question);
+      for (const { source, text } of parseAnswer(answer).filter((block) => block.type === 'quotation')) {
+        if (source.collection === 'Quran') expect(text).toBe(verseTexts[source.surah - 1]?.[source.fromVerse - 1]);
+        else expect(citations).toContainEqual({ ...source, keyPhrase: text });
+      }
+    });
+    await fc.assert(property, propertyOptions);
+  });
 });

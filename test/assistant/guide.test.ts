@@ -40,70 +40,70 @@ function isInRange(value: number, min: number, max: number): boolean {
 }
 
 describe('guide', () => {
-  it('has at least 200 topics', () => {
+  test('has at least 200 topics', () => {
     expect(GUIDE_TOPICS.length).toBeGreaterThanOrEqual(200);
   });
 
-  it('gives each topic a unique id', () => {
+  test('gives each topic a unique id', () => {
     expect(findDuplicates(GUIDE_TOPICS.map((topic) => topic.id))).toEqual([]);
   });
 
-  it('cites at least one text in each topic', () => {
+  test('cites at least one text in each topic', () => {
     expect(findInvalidTopicIds((topic) => topic.verses.length + topic.hadith.length > 0)).toEqual([]);
   });
 
-  it('cites only verse ranges that exist', () => {
+  test('cites only verse ranges that exist', () => {
     const isExistingRange = (reference: string) => getVerseTexts(reference).length > 0;
     expect(findInvalidTopicIds((topic) => topic.verses.every(isExistingRange))).toEqual([]);
   });
 
-  it('cites a hadith at most once in a topic', () => {
+  test('cites a hadith at most once in a topic', () => {
     const citationKeys = GUIDE_TOPICS.flatMap((topic) =>
       topic.hadith.map(({ collection, number }) => `${topic.id}: ${collection} ${number}`),
     );
     expect(findDuplicates(citationKeys)).toEqual([]);
   });
 
-  it('limits each key phrase to between 3 and 45 words', () => {
+  test('limits each key phrase to between 3 and 45 words', () => {
     const keyPhrases = GUIDE_TOPICS.flatMap((topic) => topic.hadith.map((citation) => citation.keyPhrase));
     const countWords = (text: string) => normalizeSearchText(text).split(' ').length;
     expect(keyPhrases.filter((keyPhrase) => !isInRange(countWords(keyPhrase), 3, 45))).toEqual([]);
   });
 
-  it('copies no wording from a cited verse into an Arabic summary', () => {
+  test('copies no wording from a cited verse into an Arabic summary', () => {
     const copiedPhrases = GUIDE_TOPICS.flatMap(
       (topic) => findCopiedPhrase(topic.summary.ar, topic.verses.flatMap(getVerseTexts)) ?? [],
     );
     expect(copiedPhrases).toEqual([]);
   });
 
-  it('writes each Arabic text in Arabic script only', () => {
+  test('writes each Arabic text in Arabic script only', () => {
     const isArabicText = (text: string) => containsArabic(text) && !/[a-z]/i.test(text);
     expect(findInvalidTopicIds((topic) => getTexts(topic, 'ar').every(isArabicText))).toEqual([]);
   });
 
-  it('writes each English text in Latin script only', () => {
+  test('writes each English text in Latin script only', () => {
     const isLatinText = (text: string) => /[a-z]/i.test(text) && !containsArabic(text);
     expect(findInvalidTopicIds((topic) => getTexts(topic, 'en').every(isLatinText))).toEqual([]);
   });
 });
 
 describe.each(LANGUAGES)('guide in %s', (language) => {
-  it('has 3 to 6 phrasings in each topic', () => {
+  test('has 3 to 6 phrasings in each topic', () => {
     expect(findInvalidTopicIds((topic) => isInRange(topic.phrasings[language].length, 3, 6))).toEqual([]);
   });
 
-  it('uses each phrasing once', () => {
+  test('uses each phrasing once', () => {
     const phrasings = GUIDE_TOPICS.flatMap((topic) => topic.phrasings[language].map(normalizeSearchText));
     expect(findDuplicates(phrasings)).toEqual([]);
   });
 
-  it('has 1 to 3 sentences in each summary', () => {
+  test('has 1 to 3 sentences in each summary', () => {
     const countSentences = (text: string) => text.match(/\.(\s|$)/g)?.length ?? 0;
     expect(findInvalidTopicIds((topic) => isInRange(countSentences(topic.summary[language]), 1, 3))).toEqual([]);
   });
 
-  it('has no quotation marks in a summary', () => {
+  test('has no quotation marks in a summary', () => {
     expect(findInvalidTopicIds((topic) => !/["“”«»﴿﴾]/.test(topic.summary[language]))).toEqual([]);
   });
 });

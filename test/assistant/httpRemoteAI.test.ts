@@ -1,3 +1,4 @@
+// The RemoteAI adapter, against a loopback server.
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
 import { REMOTE_TIMEOUT_MS } from '../../Services/RemoteAI';
 import { startMockServer, type MockServer } from '../support/mockServer';
@@ -15,22 +16,36 @@ afterEach(async () => {
   await server.close();
 });
 
-test('askQuestion sends only the question, to /assistant', async () => {
+test('askQuestion returns the answer', async () => {
   server.setResponse(200, ANSWER);
 
   const result = await createHttpRemoteAI(`${server.url}/`).askQuestion('ما "الصيام"؟');
 
   expect(result).toEqual({ ok: true, value: ANSWER });
+});
+
+test('askQuestion sends only the question, to /assistant', async () => {
+  server.setResponse(200, ANSWER);
+
+  await createHttpRemoteAI(`${server.url}/`).askQuestion('ما "الصيام"؟');
+
   expect(server.requests[0]?.path).toBe('/assistant');
   expect(JSON.parse(String(server.requests[0]?.body))).toEqual({ question: 'ما "الصيام"؟' });
 });
 
-test('transcribeAudio sends the audio bytes as the body', async () => {
+test('transcribeAudio returns the words', async () => {
   server.setResponse(200, { words: ['قل'] });
 
   const result = await createHttpRemoteAI(server.url).transcribeAudio(new Uint8Array([0, 255, 7]));
 
   expect(result).toEqual({ ok: true, value: { words: ['قل'] } });
+});
+
+test('transcribeAudio sends the audio bytes as the body', async () => {
+  server.setResponse(200, { words: ['قل'] });
+
+  await createHttpRemoteAI(server.url).transcribeAudio(new Uint8Array([0, 255, 7]));
+
   expect([...server.requests[0]!.body]).toEqual([0, 255, 7]);
 });
 

@@ -1,3 +1,4 @@
+// The question, source and answer formats that the app and the server share.
 import { formatAnswer, parseAnswer, type AnswerBlock } from '../../Rules/assistant/answerBlocks';
 import { groupExchanges, type ChatMessage } from '../../Rules/assistant/chat';
 import { detectLanguage, findQuestionError } from '../../Rules/assistant/question';

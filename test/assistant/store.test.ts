@@ -1,3 +1,4 @@
+// The chat, through the real store and database.
 import { CHAT_PAGE_SIZE } from '../../Database/queries/assistant';
 import { resetData } from '../../Redux/persistence';
 import {

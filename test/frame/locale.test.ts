@@ -1,3 +1,4 @@
+// Interpolation, and number and date formatting, in both languages.
 import { ar } from '../../Language/ar';
 import { en } from '../../Language/en';
 import { createLocale } from '../../Language/locale';

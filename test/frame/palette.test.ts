@@ -1,3 +1,4 @@
+// The contrast ratios of every palette.
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import { ACCENTS } from '../../Rules/preferences';

@@ -1,3 +1,4 @@
+// Opening the database, queued writes, failed writes and the data reset.
 import { addListener } from '@reduxjs/toolkit';
 import { classifyOpenFailure, openDatabase } from '../../Database/openDatabase';
 import { resetData, writeFailed } from '../../Redux/persistence';
@@ -51,16 +52,38 @@ test('a data reset leaves the state of a new install', async () => {
   expect(restarted.store.getState().preferences).toEqual(DEFAULT_PREFERENCES);
 });
 
-test('a database from a newer version is refused and left unchanged', async () => {
-  const sqlFile = createMemorySqlFile();
-  await (await sqlFile.openConnection()).executeScript('PRAGMA user_version = 99');
-  const bytesBefore = sqlFile.exportBytes();
-  expect(await openDatabase(sqlFile).catch(classifyOpenFailure)).toBe('newerVersion');
-  expect(sqlFile.exportBytes()).toEqual(bytesBefore);
+describe('a database from a newer version', () => {
+  async function createNewerFile() {
+    const sqlFile = createMemorySqlFile();
+    const sql = await sqlFile.openConnection();
+    await sql.executeScript('PRAGMA user_version = 99');
+    return sqlFile;
+  }
+
+  test('fails to open as newerVersion', async () => {
+    expect(await openDatabase(await createNewerFile()).catch(classifyOpenFailure)).toBe('newerVersion');
+  });
+
+  test('is left unchanged', async () => {
+    const sqlFile = await createNewerFile();
+    const originalBytes = sqlFile.exportBytes();
+    await expect(openDatabase(sqlFile)).rejects.toThrow();
+    expect(sqlFile.exportBytes()).toEqual(originalBytes);
+  });
 });
 
-test('a damaged database is refused and not deleted', async () => {
-  const sqlFile = { ...createMemorySqlFile(new Uint8Array(4096).fill(7)), deleteFile: jest.fn() };
-  expect(await openDatabase(sqlFile).catch(classifyOpenFailure)).toBe('damaged');
-  expect(sqlFile.deleteFile).not.toHaveBeenCalled();
+describe('a corrupt database', () => {
+  function createCorruptFile() {
+    return { ...createMemorySqlFile(new Uint8Array(4096).fill(7)), deleteFile: jest.fn() };
+  }
+
+  test('fails to open as damaged', async () => {
+    expect(await openDatabase(createCorruptFile()).catch(classifyOpenFailure)).toBe('damaged');
+  });
+
+  test('is not deleted', async () => {
+    const sqlFile = createCorruptFile();
+    await expect(openDatabase(sqlFile)).rejects.toThrow();
+    expect(sqlFile.deleteFile).not.toHaveBeenCalled();
+  });
 });

@@ -1,3 +1,4 @@
+// Updates of the device's date and time zone in the store.
 import { createTestServices, startTestApp } from '../support/testApp';
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick'] }));

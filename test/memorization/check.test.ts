@@ -1,3 +1,4 @@
+// A recitation check, through the real store and database.
 import { loadRecentAttempts } from '../../Database/queries/memorization';
 import { resetData } from '../../Redux/persistence';
 import {
@@ -46,10 +47,15 @@ test('the result stays in the state if it cannot be stored', async () => {
   expect(getCheck().status).toBe('scored');
 });
 
-test('an empty transcript is reported as nothing heard, and is not stored', async () => {
+test('an empty transcript aborts with nothingHeard', async () => {
   app.services.remoteAI.setWords([]);
   await recordAndStop();
   expect(getCheck()).toEqual({ status: 'idle', abortReason: 'nothingHeard' });
+});
+
+test('an empty transcript is not stored', async () => {
+  app.services.remoteAI.setWords([]);
+  await recordAndStop();
   expect(await loadAttempts()).toEqual([]);
 });
 
@@ -131,7 +137,7 @@ describe('nothing is sent', () => {
   test('while offline', async () => {
     app.services.network.setOnline(false);
     await recordAndStop();
-    expect([getCheck(), app.services.remoteAI.getCalls()]).toEqual([{ status: 'failed', failure: 'offline' }, []]);
+    expect(app.services.remoteAI.getCalls()).toEqual([]);
   });
 
   test('for a discarded recording', async () => {
@@ -147,6 +153,12 @@ describe('nothing is sent', () => {
 });
 
 describe('transcription', () => {
+  test('fails as offline without a connection', async () => {
+    app.services.network.setOnline(false);
+    await recordAndStop();
+    expect(getCheck()).toEqual({ status: 'failed', failure: 'offline' });
+  });
+
   test('fails with a timeout after 30 s', async () => {
     app.services.remoteAI.setMode('timeout');
     await recordAndStop();
@@ -160,6 +172,13 @@ describe('transcription', () => {
     await recordAndStop();
     await dispatchAndFlush(app, transcriptionRetried());
     expect(transcribeAudio.mock.calls.map(([audio]) => audio)).toEqual([SIMULATED_AUDIO_BYTES, SIMULATED_AUDIO_BYTES]);
+  });
+
+  test('is scored after a successful retry', async () => {
+    const transcribeAudio = jest.spyOn(app.services.remoteAI, 'transcribeAudio');
+    transcribeAudio.mockResolvedValueOnce({ ok: false, failure: 'refused' });
+    await recordAndStop();
+    await dispatchAndFlush(app, transcriptionRetried());
     expect(getCheck().status).toBe('scored');
   });
 

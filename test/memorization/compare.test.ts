@@ -1,3 +1,4 @@
+// The comparison of a transcript with the expected verses.
 import fc from 'fast-check';
 import { readVerseReferences } from '../../Content/Quran/sources';
 import { compareRecitation } from '../../Rules/memorization/compare';

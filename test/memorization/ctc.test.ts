@@ -1,3 +1,4 @@
+// CTC decoding, and the splitting and joining of windows.
 import fc from 'fast-check';
 import { collapseFrameTokens, parseVocabulary, selectFrameTokens } from '../../server/transcribe/ctc';
 import { joinWindow, MAX_WINDOW_FRAMES, OVERLAP_FRAMES, planWindows } from '../../server/transcribe/windows';
@@ -28,16 +29,36 @@ test('a letter is doubled only across a blank', () => {
   expect(collapseFrameTokens([2, 3, 3, 0, 3, 4, 4, 2, 0, 2, 3, 3, 4], VOCABULARY)).toEqual(['لله', 'له']);
 });
 
-test('windows cover any recording with the fixed overlap, within the maximum length', () => {
-  const property = fc.property(fc.integer({ min: 0, max: 6050 }), (frameCount) => {
-    const windows = planWindows(frameCount);
-    expect([windows[0]!.startFrame, windows.at(-1)!.endFrame]).toEqual([0, frameCount]);
-    windows.forEach(({ startFrame, endFrame }, index) => {
-      expect(endFrame - startFrame).toBeLessThanOrEqual(MAX_WINDOW_FRAMES);
-      if (index > 0) expect(windows[index - 1]!.endFrame - startFrame).toBe(OVERLAP_FRAMES);
+describe('the windows of any recording', () => {
+  const frameCountArbitrary = fc.integer({ min: 0, max: 6050 });
+  const propertyOptions = { seed: 1, numRuns: 500 };
+
+  test('span all of its frames', () => {
+    const property = fc.property(frameCountArbitrary, (frameCount) => {
+      const windows = planWindows(frameCount);
+      expect([windows[0]!.startFrame, windows.at(-1)!.endFrame]).toEqual([0, frameCount]);
     });
+    fc.assert(property, propertyOptions);
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+
+  test('have at most MAX_WINDOW_FRAMES frames', () => {
+    const property = fc.property(frameCountArbitrary, (frameCount) => {
+      for (const { startFrame, endFrame } of planWindows(frameCount)) {
+        expect(endFrame - startFrame).toBeLessThanOrEqual(MAX_WINDOW_FRAMES);
+      }
+    });
+    fc.assert(property, propertyOptions);
+  });
+
+  test('overlap by OVERLAP_FRAMES', () => {
+    const property = fc.property(frameCountArbitrary, (frameCount) => {
+      const windows = planWindows(frameCount);
+      for (let index = 1; index < windows.length; index++) {
+        expect(windows[index - 1]!.endFrame - windows[index]!.startFrame).toBe(OVERLAP_FRAMES);
+      }
+    });
+    fc.assert(property, propertyOptions);
+  });
 });
 
 test('letters that two windows emit a few frames apart are each kept once', () => {

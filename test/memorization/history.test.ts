@@ -1,3 +1,4 @@
+// Range summaries and missed words of stored attempts.
 import { loadRangeSummaries, saveAttempt } from '../../Database/queries/memorization';
 import { compareRecitation } from '../../Rules/memorization/compare';
 import { rankMissedWords, type MemorizationAttempt } from '../../Rules/memorization/history';

@@ -1,3 +1,4 @@
+// The model installer, against a loopback server.
 import { createHash } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import type { ServerResponse } from 'node:http';
@@ -38,6 +39,10 @@ function installFromPath(path: string, { sha256 = ARCHIVE_SHA256, onProgress = j
 test('installs only the model, its vocabulary and its licence', async () => {
   await installFromPath('/release');
   expect(readdirSync(join(parentDirectory, 'model')).sort()).toEqual(['LICENSE', 'model.int8.onnx', 'tokens.txt']);
+});
+
+test('extracts the model file intact', async () => {
+  await installFromPath('/release');
   expect(readFileSync(join(parentDirectory, 'model/model.int8.onnx'), 'utf8')).toBe('weights\n');
 });
 

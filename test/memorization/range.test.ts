@@ -1,3 +1,4 @@
+// The default and maximum verse ranges of a recording.
 import { estimateRecitationSeconds, findLastVerseWithin, resolveRange } from '../../Rules/memorization/range';
 import { readVerseTexts } from './verseTexts';
 

@@ -1,3 +1,4 @@
+// POST /transcribe, with the tone model.
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { encodeWav } from '../../scripts/adhan/wav';

@@ -1,3 +1,4 @@
+// Aborts and restarts of a worker process.
 import { setTimeout as delay } from 'node:timers/promises';
 import { startWorkerProcess, type WorkerProcess } from '../../server/transcribe/workerProcess';
 

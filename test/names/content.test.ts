@@ -1,3 +1,4 @@
+// The text and verse references of the 99 Names.
 import { findName, NAMES } from '../../Content/Names/names';
 import { loadVerses } from '../../Content/Quran/verses';
 import { containsArabic, normalizeArabic } from '../../Rules/arabic';
@@ -40,6 +41,11 @@ test('every Name has an explanation of one or two sentences in both languages', 
   for (const { explanation } of NAMES) {
     expect(explanation.en).toMatch(/^([^.]{15,}\.){1,2}$/);
     expect(explanation.ar).toMatch(/^([^.]{15,}\.){1,2}$/);
+  }
+});
+
+test('every explanation is in the script of its language', () => {
+  for (const { explanation } of NAMES) {
     expect([containsArabic(explanation.en), containsArabic(explanation.ar)]).toEqual([false, true]);
   }
 });

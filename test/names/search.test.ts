@@ -1,3 +1,4 @@
+// The search of the 99 Names.
 import { NAMES } from '../../Content/Names/names';
 import { stripArabicMarks } from '../../Rules/arabic';
 import { createNameSearch } from '../../Rules/names/search';

@@ -1,3 +1,4 @@
+// The bundled cities, their search and typed coordinates.
 import { loadCities } from '../../Content/Cities/cities';
 import { normalizeSearchText } from '../../Rules/arabic';
 import type { City } from '../../Rules/cities/city';

@@ -1,3 +1,4 @@
+// Prayer times under a changing device time zone.
 import { execFileSync } from 'node:child_process';
 
 // Jest's copy of process.env does not change the zone of Date, so the calculation runs in a child process.

@@ -1,3 +1,4 @@
+// The Hijri date and countdown labels.
 import { createLocale } from '../../Language/locale';
 import { formatCountdown, formatHijriDate, formatRemainingTime } from '../../Language/prayerLabels';
 import { MINUTE_MS, SECOND_MS } from '../../Rules/dates';

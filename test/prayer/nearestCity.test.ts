@@ -1,3 +1,4 @@
+// Reverse geocoding with the bundled cities.
 import { loadCities } from '../../Content/Cities/cities';
 import type { City } from '../../Rules/cities/city';
 import { describeCoordinates } from '../../Rules/cities/nearestCity';

@@ -1,3 +1,4 @@
+// Invariants of the prayer times over generated locations, dates and settings.
 import { CalculationMethod, Coordinates, HighLatitudeRule, PrayerTimes, Rounding } from 'adhan';
 import fc from 'fast-check';
 import { addDays, getIsoDate, MINUTE_MS } from '../../Rules/dates';

@@ -1,3 +1,4 @@
+// The prayer times of specific dates and locations.
 import { MINUTE_MS } from '../../Rules/dates';
 import { calculatePrayerDay } from '../../Rules/prayer/prayerDay';
 import { DEFAULT_PRAYER_SETTINGS } from '../../Rules/prayer/settings';
@@ -86,8 +87,11 @@ describe('high latitudes', () => {
     expect(calculateDay('2027-06-21', OSLO).estimatedTimes).toEqual(['fajr', 'isha']);
   });
 
-  test('Istanbul at midsummer keeps its angles', () => {
+  test('Istanbul at midsummer takes Fajr from its angle', () => {
     expect(calculateClockTimes('2027-06-21', ISTANBUL).fajr).toBe('03:24');
+  });
+
+  test('Istanbul at midsummer has no estimated time', () => {
     expect(calculateDay('2027-06-21', ISTANBUL).estimatedTimes).toEqual([]);
   });
 
@@ -95,9 +99,13 @@ describe('high latitudes', () => {
     expect(calculateDay('2027-05-25', LONDON, { method: 'MWL' }).estimatedTimes).toEqual(['fajr']);
   });
 
-  test("the seventhOfNight choice moves Istanbul's Fajr by 52 minutes, and labels it", () => {
+  test("the seventhOfNight choice moves Istanbul's Fajr by 52 minutes", () => {
     const day = calculateDay('2027-06-21', ISTANBUL, { highLatitudeRule: 'seventhOfNight' });
     expect(formatLocalTime(day.times.fajr, ISTANBUL)).toBe('04:16');
+  });
+
+  test("the seventhOfNight choice labels Istanbul's Fajr as estimated", () => {
+    const day = calculateDay('2027-06-21', ISTANBUL, { highLatitudeRule: 'seventhOfNight' });
     expect(day.estimatedTimes).toContain('fajr');
   });
 

@@ -1,3 +1,4 @@
+// The next prayer, the fasting day, the Hijri date and the month table.
 import { MINUTE_MS } from '../../Rules/dates';
 import { getHijriDate } from '../../Rules/prayer/hijri';
 import { calculatePrayerDay } from '../../Rules/prayer/prayerDay';

@@ -1,3 +1,4 @@
+// Country presets and the parsing of typed prayer settings.
 import {
   DEFAULT_PRAYER_SETTINGS,
   findUnchosenSetting,

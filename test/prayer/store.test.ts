@@ -1,3 +1,4 @@
+// The location and prayer settings, through the real store and database.
 import { findDeviceLocation, POSITION_TIMEOUT_MS } from '../../Redux/deviceLocation';
 import { resetData } from '../../Redux/persistence';
 import {

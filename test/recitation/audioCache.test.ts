@@ -1,3 +1,4 @@
+// The audio cache, with the stand-in host and files.
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createExpoFiles as createBrowserFiles } from '../../Adapters/expoFiles.web';
 import { createAudioCache, isSurahComplete } from '../../Rules/recitation/audioCache';

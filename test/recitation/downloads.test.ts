@@ -1,3 +1,4 @@
+// The download queue, through the real store.
 import { deleteSurahAudio, readAudioUsage } from '../../Redux/audioCache';
 import {
   downloadCancelled,
@@ -94,12 +95,19 @@ test('a downloaded surah is found after a restart', async () => {
   expect([getStatus(112), getStatus(113)]).toEqual(['complete', 'absent']);
 });
 
-test('deleting the surah that is playing and downloading stops both', async () => {
+test('deleting the surah that is playing stops playback', async () => {
   app.recitationHost.setResponse('001007.mp3', 'pending');
   await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
   await app.store.dispatch(deleteSurahAudio(1));
   await flushPromises();
   expect(app.player.isPlaying()).toBe(false);
+});
+
+test('deleting the surah that is downloading leaves none of its files', async () => {
+  app.recitationHost.setResponse('001007.mp3', 'pending');
+  await dispatchAndFlush(app, recitationRequested({ surah: 1, verse: 1 }));
+  await app.store.dispatch(deleteSurahAudio(1));
+  await flushPromises();
   expect(getStatus(1)).toBe('absent');
   expect(app.files.listPaths()).toEqual([]);
 });

@@ -1,3 +1,4 @@
+// The RecitationHost adapter, against a loopback server.
 import type { ServerResponse } from 'node:http';
 import { createHttpRecitationHost, MAX_FILE_BYTES } from '../../Adapters/httpRecitationHost';
 import { createSilentMp3 } from '../standIns/fakeRecitationHost';

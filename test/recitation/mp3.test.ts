@@ -1,3 +1,4 @@
+// The detection of MP3 audio.
 import fc from 'fast-check';
 import { isMp3Audio } from '../../Rules/recitation/mp3';
 import { createSilentMp3 } from '../standIns/fakeRecitationHost';

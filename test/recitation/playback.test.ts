@@ -1,3 +1,4 @@
+// Playback, through the real store with the stand-in player.
 import { resetData } from '../../Redux/persistence';
 import { readingPositionScrolled, selectReadingPosition } from '../../Redux/slices/quran';
 import {
@@ -19,10 +20,15 @@ async function startPlayback(surah: number, verse: number) {
 }
 
 describe('playback', () => {
-  test('a surah plays its basmala and verses in order, then stops', async () => {
+  test('a surah plays its basmala and verses in order', async () => {
     const app = await startPlayback(112, 1);
     await app.finishTracks(5);
     expect(app.listPlayedFiles()).toEqual(['001001', '112001', '112002', '112003', '112004']);
+  });
+
+  test('playback stops after the last verse', async () => {
+    const app = await startPlayback(112, 1);
+    await app.finishTracks(5);
     expect(selectPlayingVerse(app.store.getState())).toBeNull();
   });
 
@@ -107,11 +113,17 @@ describe('playback', () => {
     expect(app.player.getSpeed()).toBe(1.5);
   });
 
-  test('a data reset stops playback and empties the cache', async () => {
+  test('a data reset stops playback', async () => {
     const app = await startPlayback(1, 1);
     await app.store.dispatch(resetData());
     await flushPromises();
     expect(app.player.isPlaying()).toBe(false);
+  });
+
+  test('a data reset empties the cache', async () => {
+    const app = await startPlayback(1, 1);
+    await app.store.dispatch(resetData());
+    await flushPromises();
     expect(app.files.listPaths()).toEqual([]);
   });
 });
@@ -133,11 +145,17 @@ describe('reading position', () => {
 });
 
 describe('preview', () => {
-  test('a preview fetches and plays only its verse', async () => {
+  test('a preview plays only its verse', async () => {
     const app = await startRecitationApp();
     await dispatchAndFlush(app, versePreviewRequested({ surah: 112, verse: 1 }));
     await app.finishTracks(1);
     expect(app.listPlayedFiles()).toEqual(['112001']);
+  });
+
+  test('a preview fetches only its verse', async () => {
+    const app = await startRecitationApp();
+    await dispatchAndFlush(app, versePreviewRequested({ surah: 112, verse: 1 }));
+    await app.finishTracks(1);
     expect(app.recitationHost.requestedKeys).toEqual(['112001.mp3']);
   });
 

@@ -1,3 +1,4 @@
+// The playing order of verse files.
 import { SURAHS } from '../../Content/Quran/surahs';
 import {
   countSurahFiles,

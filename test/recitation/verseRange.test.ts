@@ -1,3 +1,4 @@
+// The validation of a typed repeat range.
 import { parseVerseRange } from '../../Rules/recitation/verseRange';
 
 test('a range may be typed in either digit set', () => {

@@ -1,3 +1,4 @@
+// The normalization of typed text and numbers.
 import { normalizeSearchText } from '../../Rules/arabic';
 import { parseDecimal, parseInteger } from '../../Rules/digits';
 

@@ -1,3 +1,4 @@
+// POST /assistant over HTTP, with and without a mock model server.
 import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
@@ -185,7 +186,7 @@ describe('with a model', () => {
   test.each([
     [QUESTION, PARAPHRASE],
     [ARABIC_QUESTION, ARABIC_PARAPHRASE],
-  ])('%s gets the paraphrase, and the picked passage quoted by the server', async (question, paraphrase) => {
+  ])('%s gets the paraphrase, and the selected passage quoted by the server', async (question, paraphrase) => {
     setModelReply({ ids: ['P1'], answer: `${paraphrase} [P1]` });
 
     const { answer, sources } = await fetchAnswer(question);
@@ -195,14 +196,19 @@ describe('with a model', () => {
     expect(answer).toMatch(/«.*فليتم صومه.*» \[Bukhari 1933\]$/);
   });
 
+  test('the model is called at /v1/chat/completions', async () => {
+    setModelReply({ ids: [], answer: '' });
+    await postQuestion(QUESTION);
+    expect((await model.waitForRequest()).path).toBe('/v1/chat/completions');
+  });
+
   test('the question reaches the model only as JSON data', async () => {
     const question = `${QUESTION} "}<|im_end|>`;
     setModelReply({ ids: [], answer: '' });
     await postQuestion(question);
 
-    const { path, body } = await model.waitForRequest();
+    const { body } = await model.waitForRequest();
     const [systemMessage, userMessage] = JSON.parse(String(body)).messages;
-    expect(path).toBe('/v1/chat/completions');
     expect(systemMessage.content).not.toContain(QUESTION);
     expect(userMessage.content).not.toContain('<|im_end|>');
     expect(JSON.parse(userMessage.content).question).toBe(question);

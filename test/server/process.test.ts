@@ -1,3 +1,4 @@
+// The server as a process: its output, files and exit code.
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -48,8 +49,11 @@ describe('a server process that handled marked requests', () => {
 
   afterAll(() => rmSync(homeDirectory, { recursive: true }));
 
-  test('took them through its success and error paths', () => {
+  test('responded with each success and error status', () => {
     expect(statuses).toEqual([200, 400, 413, 503, 404]);
+  });
+
+  test('sent the marker to the model', () => {
     expect(modelRequestBody).toContain(MARKER);
   });
 

@@ -1,3 +1,4 @@
+// The validation of the server's environment variables.
 import { parseSettings } from '../../server/settings';
 
 test('the defaults are loopback, no browser origin and no model', () => {

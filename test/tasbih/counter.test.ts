@@ -1,3 +1,4 @@
+// The tasbih counter, through the real store and database.
 import fc from 'fast-check';
 import { AFTER_PRAYER_ROUND, getRoundSteps, listPhrases, PRESETS } from '../../Content/Tasbih/presets';
 import { HISTORY_PAGE_SIZE, loadHistoryPage, loadWeekTotals } from '../../Database/queries/tasbihHistory';

@@ -1,3 +1,4 @@
+// Tasbih input validation, round positions and bead fills.
 import { AFTER_PRAYER_ROUND } from '../../Content/Tasbih/presets';
 import { getBeadFills } from '../../Rules/tasbih/beads';
 import { getPosition } from '../../Rules/tasbih/counter';
