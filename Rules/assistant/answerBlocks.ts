@@ -1,4 +1,5 @@
 // The plain-text layout of an answer: the server writes it from blocks, and the app parses it back to draw them.
+import { toStandardEncoding } from '../quran/standardEncoding';
 import { formatSource, parseSource, type Source } from './sources';
 
 export interface Quotation {
@@ -16,6 +17,7 @@ const BLOCK_SEPARATOR = '\n\n';
 const HEADING_PREFIX = '# ';
 const NOTE_PREFIX = '* ';
 const QUOTATION = /^[﴿«](.+)[﴾»] \[(.+)\](?:\n(.+))?$/;
+const QUOTED_VERSES = /﴿[^﴾]*﴾/g;
 
 function formatQuotation({ source, text, explanation }: Quotation): string {
   const quotedText = source.collection === 'Quran' ? `﴿${text}﴾` : `«${text}»`;
@@ -49,4 +51,9 @@ export function formatAnswer(blocks: AnswerBlock[]): string {
 
 export function parseAnswer(answer: string): AnswerBlock[] {
   return answer.split(BLOCK_SEPARATOR).map(parseBlock);
+}
+
+/** Converts only the quoted verses from the Hafs font's encoding. The rest of `answer` is already standard Unicode. */
+export function formatAnswerForClipboard(answer: string): string {
+  return answer.replace(QUOTED_VERSES, (verseText) => toStandardEncoding(verseText));
 }

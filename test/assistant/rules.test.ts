@@ -1,5 +1,10 @@
 // The question, source and answer formats that the app and the server share.
-import { formatAnswer, parseAnswer, type AnswerBlock } from '../../Rules/assistant/answerBlocks';
+import {
+  formatAnswer,
+  formatAnswerForClipboard,
+  parseAnswer,
+  type AnswerBlock,
+} from '../../Rules/assistant/answerBlocks';
 import { groupExchanges, type ChatMessage } from '../../Rules/assistant/chat';
 import { detectLanguage, findQuestionError } from '../../Rules/assistant/question';
 import { createQuranSource, formatSource, parseSource } from '../../Rules/assistant/sources';
@@ -40,6 +45,17 @@ test('every block type round-trips through an answer', () => {
     { type: 'quotation', source: { collection: 'Bukhari', number: 1 }, text: 'إنما الأعمال بالنيات' },
   ];
   expect(parseAnswer(formatAnswer(blocks))).toEqual(blocks);
+});
+
+describe('formatAnswerForClipboard', () => {
+  test('converts the font-specific marks of a verse', () => {
+    expect(formatAnswerForClipboard('﴿د\u0657 ل\u06E1﴾ [Quran 2:2]')).toBe('﴿د\u064B ل\u0652﴾ [Quran 2:2]');
+  });
+
+  test('leaves the sukun of a hadith between two verses unchanged', () => {
+    const answer = '﴿قل﴾ [Quran 112:1]\n\n«من\u0652» [Bukhari 1]\n\n﴿قل﴾ [Quran 113:1]';
+    expect(formatAnswerForClipboard(answer)).toBe(answer);
+  });
 });
 
 test('groupExchanges gives an answer only to the question just before it', () => {
