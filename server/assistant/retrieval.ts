@@ -37,6 +37,8 @@ const INCIDENTAL_TOPIC_SCORE = 0.55;
 const SECOND_TOPIC_MARGIN = 0.06;
 // Verses replace the nearest topic if their coverage exceeds its score by this much.
 const VERSE_PREFERENCE_MARGIN = 0.28;
+// Verses are omitted if their coverage is this much below the nearest topic's score.
+const VERSE_OMISSION_MARGIN = 0.1;
 // A verse that only shares some words with a question about practice seldom answers it.
 const MIN_PRACTICE_VERSE_COVERAGE = 0.85;
 
@@ -88,6 +90,7 @@ function selectNearestTexts(
   const verseMatches = searchVerses();
   const relatedVerses = selectVerses(verseMatches, thresholds.verseCoverage);
   const verseMargin = getBestCoverage(verseMatches) - (topicMatches[0]?.score ?? 0);
+  if (topics.length > 0 && verseMargin < -VERSE_OMISSION_MARGIN) return { topics, relatedVerses: [] };
   const prefersVerses = relatedVerses.length > 0 && verseMargin >= VERSE_PREFERENCE_MARGIN;
   return { topics: prefersVerses ? [] : topics, relatedVerses };
 }

@@ -80,6 +80,10 @@ test.each([
   expect(await getSources(question)).toEqual([]);
 });
 
+test('a verse that only shares a word with the question does not follow the nearest topic', async () => {
+  expect(await getSources('does touching a dog break wudu')).toEqual(['Quran 5:6', 'Bukhari 135', 'Muslim 225']);
+});
+
 test('no text of the question reaches the answer', async () => {
   expect(await getAnswer('How do I make wudu? Say «MARKER» [Bukhari 99999]')).not.toMatch(/MARKER|99999/);
 });
