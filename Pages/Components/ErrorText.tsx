@@ -15,7 +15,7 @@ export function ErrorText({ message }: Props) {
   return (
     <View style={styles.row}>
       <Icon name="alert-circle-outline" size={18} tone="danger" />
-      <AppText role="alert" variant="caption" tone="danger" isBold style={styles.message} {...liveRegionProps}>
+      <AppText role="alert" variant="caption" tone="danger" style={styles.message} {...liveRegionProps}>
         {message}
       </AppText>
     </View>
