@@ -32,8 +32,8 @@ export async function waitForWrites(page: Page) {
   await page.evaluate(async () => (await globalThis.zulfaDev.getApp()).database.runQuery(async () => {}));
 }
 
-/** Opens `path` as a user in Cairo who has finished onboarding. */
-export async function openApp(page: Page, path: string, { time, preferences, location = CAIRO }: OpenOptions = {}) {
+/** Stores the state of a user in Cairo who has finished onboarding. */
+export async function storeInitialState(page: Page, { time, preferences, location = CAIRO }: OpenOptions = {}) {
   if (time) await page.clock.install({ time });
   await page.goto('/');
   if (location) await dispatchAction(page, { type: 'prayer/locationChosen', payload: location });
@@ -41,6 +41,11 @@ export async function openApp(page: Page, path: string, { time, preferences, loc
     type: 'preferences/preferencesChanged',
     payload: { isOnboarded: true, ...preferences },
   });
+}
+
+/** Opens `path` after `storeInitialState`. */
+export async function openApp(page: Page, path: string, options?: OpenOptions) {
+  await storeInitialState(page, options);
   await page.goto(path);
 }
 

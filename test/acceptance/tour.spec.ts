@@ -2,7 +2,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { RECITATION_PORT, SERVER_PORT } from '../../dev/ports';
-import { CAIRO, dispatchAction, openApp } from './support';
+import { CAIRO, dispatchAction, openApp, storeInitialState } from './support';
 import { ONBOARDING_SCREEN, SCREENS_BY_AREA, visitScreen } from './tourScreens';
 
 const SERVER_ORIGIN = `http://127.0.0.1:${SERVER_PORT}`;
@@ -116,7 +116,7 @@ for (const [mode, preferences] of Object.entries(PREFERENCES_BY_MODE)) {
   test.describe(`in ${mode}, no serious axe violation or page error occurs`, () => {
     test('in onboarding', async ({ page }) => {
       const pageErrors = recordPageErrors(page);
-      await openApp(page, '/', { location: null, preferences: { ...preferences, isOnboarded: false } });
+      await storeInitialState(page, { location: null, preferences: { ...preferences, isOnboarded: false } });
 
       await visitScreen(page, ONBOARDING_SCREEN, expectNoSeriousViolations);
 
@@ -126,7 +126,7 @@ for (const [mode, preferences] of Object.entries(PREFERENCES_BY_MODE)) {
     for (const [area, screens] of Object.entries(SCREENS_BY_AREA)) {
       test(`in ${area}`, async ({ page }) => {
         const pageErrors = recordPageErrors(page);
-        await openApp(page, '/', { preferences });
+        await storeInitialState(page, { preferences });
 
         for (const screen of screens) await visitScreen(page, screen, expectNoSeriousViolations);
 
