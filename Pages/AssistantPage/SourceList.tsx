@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useServices } from '../../Redux/hooks';
+import { formatAnswerForClipboard } from '../../Rules/assistant/answerBlocks';
 import type { ChatMessage } from '../../Rules/assistant/chat';
 import { parseSource } from '../../Rules/assistant/sources';
 import { TOUCH_TARGET } from '../../Theme/metrics';
@@ -52,7 +53,7 @@ export function SourceList({ answer }: Props) {
   const { device } = useServices();
 
   async function copyAnswer() {
-    await device.copyText(`${answer.text}\n\n${t('assistant.disclaimer')}`);
+    await device.copyText(`${formatAnswerForClipboard(answer.text)}\n\n${t('assistant.disclaimer')}`);
     showToast(t('assistant.copied'));
   }
 
