@@ -13,7 +13,7 @@ import { useAsync } from './Pages/Hooks/useAsync';
 import { AppContext, useActionListener, useAppDispatch, useAppSelector } from './Redux/hooks';
 import { writeFailed } from './Redux/persistence';
 import { selectLocale } from './Redux/slices/preferences';
-import { watchDevice } from './Redux/watchDevice';
+import { watchDevice } from './Redux/thunks/watchDevice';
 import type { Services } from './Services/Services';
 import { startApp } from './start';
 import { FONT_SOURCES } from './Theme/fonts';

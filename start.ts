@@ -3,7 +3,7 @@ import { openDatabase } from './Database/openDatabase';
 import { loadStoredState } from './Database/storedState';
 import { createAppStore, type AppStore } from './Redux/store';
 import type { StoreContext } from './Redux/types';
-import { readDeviceSettings } from './Redux/watchDevice';
+import { readDeviceSettings } from './Redux/thunks/watchDevice';
 import type { Services } from './Services/Services';
 
 export interface RunningApp extends StoreContext {

@@ -1,8 +1,8 @@
 // Extends the scheduled alerts from a background task, for users who rarely open the app.
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { rebuildAlerts } from '../Redux/alerts/rebuildAlerts';
-import { refreshDeviceState } from '../Redux/watchDevice';
+import { rebuildAlerts } from '../Redux/thunks/rebuildAlerts';
+import { refreshDeviceState } from '../Redux/thunks/watchDevice';
 import type { Services } from '../Services/Services';
 import { startApp } from '../start';
 

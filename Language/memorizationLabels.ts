@@ -1,5 +1,5 @@
 // Verse range labels in the interface language.
-import type { VerseRange } from '../Rules/memorization/range';
+import type { VerseRange } from '../Rules/quran/verseReference';
 import type { Locale } from './locale';
 import { formatSurahName } from './quranLabels';
 

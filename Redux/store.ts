@@ -15,7 +15,7 @@ import { addTasbihListeners } from './listeners/tasbih';
 import { mergeStoredState, rootReducer, sliceReducer } from './rootReducer';
 import { deviceSlice } from './slices/device';
 import type { AppDispatch, RootState, StoreContext } from './types';
-import { readDeviceSettings } from './watchDevice';
+import { readDeviceSettings } from './thunks/watchDevice';
 
 export function createAppStore(context: StoreContext, storedState: StoredState) {
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreContext>({ extra: context });

@@ -12,7 +12,7 @@ import type { AppThunk } from '../Redux/types';
 import { COLLECTIONS } from '../Rules/adhkar/collections';
 import { addDays, MINUTE_MS, type IsoDate } from '../Rules/dates';
 import { compareRecitation } from '../Rules/memorization/compare';
-import { computeScore } from '../Rules/memorization/score';
+import { calculateScore } from '../Rules/memorization/score';
 import type { Sql } from '../Services/Sql';
 
 const BOOKMARK_INTERVAL_DAYS = 7;
@@ -53,7 +53,7 @@ async function addAttempt(sql: Sql, { index, date, timestamp }: SampleDay): Prom
     surah,
     fromVerse: 1,
     toVerse: verses.length,
-    score: computeScore(diff),
+    score: calculateScore(diff),
     diff,
     createdAt: timestamp,
   });

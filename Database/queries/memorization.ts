@@ -1,8 +1,8 @@
 // Reads and writes memorization attempts.
 import { isValidVerseReference } from '../../Content/Quran/surahs';
 import type { MemorizationAttempt } from '../../Rules/memorization/history';
-import type { VerseRange } from '../../Rules/memorization/range';
-import { computeDisplayScore } from '../../Rules/memorization/score';
+import { calculateDisplayScore } from '../../Rules/memorization/score';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import type { Sql } from '../../Services/Sql';
 
 export interface RangeSummary extends VerseRange {
@@ -25,7 +25,7 @@ export function saveAttempt(sql: Sql, attempt: MemorizationAttempt): Promise<voi
   return sql.runStatement(
     `INSERT INTO memorization_attempt (id, surah, from_verse, to_verse, score, display_score, created_at, diff)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, surah, fromVerse, toVerse, score, computeDisplayScore(diff), createdAt, JSON.stringify(diff)],
+    [id, surah, fromVerse, toVerse, score, calculateDisplayScore(diff), createdAt, JSON.stringify(diff)],
   );
 }
 

@@ -9,7 +9,6 @@ export const common: ArabicStrings<typeof english> = {
   close: 'إغلاق',
   save: 'حفظ',
   delete: 'حذف',
-  edit: 'تعديل',
   done: 'تم',
   undo: 'تراجع',
   reset: 'إعادة',

@@ -70,7 +70,7 @@ export const prayer: ArabicStrings<typeof english> = {
   notes: {
     shortNight: 'يطول الشفق هنا فلا تتميّز علامات كل الأوقات، لذا قُدِّر بعضها بجزء من الليل.',
     substituteLatitude: 'لا تظهر هنا اليوم علامات الأوقات كلها، فقُدِّرت بأقرب خط عرض تظهر فيه ({{latitude}}°).',
-    localClock: 'المواقيت بتوقيت {{place}}، وهو يختلف عن ساعة هاتفك.',
+    localClock: 'المواقيت بتوقيت {{location}}، وهو يختلف عن ساعة هاتفك.',
   },
   month: {
     previous: 'الشهر السابق',
@@ -79,7 +79,7 @@ export const prayer: ArabicStrings<typeof english> = {
     ramadanIsha: 'العشاء في رمضان بعد المغرب بساعتين.',
   },
   travel: {
-    message: 'تغيّرت المنطقة الزمنية في هاتفك، وما زالت المواقيت بحسب {{place}}.',
+    message: 'تغيّرت المنطقة الزمنية في هاتفك، وما زالت المواقيت بحسب {{location}}.',
     update: 'تحديث الموقع',
     keep: 'اتركه كما هو',
   },
@@ -93,7 +93,7 @@ export const prayer: ArabicStrings<typeof english> = {
     title: 'الموقع',
     set: 'حدّد موقعك',
     missing: 'تُحسب مواقيت الصلاة واتجاه القبلة من موقعك.',
-    change: 'تغيير الموقع، وهو الآن {{place}}',
+    change: 'تغيير الموقع، وهو الآن {{location}}',
     usePosition: 'استخدم موقعي الحالي',
     locating: 'جارٍ تحديد موقعك…',
     sources: { gps: 'من موقع هاتفك', manual: 'اخترته بنفسك' },
@@ -105,8 +105,8 @@ export const prayer: ArabicStrings<typeof english> = {
     searchHint: 'اكتب اسم المدينة بالعربية أو الإنجليزية، أو خط العرض ثم خط الطول.',
     noResults: 'لم نجد هذه المدينة. جرّب أقرب مدينة كبيرة، أو اكتب إحداثيات موقعك.',
     useCoordinates: 'استخدم هذه الإحداثيات',
-    near: 'قرب {{place}}',
-    landmark: 'على بعد {{distance}} كم من {{place}}',
+    near: 'قرب {{location}}',
+    landmark: 'على بعد {{distance}} كم من {{location}}',
   },
   settings: {
     title: 'إعدادات المواقيت',

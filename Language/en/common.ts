@@ -6,7 +6,6 @@ export const common = {
   close: 'Close',
   save: 'Save',
   delete: 'Delete',
-  edit: 'Edit',
   done: 'Done',
   undo: 'Undo',
   reset: 'Reset',

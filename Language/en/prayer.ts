@@ -59,7 +59,7 @@ export const prayer = {
     shortNight: 'Twilight is too long here to time every prayer by the sun, so some times use a share of the night.',
     substituteLatitude:
       'The sun does not mark every prayer here today, so the times are those of the nearest latitude where it does ({{latitude}}°).',
-    localClock: 'Times are in {{place}} time, which differs from your phone’s clock.',
+    localClock: 'Times are in {{location}} time, which differs from your phone’s clock.',
   },
   month: {
     previous: 'Previous month',
@@ -68,7 +68,7 @@ export const prayer = {
     ramadanIsha: 'In Ramadan, Isha is 2 hours after Maghrib.',
   },
   travel: {
-    message: 'Your phone’s time zone has changed. These are still the times for {{place}}.',
+    message: 'Your phone’s time zone has changed. These are still the times for {{location}}.',
     update: 'Update location',
     keep: 'Keep it',
   },
@@ -82,7 +82,7 @@ export const prayer = {
     title: 'Location',
     set: 'Set a location',
     missing: 'Prayer times and the Qibla depend on where you are in the world.',
-    change: 'Change location, now {{place}}',
+    change: 'Change location, now {{location}}',
     usePosition: 'Use my location',
     locating: 'Finding your location…',
     sources: { gps: 'Found by your phone', manual: 'Chosen by you' },
@@ -94,8 +94,8 @@ export const prayer = {
     searchHint: 'Type a city in English or Arabic, or coordinates such as 21.42, 39.83.',
     noResults: 'No city matches. Try the nearest larger town, or type your coordinates.',
     useCoordinates: 'Use these coordinates',
-    near: 'Near {{place}}',
-    landmark: '{{distance}} km from {{place}}',
+    near: 'Near {{location}}',
+    landmark: '{{distance}} km from {{location}}',
   },
   settings: {
     title: 'Prayer settings',

@@ -3,13 +3,8 @@ import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
-import {
-  askQuestion,
-  clearHistory,
-  loadHistoryOnce,
-  retryQuestion,
-  type RequestStatus,
-} from '../../Redux/slices/assistant';
+import type { RequestStatus } from '../../Redux/slices/assistant';
+import { askQuestion, clearHistory, loadHistoryOnce, retryQuestion } from '../../Redux/thunks/assistant';
 import type { AppThunk } from '../../Redux/types';
 import { AppText } from '../Components/AppText';
 import { ConfirmModal } from '../Components/ConfirmModal';
@@ -51,7 +46,7 @@ export function AssistantPage() {
   const handleRetry = () => sendRequest(retryQuestion());
 
   function handleReconnect() {
-    availability.checkAgain();
+    availability.recheckAvailability();
     if (requestReason) handleRetry();
   }
 

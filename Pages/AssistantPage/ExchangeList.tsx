@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
-import { loadEarlierMessages } from '../../Redux/slices/assistant';
+import { loadEarlierMessages } from '../../Redux/thunks/assistant';
 import { groupExchanges } from '../../Rules/assistant/chat';
 import { detectLanguage } from '../../Rules/assistant/question';
 import { AppText } from '../Components/AppText';

@@ -1,4 +1,4 @@
-// Shown in place of an answer: the wait for it, or why it did not come.
+// Shown instead of an answer: the wait for it, or why it did not come.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import type { RequestStatus } from '../../Redux/slices/assistant';

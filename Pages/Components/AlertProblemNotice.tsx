@@ -1,8 +1,9 @@
 // Says why alerts cannot be delivered, with the action that resolves it. Renders nothing while they can.
 import { useLocale } from '../../Language/LocaleProvider';
-import { rebuildAlerts } from '../../Redux/alerts/rebuildAlerts';
+import { rebuildAlerts } from '../../Redux/thunks/rebuildAlerts';
 import { useAppDispatch, useAppSelector, useServices } from '../../Redux/hooks';
-import { alertPermissionRequested, selectAlertProblem } from '../../Redux/slices/alerts';
+import { selectAlertProblem } from '../../Redux/slices/alerts';
+import { requestAlertPermission } from '../../Redux/thunks/alertPermission';
 import { Notice } from './Notice';
 
 export function AlertProblemNotice() {
@@ -13,7 +14,7 @@ export function AlertProblemNotice() {
   if (!problem) return null;
 
   const action = {
-    undetermined: { label: t('alerts.allowNotifications'), onPress: () => dispatch(alertPermissionRequested()) },
+    undetermined: { label: t('alerts.allowNotifications'), onPress: () => dispatch(requestAlertPermission()) },
     denied: { label: t('common.openSettings'), onPress: () => device.openSettings() },
     failed: { label: t('common.retry'), onPress: () => dispatch(rebuildAlerts()) },
     unsupported: undefined,

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
-import { scheduleTestAlert, TEST_ALERT_DELAY_SECONDS } from '../../Redux/alerts/testAlert';
+import { scheduleTestAlert, TEST_ALERT_DELAY_SECONDS } from '../../Redux/thunks/testAlert';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { useAlertStatusText } from '../Hooks/useAlertStatusText';
 import { AppText } from './AppText';

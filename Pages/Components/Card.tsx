@@ -1,4 +1,4 @@
-// A rounded panel, a shade apart from the surface that it sits on.
+// A rounded panel, in the card colour of the current surface.
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CARD_RADIUS } from '../../Theme/metrics';
 import { useColors } from '../../Theme/ThemeProvider';

@@ -1,4 +1,4 @@
-// The results of a city search: matching cities, or the place at typed coordinates.
+// The results of a city search: matching cities, or the location at typed coordinates.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Locale } from '../../Language/locale';
@@ -7,7 +7,7 @@ import { useServices } from '../../Redux/hooks';
 import { createCityLocation, type City } from '../../Rules/cities/city';
 import { searchCities } from '../../Rules/cities/citySearch';
 import { parseCoordinates } from '../../Rules/cities/coordinateInput';
-import { describeCoordinates } from '../../Rules/cities/nearestCity';
+import { reverseGeocodeCoordinates } from '../../Rules/cities/nearestCity';
 import { calculateDistanceKm } from '../../Rules/geo';
 import type { Location } from '../../Rules/prayer/types';
 import { useColors } from '../../Theme/ThemeProvider';
@@ -22,14 +22,14 @@ interface Props {
   onChoose: (location: Location) => void;
 }
 
-/** Returns what tells `city` from its namesakes, for example "MI · United States". */
+/** Returns the text that disambiguates `city`, for example "MI · United States". */
 function formatCityRegion(city: City, cities: City[], { t, language }: Locale): string {
   const landmark = city.landmarkIndex === null ? undefined : cities[city.landmarkIndex];
   const landmarkText =
     landmark &&
     t('prayer.location.landmark', {
       distance: Math.round(calculateDistanceKm(city, landmark)),
-      place: landmark.name[language],
+      location: landmark.name[language],
     });
   return [city.stateCode, city.countryName[language], landmarkText].filter(Boolean).join(t('prayer.separator'));
 }
@@ -41,12 +41,12 @@ export const CityList = memo(function CityList({ cities, query, onChoose }: Prop
 
   const coordinates = parseCoordinates(query);
   if (coordinates) {
-    const description = describeCoordinates(cities, coordinates, null);
+    const description = reverseGeocodeCoordinates(cities, coordinates, null);
     return (
       <ListRow
         testID="coordinates-result"
         title={t('prayer.location.useCoordinates')}
-        subtitle={t('prayer.location.near', { place: description.name[language] })}
+        subtitle={t('prayer.location.near', { location: description.name[language] })}
         onPress={() => onChoose({ ...coordinates, ...description, source: 'manual', updatedAt: clock.getTime() })}
       />
     );

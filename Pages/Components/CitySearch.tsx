@@ -14,7 +14,7 @@ import { SearchField } from './SearchField';
 
 interface Props {
   onChoose: (location: Location) => void;
-  /** Shown in place of the results while the search box is empty. */
+  /** Shown instead of the results while the search box is empty. */
   children?: ReactNode;
 }
 

@@ -1,4 +1,4 @@
-// Tabs that grow out of the top of the sheet.
+// Tabs attached to the top edge of the sheet.
 import { StyleSheet, View } from 'react-native';
 import { SHEET_RADIUS } from '../../Theme/metrics';
 import { useTheme } from '../../Theme/ThemeProvider';

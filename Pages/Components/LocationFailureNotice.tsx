@@ -1,6 +1,6 @@
 // Says why the device's position is unknown and what to do next.
 import { useLocale } from '../../Language/LocaleProvider';
-import type { LocationFailure } from '../../Redux/deviceLocation';
+import type { LocationFailure } from '../../Redux/thunks/deviceLocation';
 import { useServices } from '../../Redux/hooks';
 import { Notice } from './Notice';
 

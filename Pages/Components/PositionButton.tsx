@@ -1,7 +1,7 @@
 // The "Use my location" button, which shows its progress until there is a fix or a failure.
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
-import type { DeviceLocationResult } from '../../Redux/deviceLocation';
+import type { DeviceLocationResult } from '../../Redux/thunks/deviceLocation';
 import { useColors } from '../../Theme/ThemeProvider';
 import { useDeviceLocation } from '../Hooks/useDeviceLocation';
 import { AppText } from './AppText';

@@ -31,7 +31,7 @@ export function PrayerPrompt({ location }: Props) {
     return (
       <PromptCard
         testID="travel-prompt"
-        message={t('prayer.travel.message', { place: location.name[language] })}
+        message={t('prayer.travel.message', { location: location.name[language] })}
         dismissAction={{
           label: t('prayer.travel.keep'),
           onPress: () => dispatch(timeZoneAcknowledged(deviceTimeZone)),

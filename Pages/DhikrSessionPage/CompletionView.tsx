@@ -1,4 +1,4 @@
-// The quiet screen that follows a collection's last card.
+// The screen that follows a collection's last card.
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch } from '../../Redux/hooks';

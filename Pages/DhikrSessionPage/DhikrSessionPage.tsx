@@ -18,7 +18,7 @@ function SessionScreen({ collection }: { collection: Collection }) {
   const { t } = useLocale();
   const items = useAsync(useCallback(() => loadCollection(collection), [collection]));
   const { isOpen, cardIndex } = useDhikrSession(collection);
-  const [isOverviewVisible, setOverviewVisible] = useState(false);
+  const [isOverviewVisible, setIsOverviewVisible] = useState(false);
   const title = t(`adhkar.names.${collection}`);
 
   if (!items.data || !isOpen) {
@@ -38,13 +38,13 @@ function SessionScreen({ collection }: { collection: Collection }) {
           testID="dhikr-overview"
           icon="format-list-checks"
           label={t('adhkar.session.overview')}
-          onPress={() => setOverviewVisible(true)}
+          onPress={() => setIsOverviewVisible(true)}
         />
       }
     >
       {item ? <CardView item={item} /> : <CompletionView />}
       {isOverviewVisible && (
-        <OverviewModal items={items.data} cardIndex={cardIndex} onClose={() => setOverviewVisible(false)} />
+        <OverviewModal items={items.data} cardIndex={cardIndex} onClose={() => setIsOverviewVisible(false)} />
       )}
     </PageScreen>
   );

@@ -19,8 +19,12 @@ export function useAsync<Data>(load: () => Promise<Data>): AsyncResult<Data> {
   useEffect(() => {
     let isCurrent = true;
     load().then(
-      (data) => isCurrent && setSettled({ load, state: { status: 'ready', data } }),
-      (error: unknown) => isCurrent && setSettled({ load, state: { status: 'failed', error } }),
+      (data) => {
+        if (isCurrent) setSettled({ load, state: { status: 'ready', data } });
+      },
+      (error: unknown) => {
+        if (isCurrent) setSettled({ load, state: { status: 'failed', error } });
+      },
     );
     return () => {
       isCurrent = false;

@@ -1,6 +1,6 @@
 // Finds the device's location on request, for a screen that may close before the fix arrives.
 import { useEffect, useEffectEvent, useState } from 'react';
-import { findDeviceLocation, type DeviceLocationResult } from '../../Redux/deviceLocation';
+import { findDeviceLocation, type DeviceLocationResult } from '../../Redux/thunks/deviceLocation';
 import { useAppDispatch } from '../../Redux/hooks';
 
 /** `onResult` is not called after the component unmounts, so a late fix never replaces a city chosen meanwhile. */

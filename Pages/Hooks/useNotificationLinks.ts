@@ -7,7 +7,9 @@ export function useNotificationLinks(): void {
   const { scheduler } = useServices();
   const openLink = useEffectEvent(useLinkTo());
   useEffect(() => {
-    void scheduler.getLaunchLink().then((link) => link && openLink(link));
+    void scheduler.getLaunchLink().then((link) => {
+      if (link) openLink(link);
+    });
     return scheduler.subscribeToLinks((link) => openLink(link));
   }, [scheduler]);
 }

@@ -10,7 +10,7 @@ interface RemoteAvailability {
   /** Null if the feature is available, or not yet known to be unavailable. */
   unavailableReason: UnavailableReason | null;
   hasConsent: boolean;
-  checkAgain: () => void;
+  recheckAvailability: () => void;
 }
 
 export function useRemoteAvailability(feature: RemoteFeature): RemoteAvailability {
@@ -28,5 +28,5 @@ export function useRemoteAvailability(feature: RemoteFeature): RemoteAvailabilit
   }, [feature, hasConsent, isOnline, remoteAI]);
 
   const { data, reload } = useAsync(findUnavailableReason);
-  return { unavailableReason: data ?? null, hasConsent, checkAgain: reload };
+  return { unavailableReason: data ?? null, hasConsent, recheckAvailability: reload };
 }

@@ -1,7 +1,7 @@
 // Changes the location: by city search, by coordinates or from the device's position.
 import { useState } from 'react';
 import { useLocale } from '../../Language/LocaleProvider';
-import type { LocationFailure } from '../../Redux/deviceLocation';
+import type { LocationFailure } from '../../Redux/thunks/deviceLocation';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { locationChosen } from '../../Redux/slices/prayer';
 import type { StackPageProps } from '../../routes';

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useLocale } from '../../Language/LocaleProvider';
 import type { StackPageProps } from '../../routes';
-import type { VerseRange } from '../../Rules/memorization/range';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import { DomedTabs } from '../Components/DomedTabs';
 import { SheetScreen } from '../Components/SheetScreen';
 import { MissedWordList } from './MissedWordList';

@@ -6,7 +6,7 @@ import { useLocale } from '../../Language/LocaleProvider';
 import { formatVerseLabel } from '../../Language/quranLabels';
 import { useDatabase } from '../../Redux/hooks';
 import { rankMissedWords } from '../../Rules/memorization/history';
-import type { VerseRange } from '../../Rules/memorization/range';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import { AppText, VerseText } from '../Components/AppText';
 import { EmptyState } from '../Components/EmptyState';
 import { ListRow } from '../Components/ListRow';

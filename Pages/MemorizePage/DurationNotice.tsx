@@ -6,8 +6,8 @@ import {
   findLastVerseWithin,
   MAX_RECORDING_SECONDS,
   sliceVerses,
-  type VerseRange,
 } from '../../Rules/memorization/range';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import { Notice } from '../Components/Notice';
 
 interface Props {

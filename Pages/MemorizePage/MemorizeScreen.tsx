@@ -6,7 +6,8 @@ import { formatRangeTitle } from '../../Language/memorizationLabels';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { checkDiscarded, selectCheck } from '../../Redux/slices/memorization';
 import type { VerseSpellings } from '../../Rules/memorization/expectedWords';
-import { sliceVerses, type RangeRequest, type VerseRange } from '../../Rules/memorization/range';
+import { sliceVerses, type RangeRequest } from '../../Rules/memorization/range';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import { IconButton } from '../Components/IconButton';
 import { PageScreen } from '../Components/PageScreen';
 import { FailureView } from './FailureView';
@@ -33,7 +34,9 @@ export function MemorizeScreen({ range, surahVerses, onChangeRange }: Props) {
   const isSetup = check.status === 'idle' && !isPracticing;
 
   // A check belongs to one range and one visit.
-  useEffect(() => () => void dispatch(checkDiscarded()), [dispatch, range]);
+  useEffect(() => {
+    return () => void dispatch(checkDiscarded());
+  }, [dispatch, range]);
   // A tapped notification can cover this screen without unmounting it.
   useEffect(() => {
     return isInProgress ? navigation.addListener('blur', () => dispatch(checkDiscarded())) : undefined;

@@ -1,4 +1,4 @@
-// The recording step: a timer and a level meter in place of the text.
+// The recording step: a timer and a level meter instead of the text.
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';

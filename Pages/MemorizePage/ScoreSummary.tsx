@@ -2,7 +2,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
-import { computeDisplayScore, countWords, type WordResult } from '../../Rules/memorization/score';
+import { calculateDisplayScore, countWords, type WordResult } from '../../Rules/memorization/score';
 import { useTheme } from '../../Theme/ThemeProvider';
 import { AppText } from '../Components/AppText';
 import { Icon } from '../Components/Icon';
@@ -18,7 +18,7 @@ const WORD_KINDS = ['correct', 'wrong', 'missing', 'added'] as const;
 export function ScoreSummary({ diff }: Props) {
   const { t } = useLocale();
   const { palette } = useTheme();
-  const score = computeDisplayScore(diff);
+  const score = calculateDisplayScore(diff);
   const counts = countWords(diff);
   const scoreLabel = t('memorization.result.score', { value: score });
 

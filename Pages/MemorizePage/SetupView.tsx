@@ -7,7 +7,8 @@ import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useServices } from '../../Redux/hooks';
 import { recordingRequested, type AbortReason } from '../../Redux/slices/memorization';
 import type { VerseSpellings } from '../../Rules/memorization/expectedWords';
-import { sliceVerses, type RangeRequest, type VerseRange } from '../../Rules/memorization/range';
+import { sliceVerses, type RangeRequest } from '../../Rules/memorization/range';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import { VerseText } from '../Components/AppText';
 import { ConsentModal } from '../Components/ConsentModal';
 import { FramedPage } from '../Components/FramedPage';
@@ -32,7 +33,7 @@ export function SetupView({ range, surahVerses, abortReason, onChangeRange, onPr
   const { t } = useLocale();
   const { device } = useServices();
   const dispatch = useAppDispatch();
-  const { unavailableReason, hasConsent, checkAgain } = useRemoteAvailability('transcribe');
+  const { unavailableReason, hasConsent, recheckAvailability } = useRemoteAvailability('transcribe');
   const [isConsentOpen, setIsConsentOpen] = useState(false);
 
   function startRecording() {
@@ -40,7 +41,8 @@ export function SetupView({ range, surahVerses, abortReason, onChangeRange, onPr
   }
 
   function renderNotice() {
-    if (unavailableReason) return <RemoteNotice feature="transcribe" reason={unavailableReason} onRetry={checkAgain} />;
+    if (unavailableReason)
+      return <RemoteNotice feature="transcribe" reason={unavailableReason} onRetry={recheckAvailability} />;
     if (!abortReason) return <DurationNotice range={range} surahVerses={surahVerses} onChangeRange={onChangeRange} />;
     const settingsAction = { label: t('common.openSettings'), onPress: () => device.openSettings() };
     return (

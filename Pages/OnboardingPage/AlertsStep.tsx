@@ -2,8 +2,8 @@
 import { useState } from 'react';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch } from '../../Redux/hooks';
-import { alertPermissionRequested } from '../../Redux/slices/alerts';
 import { preferencesChanged } from '../../Redux/slices/preferences';
+import { requestAlertPermission } from '../../Redux/thunks/alertPermission';
 import { Button } from '../Components/Button';
 import { LocationRow } from '../Components/LocationRow';
 import { StepScreen } from './StepScreen';
@@ -23,7 +23,7 @@ export function AlertsStep({ onChangeLocation }: Props) {
 
   async function requestPermission() {
     setIsRequesting(true);
-    await dispatch(alertPermissionRequested());
+    await dispatch(requestAlertPermission());
     setIsRequesting(false);
     finishOnboarding();
   }

@@ -1,7 +1,7 @@
 // City search, for a user whose position is refused, unknown or not offered.
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
-import type { DeviceLocationResult, LocationFailure } from '../../Redux/deviceLocation';
+import type { DeviceLocationResult, LocationFailure } from '../../Redux/thunks/deviceLocation';
 import type { Location } from '../../Rules/prayer/types';
 import { SCREEN_PADDING } from '../../Theme/metrics';
 import { Button } from '../Components/Button';

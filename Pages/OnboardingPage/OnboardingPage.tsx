@@ -1,7 +1,7 @@
 // First launch: asks for the position, falls back to city search, then asks for notifications.
 import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import type { DeviceLocationResult, LocationFailure } from '../../Redux/deviceLocation';
+import type { DeviceLocationResult, LocationFailure } from '../../Redux/thunks/deviceLocation';
 import { useAppDispatch } from '../../Redux/hooks';
 import { locationChosen } from '../../Redux/slices/prayer';
 import type { Location } from '../../Rules/prayer/types';

@@ -1,6 +1,6 @@
 // Says why the position is needed before the system asks for it.
 import { useLocale } from '../../Language/LocaleProvider';
-import type { DeviceLocationResult } from '../../Redux/deviceLocation';
+import type { DeviceLocationResult } from '../../Redux/thunks/deviceLocation';
 import { Button } from '../Components/Button';
 import { LanguagePicker } from '../Components/LanguagePicker';
 import { PositionButton } from '../Components/PositionButton';

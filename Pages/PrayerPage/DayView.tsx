@@ -48,7 +48,7 @@ export function DayView({ location }: Props) {
       </View>
       <EstimateNotice day={today} />
       {differsFromDeviceClock && (
-        <Notice icon="clock-outline" message={t('prayer.notes.localClock', { place: location.name[language] })} />
+        <Notice icon="clock-outline" message={t('prayer.notes.localClock', { location: location.name[language] })} />
       )}
       <ListRow
         testID="prayer-settings"

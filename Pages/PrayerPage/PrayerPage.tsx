@@ -59,7 +59,7 @@ export function PrayerPage({ navigation, route }: TabPageProps<'Prayer'>) {
     <IconButton
       testID="change-location"
       icon="map-marker-outline"
-      label={t('prayer.location.change', { place: location.name[language] })}
+      label={t('prayer.location.change', { location: location.name[language] })}
       onPress={openLocationPage}
     />
   );

@@ -118,7 +118,7 @@ export function SurahReader({ surah, lookupVerse, onOpenSurah, onOpenVerseModal 
           <LoadingState result={content} />
         )}
       </FramedPage>
-      <DockedPlayer surah={surah} getStartVerse={() => currentVerse} />
+      <DockedPlayer surah={surah} startVerse={currentVerse} />
       {openModal === 'options' && <ReaderOptionsModal onClose={() => setOpenModal(null)} />}
       {openModal === 'goToVerse' && (
         <GoToVerseModal surah={surah} onSubmit={goToVerse} onClose={() => setOpenModal(null)} />

@@ -22,7 +22,7 @@ interface Props {
   content: SurahContent;
   initialVerse: number;
   playingVerse?: number;
-  /** The verse that the user came to read. It is highlighted. */
+  /** The verse that the user navigated to. It is highlighted. */
   destinationVerse?: number;
   onUserScroll: (verse: number) => void;
   onOpenSurah: (surah: number) => void;

@@ -1,7 +1,7 @@
 // Asks before deleting the audio of one surah or of all surahs.
 import { useLocale } from '../../Language/LocaleProvider';
 import { formatSurahName } from '../../Language/quranLabels';
-import { deleteAllAudio, deleteSurahAudio } from '../../Redux/audioCache';
+import { deleteAllAudio, deleteSurahAudio } from '../../Redux/thunks/audioCache';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { selectTotalByteCount } from '../../Redux/slices/downloads';
 import { ConfirmModal } from '../Components/ConfirmModal';

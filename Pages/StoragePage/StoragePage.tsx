@@ -1,7 +1,7 @@
 // Downloaded recitation: sizes, downloads and deletion.
 import { useCallback, useState } from 'react';
 import { useLocale } from '../../Language/LocaleProvider';
-import { readAudioUsage } from '../../Redux/audioCache';
+import { readAudioUsage } from '../../Redux/thunks/audioCache';
 import { useAppDispatch, useServices } from '../../Redux/hooks';
 import { DomedTabs } from '../Components/DomedTabs';
 import { EmptyState } from '../Components/EmptyState';

@@ -5,7 +5,7 @@ import { getRoundSteps, listPhrases } from '../../Content/Tasbih/presets';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
 import { counterReset, tapUndone } from '../../Redux/slices/tasbih';
-import { getPosition } from '../../Rules/tasbih/counter';
+import { getRoundPosition } from '../../Rules/tasbih/counter';
 import { SCREEN_PADDING } from '../../Theme/metrics';
 import { RoundAction } from '../Components/RoundAction';
 import { useKeepAwake } from '../Hooks/useKeepAwake';
@@ -23,7 +23,7 @@ export function CounterView() {
   const selectedId = useAppSelector((state) => state.tasbih.selectedId);
   const phrases = useMemo(() => listPhrases(storedPhrases), [storedPhrases]);
   const steps = useMemo(() => getRoundSteps(selectedId, phrases), [selectedId, phrases]);
-  const phrase = useAppSelector((state) => getPosition(steps, state.tasbih.counter.tapCount).phrase);
+  const phrase = useAppSelector((state) => getRoundPosition(steps, state.tasbih.counter.tapCount).phrase);
   const canUndo = useAppSelector((state) => state.tasbih.counter.sessions.length > 0);
   const canReset = useAppSelector((state) => state.tasbih.counter.tapCount > 0);
 

@@ -20,11 +20,11 @@ export function GoalModal({ phrase, onClose }: Props) {
   const { t, formatDigits, formatNumber } = useLocale();
   const dispatch = useAppDispatch();
   const [goalInput, setGoalInput] = useState(formatDigits(phrase.goal));
-  const [isSubmitted, setSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const goal = parseGoal(goalInput);
 
   function handleSave() {
-    setSubmitted(true);
+    setIsSubmitted(true);
     if (goal === null) return;
     if (goal !== phrase.goal) dispatch(phraseSaved({ ...phrase, goal }));
     onClose();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useServices } from '../../Redux/hooks';
 import { phraseDeleted, phraseSaved, phraseSelected } from '../../Redux/slices/tasbih';
-import { cleanPhraseText, parseGoal, validatePhraseText, type TasbihPhrase } from '../../Rules/tasbih/phrases';
+import { normalizePhraseText, parseGoal, validatePhraseText, type TasbihPhrase } from '../../Rules/tasbih/phrases';
 import { AppText } from '../Components/AppText';
 import { Button } from '../Components/Button';
 import { CapsuleModal } from '../Components/CapsuleModal';
@@ -37,7 +37,7 @@ export function PhrasePickerModal({ phrases, selectedId, onClose }: Props) {
 
   function saveDraft(submittedDraft: PhraseDraft) {
     const { original, textInput, goalInput } = submittedDraft;
-    const text = cleanPhraseText(textInput);
+    const text = normalizePhraseText(textInput);
     const goal = parseGoal(goalInput);
     if (validatePhraseText(text) || goal === null) {
       setDraft({ ...submittedDraft, isSubmitted: true });
@@ -50,7 +50,7 @@ export function PhrasePickerModal({ phrases, selectedId, onClose }: Props) {
   }
 
   function cancelDraft({ original, textInput }: PhraseDraft) {
-    if (cleanPhraseText(textInput) === (original?.text ?? '')) setDraft(null);
+    if (normalizePhraseText(textInput) === (original?.text ?? '')) setDraft(null);
     else setConfirmation('discard');
   }
 

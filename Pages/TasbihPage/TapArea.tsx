@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useLocale } from '../../Language/LocaleProvider';
 import { useAppDispatch, useAppSelector } from '../../Redux/hooks';
-import { countTap } from '../../Redux/slices/tasbih';
-import { getPosition } from '../../Rules/tasbih/counter';
+import { countTap } from '../../Redux/thunks/tasbih';
+import { getRoundPosition } from '../../Rules/tasbih/counter';
 import type { TasbihPhrase } from '../../Rules/tasbih/phrases';
 import { SCREEN_PADDING } from '../../Theme/metrics';
 import { AppText } from '../Components/AppText';
@@ -22,7 +22,7 @@ export function TapArea({ steps }: Props) {
   const dispatch = useAppDispatch();
   const [ringSize, setRingSize] = useState(MAX_RING_SIZE);
   const tapCount = useAppSelector((state) => state.tasbih.counter.tapCount);
-  const { round, phrase, count, isRoundComplete } = getPosition(steps, tapCount);
+  const { round, phrase, count, isRoundComplete } = getRoundPosition(steps, tapCount);
   // One phrase counts on through its rounds, as a hand counter does. Each step of the after-prayer round starts at 1.
   const isSinglePhrase = steps.length === 1;
   const displayedCount = isSinglePhrase ? tapCount : count;

@@ -26,7 +26,7 @@ export function LocationDateRow({ location, date }: Props) {
       {locationName !== undefined && (
         <Touchable
           testID="home-location"
-          aria-label={locale.t('prayer.location.change', { place: locationName })}
+          aria-label={locale.t('prayer.location.change', { location: locationName })}
           onPress={() => navigation.navigate('Location')}
           style={styles.location}
         >

@@ -1,17 +1,13 @@
 // Stores the alert settings, and rebuilds the scheduled alerts whenever an input of their plan changes.
 import { isAnyOf } from '@reduxjs/toolkit';
 import { savePrayerAlert, saveReminder } from '../../Database/queries/alerts';
-import { rebuildAlerts } from '../alerts/rebuildAlerts';
+import { rebuildAlerts } from '../thunks/rebuildAlerts';
 import { dataReset, persistChange } from '../persistence';
 import { selectCompletedCollections } from '../slices/adhkar';
-import {
-  alertPermissionAnswered,
-  alertPermissionRequested,
-  prayerAlertChanged,
-  reminderChanged,
-} from '../slices/alerts';
+import { alertPermissionAnswered, prayerAlertChanged, reminderChanged } from '../slices/alerts';
 import { appForegrounded, clockSetBack } from '../slices/device';
 import { selectLocale } from '../slices/preferences';
+import { requestAlertPermission } from '../thunks/alertPermission';
 import type { RootState, StartListening } from '../types';
 
 const PLAN_INPUT_SELECTORS: ((state: RootState) => unknown)[] = [
@@ -49,7 +45,7 @@ export function addAlertsListeners(startListening: StartListening): void {
       (prayerAlertChanged.match(action) || reminderChanged.match(action)) &&
       action.payload.changes.enabled === true &&
       state.alerts.permission === 'undetermined',
-    effect: (_action, { dispatch }) => dispatch(alertPermissionRequested()),
+    effect: (_action, { dispatch }) => dispatch(requestAlertPermission()),
   });
 
   startListening({

@@ -1,6 +1,6 @@
 // Runs the first download in the queue.
 import { getRecitationFailure, type RecitationFailure } from '../../Rules/recitation/failure';
-import { getAudioCache, readAudioUsage } from '../audioCache';
+import { getAudioCache, readAudioUsage } from '../thunks/audioCache';
 import { downloadCompleted, downloadFailed, selectActiveDownload } from '../slices/downloads';
 import type { StartListening } from '../types';
 

@@ -2,8 +2,9 @@
 import { isAnyOf, type ListenerEffectAPI } from '@reduxjs/toolkit';
 import { saveAttempt } from '../../Database/queries/memorization';
 import { SECOND_MS } from '../../Rules/dates';
-import { MAX_RECORDING_SECONDS, sliceVerses, type VerseRange } from '../../Rules/memorization/range';
-import { computeScore } from '../../Rules/memorization/score';
+import { MAX_RECORDING_SECONDS, sliceVerses } from '../../Rules/memorization/range';
+import { calculateScore } from '../../Rules/memorization/score';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import type { Recording } from '../../Services/Recorder';
 import { dataReset, persistChange } from '../persistence';
 import { appForegrounded } from '../slices/device';
@@ -86,7 +87,7 @@ async function scoreTranscript(api: EffectApi, range: VerseRange, transcript: st
     api.dispatch(checkAborted('nothingHeard'));
     return;
   }
-  const attempt = { ...range, id: device.createUuid(), score: computeScore(diff), diff, createdAt: clock.getTime() };
+  const attempt = { ...range, id: device.createUuid(), score: calculateScore(diff), diff, createdAt: clock.getTime() };
   api.dispatch(attemptScored(attempt));
   await api.dispatch(persistChange((sql) => saveAttempt(sql, attempt)));
 }

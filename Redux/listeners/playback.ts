@@ -4,7 +4,7 @@ import { formatVerseLabel } from '../../Language/quranLabels';
 import { getRecitationFailure, type RecitationFailure } from '../../Rules/recitation/failure';
 import { getCursorAudioKey, type PlaylistCursor } from '../../Rules/recitation/playlist';
 import type { PlayerEvent } from '../../Services/Player';
-import { getAudioCache, readAudioUsage } from '../audioCache';
+import { getAudioCache, readAudioUsage } from '../thunks/audioCache';
 import { selectLocale } from '../slices/preferences';
 import {
   playerStatusChanged,

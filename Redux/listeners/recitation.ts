@@ -2,7 +2,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { saveRecitationSettings } from '../../Database/queries/recitation';
 import { isSameVerse } from '../../Rules/quran/verseReference';
-import { deleteAllAudio } from '../audioCache';
+import { deleteAllAudio } from '../thunks/audioCache';
 import { dataReset, persistChange } from '../persistence';
 import { automaticDownloadRequested } from '../slices/downloads';
 import { readingPositionChanged, readingPositionScrolled, selectReadingPosition } from '../slices/quran';

@@ -9,9 +9,7 @@ import {
 } from '../../Rules/alerts/settings';
 import type { Prayer } from '../../Rules/prayer/types';
 import type { PermissionStatus } from '../../Services/types';
-import { getChannelNames } from '../alerts/alertContent';
-import type { AppThunk, RootState } from '../types';
-import { selectLocale } from './preferences';
+import type { RootState } from '../types';
 
 export type AlertScheduleStatus =
   | { kind: 'checking' | 'empty' | 'failed' }
@@ -60,16 +58,4 @@ export const {
 export function selectAlertProblem({ alerts }: RootState): Exclude<PermissionStatus, 'granted'> | 'failed' | null {
   if (alerts.permission !== null && alerts.permission !== 'granted') return alerts.permission;
   return alerts.scheduleStatus.kind === 'failed' ? 'failed' : null;
-}
-
-/** Shows the system's permission prompt, unless the user has already answered it. Never rejects. */
-export function alertPermissionRequested(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services: { scheduler } }) => {
-    try {
-      await scheduler.configureChannels(getChannelNames(selectLocale(getState())));
-      dispatch(alertPermissionAnswered(await scheduler.requestPermission()));
-    } catch {
-      dispatch(scheduleStatusChanged({ kind: 'failed' }));
-    }
-  };
 }

@@ -1,11 +1,9 @@
 // The loaded part of the chat, the question being typed and the state of the last request.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { deleteChatMessages, loadChatPage, type ChatPage } from '../../Database/queries/assistant';
+import { type ChatPage } from '../../Database/queries/assistant';
 import type { ChatMessage } from '../../Rules/assistant/chat';
-import { findQuestionError } from '../../Rules/assistant/question';
 import type { RemoteFailure } from '../../Services/RemoteAI';
-import { persistChange } from '../persistence';
-import type { AppThunk, RootState } from '../types';
+import type { RootState } from '../types';
 
 export type RequestStatus = 'idle' | 'waiting' | RemoteFailure;
 
@@ -69,50 +67,11 @@ export const {
   historyCleared,
 } = assistantSlice.actions;
 
-function selectCanSend({ assistant, device, preferences }: RootState): boolean {
+export function selectCanSend({ assistant, device, preferences }: RootState): boolean {
   return preferences.hasRemoteConsent && device.isOnline && assistant.requestStatus !== 'waiting';
 }
 
 export function selectUnansweredQuestion(state: RootState): ChatMessage | undefined {
   const lastMessage = state.assistant.messages.at(-1);
   return lastMessage?.role === 'user' ? lastMessage : undefined;
-}
-
-/** Does nothing without consent, offline, while another question waits, or if `question` is invalid. */
-export function askQuestion(question: string): AppThunk {
-  return (dispatch, getState, { services: { clock, device } }) => {
-    if (!selectCanSend(getState()) || findQuestionError(question)) return;
-    const text = question.trim();
-    dispatch(questionAsked({ id: device.createUuid(), role: 'user', text, sources: [], createdAt: clock.getTime() }));
-  };
-}
-
-export function retryQuestion(): AppThunk {
-  return (dispatch, getState) => {
-    if (selectCanSend(getState()) && selectUnansweredQuestion(getState())) dispatch(questionRetried());
-  };
-}
-
-/** Loads the page before the oldest loaded message, or the newest page if none is loaded. */
-export function loadEarlierMessages(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { database }) => {
-    const getOldestId = () => getState().assistant.messages[0]?.id;
-    const oldestId = getOldestId();
-    const page = await database.runQuery((sql) => loadChatPage(sql, oldestId));
-    // A concurrent call may have added the same page.
-    if (getOldestId() === oldestId) dispatch(earlierMessagesLoaded(page));
-  };
-}
-
-export function loadHistoryOnce(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    if (!getState().assistant.isHistoryLoaded) await dispatch(loadEarlierMessages());
-  };
-}
-
-export function clearHistory(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    dispatch(requestCancelled());
-    if (await dispatch(persistChange(deleteChatMessages))) dispatch(historyCleared());
-  };
 }

@@ -1,7 +1,7 @@
 // The progress of the current recitation check. None of it is stored: attempts are read from SQL.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { MemorizationAttempt } from '../../Rules/memorization/history';
-import type { VerseRange } from '../../Rules/memorization/range';
+import type { VerseRange } from '../../Rules/quran/verseReference';
 import type { RemoteFailure } from '../../Services/RemoteAI';
 import type { RootState } from '../types';
 

@@ -2,7 +2,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { addTap, applyPhraseEdit, EMPTY_COUNTER, removeTap, type Counter, type Tap } from '../../Rules/tasbih/counter';
 import { DEFAULT_PHRASE_ID, type TasbihPhrase } from '../../Rules/tasbih/phrases';
-import type { AppThunk } from '../types';
 
 export interface TasbihState {
   storedPhrases: TasbihPhrase[];
@@ -47,10 +46,3 @@ export const tasbihSlice = createSlice({
 });
 
 export const { tapCounted, tapUndone, counterReset, phraseSelected, phraseSaved, phraseDeleted } = tasbihSlice.actions;
-
-export function countTap(steps: TasbihPhrase[]): AppThunk {
-  return (dispatch, getState, { services: { clock, device } }) => {
-    const tap = { timestamp: clock.getTime(), date: getState().device.today, newSessionId: device.createUuid() };
-    dispatch(tapCounted({ steps, tap }));
-  };
-}

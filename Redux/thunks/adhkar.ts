@@ -5,7 +5,7 @@ import type { Collection } from '../../Rules/adhkar/collections';
 import { isSessionIdle } from '../../Rules/adhkar/session';
 import { cardCounted, cardReset, cardSelected, changeUndone, daysLoaded, sessionOpened } from '../slices/adhkar';
 import type { AppThunk } from '../types';
-import { refreshDeviceState } from '../watchDevice';
+import { refreshDeviceState } from './watchDevice';
 
 export function loadCurrentDays(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { database }) => {

@@ -16,7 +16,7 @@ const REMOTE_DISTANCE_KM = 500;
 const DISTANCE_OFFSET_KM = 4;
 
 /** `deviceTimeZone` is null when the device is not known to be at `coordinates`. */
-export function describeCoordinates(
+export function reverseGeocodeCoordinates(
   cities: City[],
   coordinates: Coordinates,
   deviceTimeZone: string | null,

@@ -1,6 +1,6 @@
 // Saved attempts, and the words that are most often missed in them.
+import type { VerseRange } from '../quran/verseReference';
 import type { VerseWord } from './expectedWords';
-import type { VerseRange } from './range';
 import type { WordResult } from './score';
 
 export interface MemorizationAttempt extends VerseRange {

@@ -2,8 +2,6 @@
 import type { VerseRange } from '../quran/verseReference';
 import type { VerseSpellings } from './expectedWords';
 
-export type { VerseRange };
-
 /** A range whose missing bounds `resolveRange` fills in. */
 export type RangeRequest = Pick<VerseRange, 'surah'> & Partial<VerseRange>;
 

@@ -23,12 +23,12 @@ export function countWords(diff: WordResult[]): WordCounts {
 }
 
 /** Correct words ÷ expected words × 100. */
-export function computeScore(diff: WordResult[]): number {
+export function calculateScore(diff: WordResult[]): number {
   return (countWords(diff).correct / diff.length) * 100;
 }
 
 /** Rounds the score for display. A recitation with any wrong, missing or added word shows at most 99. */
-export function computeDisplayScore(diff: WordResult[]): number {
+export function calculateDisplayScore(diff: WordResult[]): number {
   const { wrong, missing, added } = countWords(diff);
-  return wrong + missing + added === 0 ? 100 : Math.min(99, Math.round(computeScore(diff)));
+  return wrong + missing + added === 0 ? 100 : Math.min(99, Math.round(calculateScore(diff)));
 }

@@ -48,7 +48,7 @@ export function hasReachedGoal({ count, goal }: Pick<TasbihSession, 'count' | 'g
 }
 
 /** A finished step advances to the next immediately. The last step stays at its goal until the next tap. */
-export function getPosition(steps: TasbihPhrase[], tapCount: number): RoundPosition {
+export function getRoundPosition(steps: TasbihPhrase[], tapCount: number): RoundPosition {
   const roundLength = steps.reduce((sum, step) => sum + step.goal, 0);
   const round = Math.max(1, Math.ceil(tapCount / roundLength));
   let count = tapCount - (round - 1) * roundLength;
@@ -89,8 +89,8 @@ function addToSession(session: TasbihSession, date: IsoDate, increment: number):
 }
 
 export function addTap(counter: Counter, steps: TasbihPhrase[], tap: Tap): Counter {
-  const { phrase, isRoundComplete } = getPosition(steps, counter.tapCount);
-  const nextPhrase = isRoundComplete ? getPosition(steps, 0).phrase : phrase;
+  const { phrase, isRoundComplete } = getRoundPosition(steps, counter.tapCount);
+  const nextPhrase = isRoundComplete ? getRoundPosition(steps, 0).phrase : phrase;
   const openSession = findOpenSession(counter);
   const session = addToSession(openSession ?? createSession(nextPhrase, tap), tap.date, 1);
   const endedAt = hasReachedGoal(session) ? tap.timestamp : null;

@@ -23,12 +23,12 @@ export function parseGoal(input: string): number | null {
   return isNumberInRange(goal, GOAL_RANGE) ? goal : null;
 }
 
-export function cleanPhraseText(input: string): string {
+export function normalizePhraseText(input: string): string {
   return input.replace(/\s+/g, ' ').trim();
 }
 
 export function validatePhraseText(input: string): PhraseTextError | null {
-  if (cleanPhraseText(input).length > MAX_PHRASE_LENGTH) return 'tooLong';
+  if (normalizePhraseText(input).length > MAX_PHRASE_LENGTH) return 'tooLong';
   // Normalization removes punctuation, lone marks and invisible characters.
   return normalizeSearchText(input) === '' ? 'empty' : null;
 }

@@ -1,6 +1,6 @@
 // Sets what the stand-in locator reports, and moves the app there.
 import { useState } from 'react';
-import { findDeviceLocation } from '../../Redux/deviceLocation';
+import { findDeviceLocation } from '../../Redux/thunks/deviceLocation';
 import { locationChosen } from '../../Redux/slices/prayer';
 import { startApp } from '../../start';
 import type { FakePosition } from '../../test/standIns/fakeLocator';

@@ -4,12 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../../dev/chromium';
+import { encodeWav } from '../../scripts/adhan/wav';
 import { parseSettings } from '../../server/settings';
 import { startServer, type RunningServer } from '../../server/startServer';
 import { concatenateSamples, SAMPLE_RATE } from '../../server/transcribe/audio';
 import { createTranscribeEndpoint } from '../../server/transcribe/endpoint';
 import { createToneModelDirectory, synthesizeTones } from '../memorization/toneModel';
-import { encodeWav } from '../memorization/wav';
 import { openApp } from './support';
 
 const microphonePath = join(tmpdir(), `zulfa-microphone-${process.pid}.wav`);

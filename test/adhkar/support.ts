@@ -1,7 +1,7 @@
 // Drives an adhkar session through the real store.
 import { cardAdvanced, getCurrentCard } from '../../Redux/slices/adhkar';
 import { countCard, openSession } from '../../Redux/thunks/adhkar';
-import { refreshDeviceState } from '../../Redux/watchDevice';
+import { refreshDeviceState } from '../../Redux/thunks/watchDevice';
 import type { Collection } from '../../Rules/adhkar/collections';
 import { flushPromises, type TestApp } from '../support/testApp';
 

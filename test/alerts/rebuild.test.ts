@@ -1,16 +1,12 @@
 // Rebuilds of the scheduled alerts, through the real store and database.
-import { rebuildAlerts } from '../../Redux/alerts/rebuildAlerts';
-import { scheduleTestAlert } from '../../Redux/alerts/testAlert';
+import { rebuildAlerts } from '../../Redux/thunks/rebuildAlerts';
+import { scheduleTestAlert } from '../../Redux/thunks/testAlert';
 import { resetData } from '../../Redux/persistence';
 import { cardAdvanced, cardCounted, selectCompletedCollections, sessionOpened } from '../../Redux/slices/adhkar';
-import {
-  alertPermissionRequested,
-  prayerAlertChanged,
-  reminderChanged,
-  selectAlertProblem,
-} from '../../Redux/slices/alerts';
+import { prayerAlertChanged, reminderChanged, selectAlertProblem } from '../../Redux/slices/alerts';
 import { locationChosen, prayerSettingsChanged } from '../../Redux/slices/prayer';
 import { preferencesChanged } from '../../Redux/slices/preferences';
+import { requestAlertPermission } from '../../Redux/thunks/alertPermission';
 import { DAY_MS, SECOND_MS } from '../../Rules/dates';
 import { CAIRO, formatLocalTime, LONDON } from '../prayer/locations';
 import { dispatchAndFlush, flushPromises, startTestApp } from '../support/testApp';
@@ -141,7 +137,7 @@ describe('when the scheduler rejects one alert', () => {
   async function rejectFirstAlert() {
     const app = await startCairoApp('undetermined');
     jest.spyOn(app.services.scheduler, 'schedule').mockRejectedValueOnce(new Error('schedule failed'));
-    await app.store.dispatch(alertPermissionRequested());
+    await app.store.dispatch(requestAlertPermission());
     await flushPromises();
     return app;
   }

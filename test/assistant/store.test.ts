@@ -1,16 +1,15 @@
 // The chat, through the real store and database.
 import { CHAT_PAGE_SIZE } from '../../Database/queries/assistant';
 import { resetData } from '../../Redux/persistence';
+import { draftChanged, requestCancelled } from '../../Redux/slices/assistant';
+import { preferencesChanged } from '../../Redux/slices/preferences';
 import {
   askQuestion,
   clearHistory,
-  draftChanged,
   loadEarlierMessages,
   loadHistoryOnce,
-  requestCancelled,
   retryQuestion,
-} from '../../Redux/slices/assistant';
-import { preferencesChanged } from '../../Redux/slices/preferences';
+} from '../../Redux/thunks/assistant';
 import { FIXED_ANSWER } from '../standIns/fakeRemoteAI';
 import { flushPromises, startTestApp, type TestApp } from '../support/testApp';
 

@@ -1,5 +1,5 @@
 // Runs the real store as a process that can be killed between any two calls to the database or the scheduler.
-import { watchDevice } from '../../Redux/watchDevice';
+import { watchDevice } from '../../Redux/thunks/watchDevice';
 import type { Sql } from '../../Services/Sql';
 import { startApp } from '../../start';
 import { flushPromises, type TestServices } from '../support/testApp';

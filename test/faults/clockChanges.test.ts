@@ -1,8 +1,9 @@
 // Counts and alerts under a clock that jumps.
 import { loadWeekTotals } from '../../Database/queries/tasbihHistory';
-import { countTap, tapUndone } from '../../Redux/slices/tasbih';
+import { tapUndone } from '../../Redux/slices/tasbih';
 import { openSession } from '../../Redux/thunks/adhkar';
 import { deleteOldProgress, saveProgress } from '../../Database/queries/adhkar';
+import { countTap } from '../../Redux/thunks/tasbih';
 import { addDays, MINUTE_MS } from '../../Rules/dates';
 import { DEFAULT_PHRASE_ID } from '../../Rules/tasbih/phrases';
 import { completeCollection, getShownCard, setClockTime, tapCard } from '../adhkar/support';

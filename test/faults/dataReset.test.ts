@@ -1,8 +1,8 @@
 // A data reset on the release fixture.
-import { readAudioUsage } from '../../Redux/audioCache';
+import { readAudioUsage } from '../../Redux/thunks/audioCache';
 import { resetData } from '../../Redux/persistence';
 import { selectStreak } from '../../Redux/slices/adhkar';
-import { loadHistoryOnce } from '../../Redux/slices/assistant';
+import { loadHistoryOnce } from '../../Redux/thunks/assistant';
 import { completeCollection } from '../adhkar/support';
 import { createTestServices, flushPromises, startTestApp } from '../support/testApp';
 import { startAppProcess } from './appProcess';

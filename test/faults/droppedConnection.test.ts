@@ -2,7 +2,6 @@
 import { createHttpRecitationHost } from '../../Adapters/httpRecitationHost';
 import { createHttpRemoteAI } from '../../Adapters/httpRemoteAI';
 import { loadChatPage } from '../../Database/queries/assistant';
-import { askQuestion, retryQuestion } from '../../Redux/slices/assistant';
 import { downloadsRequested, selectDownloadStatus } from '../../Redux/slices/downloads';
 import {
   recordingRequested,
@@ -11,6 +10,7 @@ import {
   transcriptionRetried,
 } from '../../Redux/slices/memorization';
 import { preferencesChanged } from '../../Redux/slices/preferences';
+import { askQuestion, retryQuestion } from '../../Redux/thunks/assistant';
 import type { RootState } from '../../Redux/types';
 import { createSilentMp3 } from '../standIns/fakeRecitationHost';
 import { createFakeRemoteAI, FIXED_ANSWER, FIXED_WORDS } from '../standIns/fakeRemoteAI';

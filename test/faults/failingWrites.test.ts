@@ -17,15 +17,9 @@ import {
   readingPositionScrolled,
 } from '../../Redux/slices/quran';
 import { recitationSettingsChanged } from '../../Redux/slices/recitation';
-import {
-  counterReset,
-  countTap,
-  phraseDeleted,
-  phraseSaved,
-  phraseSelected,
-  tapUndone,
-} from '../../Redux/slices/tasbih';
+import { counterReset, phraseDeleted, phraseSaved, phraseSelected, tapUndone } from '../../Redux/slices/tasbih';
 import { countCard, openSession, resetCard } from '../../Redux/thunks/adhkar';
+import { countTap } from '../../Redux/thunks/tasbih';
 import type { AppThunk } from '../../Redux/types';
 import { DEFAULT_PHRASE_ID } from '../../Rules/tasbih/phrases';
 import { LONDON } from '../prayer/locations';

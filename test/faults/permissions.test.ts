@@ -1,5 +1,5 @@
 // A refused permission that is later granted in the system settings. Notifications: test/alerts/rebuild.test.ts.
-import { findDeviceLocation } from '../../Redux/deviceLocation';
+import { findDeviceLocation } from '../../Redux/thunks/deviceLocation';
 import { recordingRequested, recordingStopped, selectCheck } from '../../Redux/slices/memorization';
 import { dispatchAndFlush } from '../support/testApp';
 import { startFixtureApp } from './support';

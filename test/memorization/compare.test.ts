@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { readVerseReferences } from '../../Content/Quran/sources';
 import { compareRecitation } from '../../Rules/memorization/compare';
 import { listVerseWords, type VerseSpellings } from '../../Rules/memorization/expectedWords';
-import { computeDisplayScore, computeScore } from '../../Rules/memorization/score';
+import { calculateDisplayScore, calculateScore } from '../../Rules/memorization/score';
 import { createPerfectTranscript, readVerseTexts } from './verseTexts';
 
 const IKHLAS = readVerseTexts(112, 1, 4);
@@ -64,7 +64,7 @@ describe('a correct recitation', () => {
     [55, 31, 'أيه', 'أيها'],
   ])('of %i:%i scores 100 with %s transcribed as %s', (surah, verse, original, replacement) => {
     const verses = readVerseTexts(surah, verse);
-    expect(computeDisplayScore(compareText(verses, editTranscript(verses, original, replacement)))).toBe(100);
+    expect(calculateDisplayScore(compareText(verses, editTranscript(verses, original, replacement)))).toBe(100);
   });
 
   test.each([
@@ -74,7 +74,7 @@ describe('a correct recitation', () => {
     [36, 'ياسين'],
     [44, 'حاء ميم'],
   ])('of the letters that open surah %i scores 100 when transcribed as %s', (surah, transcript) => {
-    expect(computeDisplayScore(compareText(readVerseTexts(surah, 1), transcript))).toBe(100);
+    expect(calculateDisplayScore(compareText(readVerseTexts(surah, 1), transcript))).toBe(100);
   });
 
   test.each([
@@ -86,11 +86,11 @@ describe('a correct recitation', () => {
     ['an error that is then corrected', IKHLAS_TRANSCRIPT.replace('لم يلد', 'لم يكد لم يلد')],
     ['words from past the end of the range', `${IKHLAS_TRANSCRIPT} قل أعوذ برب الفلق`],
   ])('scores 100 with %s', (_description, transcript) => {
-    expect(computeDisplayScore(compareText(IKHLAS, transcript))).toBe(100);
+    expect(calculateDisplayScore(compareText(IKHLAS, transcript))).toBe(100);
   });
 
   test('of Al-Fatihah keeps its basmala and ignores a closing amin', () => {
-    expect(computeDisplayScore(compareText(FATIHAH, `${FATIHAH_TRANSCRIPT} آمين`))).toBe(100);
+    expect(calculateDisplayScore(compareText(FATIHAH, `${FATIHAH_TRANSCRIPT} آمين`))).toBe(100);
   });
 
   test('keeps a final أمين that belongs to the verse', () => {
@@ -177,16 +177,16 @@ describe('a mistake', () => {
 
 describe('the score', () => {
   test('is correct words divided by expected words', () => {
-    expect(computeScore(compareText(IKHLAS, editTranscript(IKHLAS, 'يكن', '')))).toBeCloseTo((14 / 15) * 100);
+    expect(calculateScore(compareText(IKHLAS, editTranscript(IKHLAS, 'يكن', '')))).toBeCloseTo((14 / 15) * 100);
   });
 
   test('shows 99 for one mistake in more than 200 words', () => {
     const verses = readVerseTexts(2, 1, 25);
-    expect(computeDisplayScore(compareText(verses, editTranscript(verses, 'ريب', '')))).toBe(99);
+    expect(calculateDisplayScore(compareText(verses, editTranscript(verses, 'ريب', '')))).toBe(99);
   });
 
   test('shows 99 for an added word', () => {
-    expect(computeDisplayScore(compareText(readVerseTexts(112, 2), 'الله هو الصمد'))).toBe(99);
+    expect(calculateDisplayScore(compareText(readVerseTexts(112, 2), 'الله هو الصمد'))).toBe(99);
   });
 });
 

@@ -2,14 +2,14 @@
 import { loadRangeSummaries, saveAttempt } from '../../Database/queries/memorization';
 import { compareRecitation } from '../../Rules/memorization/compare';
 import { rankMissedWords, type MemorizationAttempt } from '../../Rules/memorization/history';
-import { computeScore } from '../../Rules/memorization/score';
+import { calculateScore } from '../../Rules/memorization/score';
 import { startTestApp } from '../support/testApp';
 import { readVerseTexts } from './verseTexts';
 
 /** Creates an attempt at surah 112 from verse 1 to `toVerse`. */
 function createAttempt(transcript: string, createdAt = 0, toVerse = 1): MemorizationAttempt {
   const diff = compareRecitation(readVerseTexts(112, 1, toVerse), [transcript])!;
-  return { id: String(createdAt), surah: 112, fromVerse: 1, toVerse, score: computeScore(diff), diff, createdAt };
+  return { id: String(createdAt), surah: 112, fromVerse: 1, toVerse, score: calculateScore(diff), diff, createdAt };
 }
 
 async function summarizeAttempts(attempts: MemorizationAttempt[], limit: number) {

@@ -1,5 +1,5 @@
 // The location and prayer settings, through the real store and database.
-import { findDeviceLocation, POSITION_TIMEOUT_MS } from '../../Redux/deviceLocation';
+import { findDeviceLocation, POSITION_TIMEOUT_MS } from '../../Redux/thunks/deviceLocation';
 import { resetData } from '../../Redux/persistence';
 import {
   invitationDismissed,

@@ -1,5 +1,5 @@
 // The download queue, through the real store.
-import { deleteSurahAudio, readAudioUsage } from '../../Redux/audioCache';
+import { deleteSurahAudio, readAudioUsage } from '../../Redux/thunks/audioCache';
 import {
   downloadCancelled,
   downloadRetried,

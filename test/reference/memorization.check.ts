@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { compareRecitation } from '../../Rules/memorization/compare';
 import { listVerseWords, type VerseSpellings } from '../../Rules/memorization/expectedWords';
-import { computeDisplayScore } from '../../Rules/memorization/score';
+import { calculateDisplayScore } from '../../Rules/memorization/score';
 import { readVerseTexts } from '../memorization/verseTexts';
 
 interface Recitation {
@@ -105,5 +105,5 @@ checkRandomEdits('replaced word flagged, and no other', indexableRecitations, ({
 
 checkRandomEdits('repeat of up to 5 words scores 100', indexableRecitations, ({ verses, words }, wordIndex, seed) => {
   const transcript = [...words.slice(0, wordIndex + 1), ...words.slice(Math.max(0, wordIndex - (seed % 5)))];
-  return computeDisplayScore(compareRecitation(verses, transcript)!) === 100;
+  return calculateDisplayScore(compareRecitation(verses, transcript)!) === 100;
 });

@@ -1,6 +1,6 @@
 // Starts the real store and database over stand-ins, for Jest.
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { watchDevice } from '../../Redux/watchDevice';
+import { watchDevice } from '../../Redux/thunks/watchDevice';
 import { startApp } from '../../start';
 import { createFailingSqlFile } from '../standIns/failingSqlFile';
 import { createFakeAlertSounds } from '../standIns/fakeAlertSounds';

@@ -2,17 +2,11 @@
 import fc from 'fast-check';
 import { AFTER_PRAYER_ROUND, getRoundSteps, listPhrases, PRESETS } from '../../Content/Tasbih/presets';
 import { HISTORY_PAGE_SIZE, loadHistoryPage, loadWeekTotals } from '../../Database/queries/tasbihHistory';
-import {
-  counterReset,
-  countTap,
-  phraseDeleted,
-  phraseSaved,
-  phraseSelected,
-  tapUndone,
-} from '../../Redux/slices/tasbih';
-import { refreshDeviceState } from '../../Redux/watchDevice';
+import { counterReset, phraseDeleted, phraseSaved, phraseSelected, tapUndone } from '../../Redux/slices/tasbih';
+import { countTap } from '../../Redux/thunks/tasbih';
+import { refreshDeviceState } from '../../Redux/thunks/watchDevice';
 import { DAY_MS } from '../../Rules/dates';
-import { getPosition } from '../../Rules/tasbih/counter';
+import { getRoundPosition } from '../../Rules/tasbih/counter';
 import { flushPromises, startTestApp, type TestApp } from '../support/testApp';
 
 const CUSTOM_PHRASE = { id: 'custom', text: 'رب اغفر لي', isPreset: false, goal: 7 };
@@ -29,7 +23,7 @@ function getSteps() {
 }
 
 function getShownPosition() {
-  return getPosition(getSteps(), app.store.getState().tasbih.counter.tapCount);
+  return getRoundPosition(getSteps(), app.store.getState().tasbih.counter.tapCount);
 }
 
 function tapCounter(tapCount: number): void {

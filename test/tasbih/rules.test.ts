@@ -1,7 +1,7 @@
 // Tasbih input validation, round positions and bead fills.
 import { AFTER_PRAYER_ROUND } from '../../Content/Tasbih/presets';
 import { getBeadFills } from '../../Rules/tasbih/beads';
-import { getPosition } from '../../Rules/tasbih/counter';
+import { getRoundPosition } from '../../Rules/tasbih/counter';
 import { MAX_PHRASE_LENGTH, parseGoal, validatePhraseText } from '../../Rules/tasbih/phrases';
 
 describe('parseGoal', () => {
@@ -44,7 +44,7 @@ describe('the after-prayer round', () => {
     [100, { round: 1, stepIndex: 3, count: 1, isRoundComplete: true }],
     [101, { round: 2, stepIndex: 0, count: 1, isRoundComplete: false }],
   ])('after %i taps is at %j', (tapCount, expectedPosition) => {
-    expect(getPosition(AFTER_PRAYER_ROUND.steps, tapCount)).toMatchObject(expectedPosition);
+    expect(getRoundPosition(AFTER_PRAYER_ROUND.steps, tapCount)).toMatchObject(expectedPosition);
   });
 });
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getSurah } from '../../../Content/Quran/surahs';
 import { useLocale } from '../../../Language/LocaleProvider';
-import { readAudioUsage } from '../../../Redux/audioCache';
+import { readAudioUsage } from '../../../Redux/thunks/audioCache';
 import { useAppDispatch, useAppSelector } from '../../../Redux/hooks';
 import { downloadRetried, selectDownloadStatus } from '../../../Redux/slices/downloads';
 import {
@@ -26,11 +26,11 @@ import { VerseSlider } from './VerseSlider';
 
 interface Props {
   surah: number;
-  /** Returns the verse that Play starts from while `surah` is not playing. */
-  getStartVerse: () => number;
+  /** The verse that Play starts from while `surah` is not playing. */
+  startVerse: number;
 }
 
-export function DockedPlayer({ surah, getStartVerse }: Props) {
+export function DockedPlayer({ surah, startVerse }: Props) {
   const dispatch = useAppDispatch();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -45,7 +45,7 @@ export function DockedPlayer({ surah, getStartVerse }: Props) {
 
   const isSurahPlaying = playingVerse?.surah === surah;
   const status = isSurahPlaying ? recitation.status : 'idle';
-  const verse = isSurahPlaying ? playingVerse.verse : getStartVerse();
+  const verse = isSurahPlaying ? playingVerse.verse : startVerse;
   const failure = status === 'failed' ? recitation.failure : downloadFailure;
 
   function playVerse(verseNumber: number) {

@@ -1,6 +1,6 @@
 // Runs a year of use through the real store, and records what the app holds beside what the model expects.
 import { isDeepStrictEqual } from 'node:util';
-import { refreshDeviceState } from '../../../Redux/watchDevice';
+import { refreshDeviceState } from '../../../Redux/thunks/watchDevice';
 import type { ScheduledAlert } from '../../../Rules/alerts/scheduledAlert';
 import { createTestServices, flushPromises } from '../../support/testApp';
 import { startAppProcess, type KillTarget } from '../appProcess';

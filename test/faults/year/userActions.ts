@@ -8,8 +8,9 @@ import {
   readingPositionChanged,
   readingPositionScrolled,
 } from '../../../Redux/slices/quran';
-import { counterReset, countTap, tapUndone } from '../../../Redux/slices/tasbih';
+import { counterReset, tapUndone } from '../../../Redux/slices/tasbih';
 import { countCard, openSession, showCard, undoChange } from '../../../Redux/thunks/adhkar';
+import { countTap } from '../../../Redux/thunks/tasbih';
 import type { AppDispatch } from '../../../Redux/types';
 import type { Collection } from '../../../Rules/adhkar/collections';
 import type { PrayerAlert, Reminder } from '../../../Rules/alerts/settings';

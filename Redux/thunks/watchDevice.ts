@@ -1,8 +1,8 @@
 // Keeps the device slice current. The clock is checked each minute, in the foreground only.
-import { getIsoDate, MINUTE_MS } from '../Rules/dates';
-import { watchClockTicks } from '../Rules/clockTicks';
-import type { Services } from '../Services/Services';
-import type { Unsubscribe } from '../Services/types';
+import { getIsoDate, MINUTE_MS } from '../../Rules/dates';
+import { watchClockTicks } from '../../Rules/clockTicks';
+import type { Services } from '../../Services/Services';
+import type { Unsubscribe } from '../../Services/types';
 import {
   appBackgrounded,
   appForegrounded,
@@ -11,8 +11,8 @@ import {
   dayChanged,
   systemLocaleRead,
   timeZoneChanged,
-} from './slices/device';
-import type { AppThunk } from './types';
+} from '../slices/device';
+import type { AppThunk } from '../types';
 
 export function readDeviceSettings({ clock, device }: Services) {
   const timeZone = clock.getTimeZone();

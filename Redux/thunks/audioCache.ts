@@ -1,9 +1,9 @@
 // Thunks over the store's audio cache.
-import { SURAHS } from '../Content/Quran/surahs';
-import { createAudioCache, type AudioCache } from '../Rules/recitation/audioCache';
-import { allDownloadsCancelled, audioFileStored, downloadCancelled, usageRead } from './slices/downloads';
-import { recitationStopped } from './slices/recitation';
-import type { AppThunk, StoreContext } from './types';
+import { SURAHS } from '../../Content/Quran/surahs';
+import { createAudioCache, type AudioCache } from '../../Rules/recitation/audioCache';
+import { allDownloadsCancelled, audioFileStored, downloadCancelled, usageRead } from '../slices/downloads';
+import { recitationStopped } from '../slices/recitation';
+import type { AppThunk, StoreContext } from '../types';
 
 const cachesByContext = new WeakMap<StoreContext, AudioCache>();
 

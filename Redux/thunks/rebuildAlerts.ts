@@ -7,7 +7,7 @@ import { selectCompletedCollections } from '../slices/adhkar';
 import { alertPermissionRead, scheduleStatusChanged, type AlertScheduleStatus } from '../slices/alerts';
 import { selectLocale } from '../slices/preferences';
 import type { AppThunk, RootState, StoreContext } from '../types';
-import { getAlertContent, getChannelNames } from './alertContent';
+import { getAlertContent, getChannelNames } from '../../Language/alertContent';
 
 const lastRebuilds = new WeakMap<StoreContext, Promise<void>>();
 /** The rebuilds that have not read the state yet. */

@@ -1,10 +1,10 @@
 // Requests the device's position and reverse-geocodes it with the bundled cities.
-import { loadCities } from '../Content/Cities/cities';
-import { describeCoordinates } from '../Rules/cities/nearestCity';
-import { SECOND_MS } from '../Rules/dates';
-import type { Coordinates, Location } from '../Rules/prayer/types';
-import type { Locator } from '../Services/Locator';
-import type { AppThunk } from './types';
+import { loadCities } from '../../Content/Cities/cities';
+import { reverseGeocodeCoordinates } from '../../Rules/cities/nearestCity';
+import { SECOND_MS } from '../../Rules/dates';
+import type { Coordinates, Location } from '../../Rules/prayer/types';
+import type { Locator } from '../../Services/Locator';
+import type { AppThunk } from '../types';
 
 export const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -17,7 +17,7 @@ export function findDeviceLocation(): AppThunk<Promise<DeviceLocationResult>> {
     try {
       if ((await locator.requestPermission()) !== 'granted') return { ok: false, failure: 'denied' };
       const [position, cities] = await Promise.all([getPositionWithTimeout(locator), loadCities()]);
-      const description = describeCoordinates(cities, position, clock.getTimeZone());
+      const description = reverseGeocodeCoordinates(cities, position, clock.getTimeZone());
       return { ok: true, location: { ...position, ...description, source: 'gps', updatedAt: clock.getTime() } };
     } catch {
       return { ok: false, failure: 'noFix' };

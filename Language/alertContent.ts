@@ -1,9 +1,9 @@
 // The text and link of each kind of alert, and the names of the Android channels.
-import type { Locale } from '../../Language/locale';
-import type { PlannedAlert, PrayerSubject } from '../../Rules/alerts/plan';
-import type { AlertContent, AlertSound } from '../../Rules/alerts/scheduledAlert';
-import { getDisplayName } from '../../Rules/prayer/schedule';
-import type { AlertSounds } from '../../Services/AlertSounds';
+import type { Locale } from './locale';
+import type { PlannedAlert, PrayerSubject } from '../Rules/alerts/plan';
+import type { AlertContent, AlertSound } from '../Rules/alerts/scheduledAlert';
+import { getDisplayName } from '../Rules/prayer/schedule';
+import type { AlertSounds } from '../Services/AlertSounds';
 
 export function getChannelNames({ t }: Locale): Record<AlertSound, string> {
   return { adhan: t('alerts.channels.adhan'), tone: t('alerts.channels.tone'), silent: t('alerts.channels.silent') };

@@ -1,2 +1,0 @@
-// The WAV encoder, for the speech tests and benchmarks.
-export { encodeWav } from '../../scripts/adhan/wav';
