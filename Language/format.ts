@@ -14,11 +14,11 @@ export function formatDigits(text: string | number, language: Language): string 
   return language === 'ar' ? toArabicDigits(String(text)) : String(text);
 }
 
+/** Arabic is not grouped: Amiri draws its thousands separator like an apostrophe. */
 export function formatNumber(value: number, language: Language): string {
-  const [integerPart = '', fractionPart] = String(value).split('.');
-  const [groupSeparator, decimalSeparator] = language === 'ar' ? ['٬', '٫'] : [',', '.'];
-  const groupedInteger = integerPart.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
-  return formatDigits(fractionPart ? groupedInteger + decimalSeparator + fractionPart : groupedInteger, language);
+  const text = String(value);
+  if (language === 'ar') return toArabicDigits(text.replace('.', '٫'));
+  return text.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 export type ClockStyle = '24-hour' | '12-hour' | '12-hour-without-period';

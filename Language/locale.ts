@@ -15,7 +15,7 @@ export interface Locale {
   isRtl: boolean;
   uses24HourClock: boolean;
   t: TFunction;
-  /** Groups thousands. `t` applies it to each interpolated number. */
+  /** Groups thousands in English. `t` applies it to each interpolated number. */
   formatNumber(value: number): string;
   /** Maps digits only: for years, references such as 2:255, and durations. */
   formatDigits(text: string | number): string;
