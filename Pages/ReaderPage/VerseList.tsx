@@ -5,7 +5,7 @@ import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } f
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { ReaderView } from '../../Rules/quran/readerSettings';
 import { FlowingRow } from './FlowingRow';
-import { createReaderRows, findRowIndex, type ReaderRow, type SurahContent } from './surahContent';
+import { createReaderRows, type ReaderRow, type SurahContent } from './surahContent';
 import { SurahFooter } from './SurahFooter';
 import { SurahHeading } from './SurahHeading';
 import { useVerseSelection } from './useVerseSelection';
@@ -55,11 +55,9 @@ export function VerseList({
 }: Props) {
   const listRef = useRef<FlashListRef<ReaderRow>>(null);
   const [rows] = useState(() => createReaderRows(surah, view));
+  // The scroller opens the list at initialVerse. FlashList's initialScrollIndex leaves stale offsets after that row, and
+  // shows another verse when row heights differ greatly.
   const [scroller] = useState(() => createVerseScroller(rows, initialVerse));
-  // FlashList holds this row at the top for its first 100 ms, which would undo a scroll to a verse inside a page row.
-  const [initialScrollIndex] = useState(
-    view === 'verses' && initialVerse > 1 ? findRowIndex(rows, initialVerse) : undefined,
-  );
   const { selection, selectVerse, clearSelection, handlePressIn, longPressGesture } = useVerseSelection(scroller, view);
   // The first frame renders only the visible rows.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
@@ -141,7 +139,6 @@ export function VerseList({
             renderItem={renderRow}
             getItemType={getRowType}
             keyExtractor={getRowKey}
-            initialScrollIndex={initialScrollIndex}
             onCommitLayoutEffect={handleListLayout}
             onScroll={handleScroll}
             onScrollBeginDrag={scroller.handleDragStart}

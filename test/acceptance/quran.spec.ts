@@ -155,3 +155,11 @@ test('the reader follows the recitation into the next surah', async ({ page }) =
   await page.getByRole('button', { name: 'Play from here' }).click();
   await expect(page.getByTestId('verse-78-1')).toHaveAttribute('aria-current', 'true');
 });
+
+test('a verse among much longer ones opens in view at the largest font', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 720 });
+
+  await openApp(page, '/quran/4?verse=27', { preferences: { fontScale: 2 } });
+
+  await expect(page.getByTestId('verse-4-27')).toBeInViewport();
+});
