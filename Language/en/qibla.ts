@@ -17,6 +17,7 @@ export const qibla = {
   toKaaba: 'to the Kaaba',
   usageHint: 'Hold the phone flat, away from metal and magnets',
   calibrationHint: 'The compass may be off. Move the phone in a figure 8 to calibrate, away from metal and magnets.',
+  needsPhone: 'The compass needs the phone app. Face true north, then turn clockwise by this angle.',
   noSensor: 'This device has no compass. Face true north, then turn clockwise by this angle.',
   weakField:
     'A compass is unreliable this close to the magnetic pole. Face true north, then turn clockwise by this angle.',

@@ -1,7 +1,7 @@
 // The Qibla tab: a compass where one can be trusted, and otherwise the bearing in degrees.
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useLocale } from '../../../Language/LocaleProvider';
 import { useAppSelector, useServices } from '../../../Redux/hooks';
 import type { Location } from '../../../Rules/prayer/types';
@@ -14,6 +14,8 @@ import { ScrollContent } from '../../Components/ScrollContent';
 import { useAsync } from '../../Hooks/useAsync';
 import { QiblaCompass } from './QiblaCompass';
 import { QiblaFigures } from './QiblaFigures';
+
+const NO_SENSOR_KEY = Platform.OS === 'web' ? 'qibla.needsPhone' : 'qibla.noSensor';
 
 interface Props {
   location: Location;
@@ -58,7 +60,7 @@ export function QiblaView({ location }: Props) {
           {figures}
         </QiblaCompass>
       ) : (
-        <EmptyState icon="compass-off-outline" message={t(hasSensors ? 'qibla.weakField' : 'qibla.noSensor')}>
+        <EmptyState icon="compass-off-outline" message={t(hasSensors ? 'qibla.weakField' : NO_SENSOR_KEY)}>
           {figures}
         </EmptyState>
       )}
